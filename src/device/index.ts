@@ -1,0 +1,3 @@
+export { DeviceServicesProvider, useDeviceServices } from './DeviceServicesProvider';
+export { DownloadError } from './DownloadError';
+export type * from './types';
