@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, useTheme, type Tone } from '../../constants';
+import { Button, type Action } from '../controls/Button';
+import { AppText } from '../primitives/AppText';
+import { Icon, type IconName } from '../primitives/Icon';
+import { Stack } from '../primitives/Stack';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+  secondaryAction?: Action;
+  /** The smaller form, for an empty section or a sheet. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone = 'accent',
+  action,
+  secondaryAction,
+  isCompact,
+}: EmptyStateProps): ReactElement {
+  const { tones } = useTheme();
+  const diameter = isCompact ? 52 : 112;
+  return (
+    <Stack gap={isCompact ? 'sm' : 'lg'} style={isCompact ? styles.compact : styles.full}>
+      <View
+        style={[
+          styles.circle,
+          { width: diameter, height: diameter, backgroundColor: tones[tone].tint },
+        ]}
+      >
+        <Icon name={icon} size={diameter * 0.46} tone={tone} />
+      </View>
+      <Stack gap={isCompact ? 'none' : 'sm'}>
+        <AppText role="heading" variant={isCompact ? 'bodyStrong' : 'title'} isCentered>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant={isCompact ? 'caption' : 'body'} tone="secondary" isCentered>
+            {message}
+          </AppText>
+        ) : null}
+      </Stack>
+      {(action || secondaryAction) && (
+        <Stack gap="xs" align={isCompact ? 'center' : 'stretch'}>
+          {action && (
+            <Button {...action} variant={isCompact ? 'tinted' : 'primary'} isCompact={isCompact} />
+          )}
+          {secondaryAction && <Button {...secondaryAction} variant="text" isCompact />}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry?: () => void;
+  isCompact?: boolean;
+}
+
+export function ErrorState({ title, message, onRetry, isCompact }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="red"
+      title={title ?? t('common.states.errorTitle')}
+      message={message ?? t('common.states.errorMessage')}
+      action={onRetry && { label: t('common.actions.retry'), icon: 'refresh', onPress: onRetry }}
+      isCompact={isCompact}
+    />
+  );
+}
+
+export function NoResultsState({
+  query,
+  ...props
+}: { query: string } & Pick<EmptyStateProps, 'action' | 'isCompact'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-outline"
+      tone="gray"
+      title={t('common.states.noResultsTitle')}
+      message={t('common.states.noResultsMessage', { query })}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  full: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 56,
+  },
+  compact: { padding: spacing.md },
+  circle: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

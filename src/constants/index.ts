@@ -1,0 +1,5 @@
+export type { GradientColors, Tone } from './colors';
+export * from './limits';
+export * from './spacing';
+export * from './theme';
+export * from './typography';

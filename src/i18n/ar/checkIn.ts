@@ -1,0 +1,4 @@
+import type { checkIn as english } from '../en/checkIn';
+import type { Translation } from '../types';
+
+export const checkIn: Translation<typeof english> = {};
