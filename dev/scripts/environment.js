@@ -1,13 +1,20 @@
+const { execFileSync } = require('node:child_process');
+const net = require('node:net');
+const path = require('node:path');
+const { setTimeout } = require('node:timers/promises');
+
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/miftah_dev';
 
+// Each browser test worker adds its index to the e2eServer port.
 const BASE_PORTS = {
   server: 8080,
   metro: 8081,
   preview: 8082,
-  e2eServer: 8083,
-  e2ePreview: 8084,
-  screenshotServer: 8085,
-  screenshotPreview: 8086,
+  e2ePreview: 8083,
+  screenshotServer: 8084,
+  screenshotPreview: 8085,
+  e2eServer: 18080,
 };
 
 /** Returns the port of `service`. MIFTAH_PORT_OFFSET lets several checkouts run side by side. */
@@ -22,9 +29,48 @@ function getDatabaseUrl(suffix = '') {
   return url.toString();
 }
 
-/** Returns the shell command that runs `binary` of the Cargo workspace. */
-function buildCargoRunCommand(binary, flags = '') {
-  return `cargo run --quiet --manifest-path server/Cargo.toml --bin ${binary} -- ${flags}`;
+/** Exits with an explanation unless something listens at the address in DATABASE_URL. */
+function requirePostgres() {
+  const { hostname, port } = new URL(getDatabaseUrl());
+  const address = { host: hostname.replace(/[[\]]/g, '') || 'localhost', port: port || 5432 };
+  return new Promise(resolve => {
+    const socket = net.connect(address, () => socket.end(resolve));
+    socket.on('error', () => {
+      console.error(
+        `PostgreSQL is unreachable at ${address.host}:${address.port}. ` +
+          'Start it, or set DATABASE_URL to a server that is running.',
+      );
+      process.exit(1);
+    });
+  });
 }
 
-module.exports = { buildCargoRunCommand, getDatabaseUrl, getPort };
+/** Builds the binaries of the Cargo workspace. */
+function buildServer() {
+  execFileSync('cargo', ['build', '--manifest-path', 'server/Cargo.toml', '--bins'], {
+    cwd: PROJECT_ROOT,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
+/** Returns the path of a binary that `buildServer` has built. */
+function getBinaryPath(name) {
+  return path.resolve(PROJECT_ROOT, process.env.CARGO_TARGET_DIR ?? 'server/target', 'debug', name);
+}
+
+/** Resolves when the server at `serverUrl` answers its health check. */
+async function waitForServer(serverUrl, signal) {
+  while (!(await fetch(`${serverUrl}/health`).catch(() => null))?.ok) {
+    await setTimeout(100, undefined, { signal });
+  }
+}
+
+module.exports = {
+  PROJECT_ROOT,
+  buildServer,
+  getBinaryPath,
+  getDatabaseUrl,
+  getPort,
+  requirePostgres,
+  waitForServer,
+};
