@@ -2,7 +2,10 @@ import type { ComponentType, Ref } from 'react';
 
 export type Unsubscribe = () => void;
 
-/** A file in the app's private storage. It is plain JSON and stays valid across restarts. */
+/**
+ * A file in the app's private storage, as plain JSON. A photo stays until it is deleted; the system
+ * may evict any other file when storage runs low.
+ */
 export interface StoredFile {
   /** Relative to the storage directory, whose absolute path changes when iOS updates the app. */
   path: string;

@@ -1,0 +1,4 @@
+/** Expo modules report a cancellation as a rejection with a `code`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}
