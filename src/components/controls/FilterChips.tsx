@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing } from '../../constants';
+import { formatNumber } from '../../utils';
+import { AppText } from '../primitives/AppText';
+import { Icon } from '../primitives/Icon';
+import { PressableScale } from '../primitives/PressableScale';
+import type { Option, SelectionProps } from './Option';
+
+export interface FilterOption<Value extends string = string> extends Option<Value> {
+  count?: number;
+}
+
+/** A row that scrolls sideways from edge to edge of a parent with the screen margin. */
+export function FilterChips<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SelectionProps<Value, FilterOption<Value>>): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.row}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const tone = isSelected ? 'accent' : 'gray';
+        const label =
+          option.count === undefined
+            ? option.label
+            : `${option.label} ${formatNumber(option.count)}`;
+        return (
+          <PressableScale
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            accessibilityLabel={label}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.chip, isSelected && styles.selected]}>
+              {option.icon && <Icon name={option.icon} size={14} tone={tone} />}
+              <AppText variant="label" tone={tone}>
+                {label}
+              </AppText>
+            </View>
+          </PressableScale>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  row: { gap: 6, paddingHorizontal: spacing.screen },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: tones.accent.foreground, backgroundColor: tones.accent.tint },
+}));

@@ -1,0 +1,6 @@
+export * from './DiscardGuard';
+export * from './fieldErrors';
+export * from './FormTextField';
+export * from './schemas';
+export * from './selectionFields';
+export * from './useZodForm';
