@@ -1,8 +1,7 @@
 import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 
 import { i18n } from '../i18n';
-import { formatNumber } from '../utils';
+import { formatAmount } from '../utils';
 
 /** An entry of an error response's `field_errors`. `field` is a dotted path like `lines.0.qty`. */
 export interface ServerFieldError {
@@ -11,17 +10,15 @@ export interface ServerFieldError {
   params?: unknown;
 }
 
-const boundSchema = z
-  .union([z.number(), z.string().regex(/^-?\d+(\.\d+)?$/)])
-  .optional()
-  .catch(undefined);
-const boundsSchema = z
-  .object({ min: boundSchema, max: boundSchema })
-  .catch({ min: undefined, max: undefined });
+/** Reads a numeric parameter, which is a JSON number or a decimal string. */
+function readBound(params: unknown, name: 'min' | 'max'): string | undefined {
+  const bound = String(get(params, name));
+  return /^-?\d+(\.\d+)?$/.test(bound) ? bound : undefined;
+}
 
-function translateRange({ min, max }: z.output<typeof boundsSchema>): string {
-  const [minText, maxText] = [min, max].map(bound =>
-    bound === undefined ? undefined : formatNumber(bound),
+function translateRange(min: string | undefined, max: string | undefined): string {
+  const [minText, maxText] = [min, max].map(
+    bound => bound && formatAmount(bound, bound.split('.')[1]?.length ?? 0),
   );
   if (minText && maxText)
     return i18n.t('common.validation.between', { min: minText, max: maxText });
@@ -32,7 +29,7 @@ function translateRange({ min, max }: z.output<typeof boundsSchema>): string {
 
 function translateLimit(
   key: 'tooLong' | 'tooShort' | 'tooManyDecimals' | 'tooManyItems',
-  limit: number | string | undefined,
+  limit: string | undefined,
 ): string {
   return limit === undefined
     ? i18n.t('common.validation.invalidValue')
@@ -41,22 +38,23 @@ function translateLimit(
 
 /** Returns the message for a field error `code`, from the server or from a client-side schema. */
 export function translateFieldError({ code, params }: Omit<ServerFieldError, 'field'>): string {
-  const bounds = boundsSchema.parse(params);
+  const min = readBound(params, 'min');
+  const max = readBound(params, 'max');
   switch (code) {
     case 'required':
       return i18n.t('common.validation.required');
     case 'too_long':
-      return translateLimit('tooLong', bounds.max);
+      return translateLimit('tooLong', max);
     case 'too_short':
-      return translateLimit('tooShort', bounds.min);
+      return translateLimit('tooShort', min);
     case 'out_of_range':
-      return translateRange(bounds);
+      return translateRange(min, max);
     case 'too_many_decimals':
-      return Number(bounds.max) === 0
+      return Number(max) === 0
         ? i18n.t('common.validation.wholeNumber')
-        : translateLimit('tooManyDecimals', bounds.max);
+        : translateLimit('tooManyDecimals', max);
     case 'too_many_items':
-      return translateLimit('tooManyItems', bounds.max);
+      return translateLimit('tooManyItems', max);
     case 'invalid_email':
       return i18n.t('common.validation.invalidEmail');
     case 'invalid_format':

@@ -82,15 +82,15 @@ interface DecimalRules {
   isPositive?: boolean;
 }
 
-function findRangeError(
-  value: Big,
-  { min = 0, max, isPositive }: DecimalRules,
-): string | undefined {
+function findRangeError(value: Big, rules: DecimalRules): string | undefined {
+  const { min = 0, max, maxDecimals, isPositive } = rules;
+  const translateBound = (name: 'min' | 'max', bound: Big): string => {
+    const text = bound.toFixed(bound.round().eq(bound) ? 0 : maxDecimals);
+    return translateFieldError({ code: 'out_of_range', params: { [name]: text } });
+  };
   if (isPositive && value.lte(0)) return i18n.t('common.validation.positive');
-  if (value.lt(min))
-    return translateFieldError({ code: 'out_of_range', params: { min: new Big(min).toFixed() } });
-  if (value.gt(max))
-    return translateFieldError({ code: 'out_of_range', params: { max: new Big(max).toFixed() } });
+  if (value.lt(min)) return translateBound('min', new Big(min));
+  if (value.gt(max)) return translateBound('max', new Big(max));
   return undefined;
 }
 

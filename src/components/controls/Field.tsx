@@ -78,7 +78,7 @@ export function useFieldBoxStyle(state: {
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   field: { gap: 6 },
-  labels: { gap: 0, columnGap: spacing.sm },
+  labels: { rowGap: 0, columnGap: spacing.sm },
   box: {
     minHeight: sizes.control,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../constants';
@@ -12,6 +12,18 @@ export interface FilterOption<Value extends string = string> extends Option<Valu
   count?: number;
 }
 
+const ALWAYS_VISIBLE_COUNT = 3;
+
+/** Moves the option of `value` to the second position if it could otherwise be off screen. */
+function promoteOption<Item extends Option>(
+  options: readonly Item[],
+  value: string | null | undefined,
+): readonly Item[] {
+  const promoted = options.slice(ALWAYS_VISIBLE_COUNT).filter(option => option.value === value);
+  const others = options.filter(option => !promoted.includes(option));
+  return [...others.slice(0, 1), ...promoted, ...others.slice(1)];
+}
+
 /** A row that scrolls sideways from edge to edge of a parent with the screen margin. */
 export function FilterChips<Value extends string>({
   options,
@@ -19,6 +31,11 @@ export function FilterChips<Value extends string>({
   onChange,
 }: SelectionProps<Value, FilterOption<Value>>): ReactElement {
   const styles = useStyles();
+  // The last value that was set from outside, such as the filter that a home tile opens.
+  const [promotedValue, setPromotedValue] = useState(value);
+  const [pressedValue, setPressedValue] = useState<Value>();
+  if (value !== pressedValue && value !== promotedValue) setPromotedValue(value);
+
   return (
     <ScrollView
       horizontal
@@ -28,7 +45,7 @@ export function FilterChips<Value extends string>({
       style={styles.scroll}
       contentContainerStyle={styles.row}
     >
-      {options.map(option => {
+      {promoteOption(options, promotedValue).map(option => {
         const isSelected = option.value === value;
         const tone = isSelected ? 'accent' : 'gray';
         const label =
@@ -42,7 +59,10 @@ export function FilterChips<Value extends string>({
             aria-selected={isSelected}
             accessibilityLabel={label}
             haptic="selection"
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              setPressedValue(option.value);
+              onChange(option.value);
+            }}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>

@@ -38,6 +38,8 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
     componentProps: { kind },
     duration: TOAST_KINDS[kind].durationMs,
     queueMode: 'reset',
+    // A confirmation must not block the header buttons under it.
+    containerStyle: kind === 'success' ? { pointerEvents: 'none' } : undefined,
   });
 }
 

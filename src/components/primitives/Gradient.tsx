@@ -20,7 +20,7 @@ export function Gradient({ kind, borderRadius }: GradientProps): ReactElement {
     >
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1.2" y2="0.4">
             <Stop offset="0" stopColor={startColor} />
             <Stop offset="0.7" stopColor={middleColor} />
             <Stop offset="1" stopColor={endColor} />
