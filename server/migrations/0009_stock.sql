@@ -1,0 +1,49 @@
+CREATE TYPE part_request_status AS ENUM ('requested', 'issued', 'rejected', 'cancelled');
+CREATE TYPE stock_movement_kind AS ENUM ('opening', 'issue', 'return', 'receive', 'adjust');
+
+CREATE TABLE part_requests (
+    id uuid PRIMARY KEY,
+    workshop_id uuid NOT NULL,
+    work_order_id uuid NOT NULL,
+    part_id uuid NOT NULL,
+    line_id uuid,
+    qty numeric(9, 3) NOT NULL CHECK (qty > 0),
+    returned_qty numeric(9, 3) NOT NULL DEFAULT 0 CHECK (returned_qty BETWEEN 0 AND qty),
+    status part_request_status NOT NULL DEFAULT 'requested',
+    -- The requesting membership; null when an approved estimate line created the request.
+    requested_by uuid,
+    rejection_reason text,
+    created_at timestamptz NOT NULL,
+    resolved_at timestamptz,
+    UNIQUE (workshop_id, id),
+    FOREIGN KEY (workshop_id, work_order_id) REFERENCES work_orders (workshop_id, id),
+    FOREIGN KEY (workshop_id, part_id) REFERENCES parts (workshop_id, id),
+    FOREIGN KEY (workshop_id, line_id) REFERENCES estimate_lines (workshop_id, id),
+    FOREIGN KEY (workshop_id, requested_by) REFERENCES memberships (workshop_id, id)
+);
+CREATE INDEX ON part_requests (workshop_id, work_order_id);
+CREATE INDEX ON part_requests (workshop_id, line_id) WHERE line_id IS NOT NULL;
+CREATE INDEX ON part_requests (workshop_id, status, created_at, id);
+
+CREATE TABLE stock_movements (
+    id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
+    workshop_id uuid NOT NULL,
+    part_id uuid NOT NULL,
+    kind stock_movement_kind NOT NULL,
+    -- Signed: negative when stock leaves the store.
+    qty numeric(15, 3) NOT NULL CHECK (qty <> 0),
+    unit_cost numeric(15, 3) NOT NULL,
+    part_request_id uuid,
+    supplier_order_id uuid,
+    reason text,
+    actor_user_id uuid REFERENCES users,
+    occurred_at timestamptz NOT NULL,
+    FOREIGN KEY (workshop_id, part_id) REFERENCES parts (workshop_id, id),
+    FOREIGN KEY (workshop_id, part_request_id) REFERENCES part_requests (workshop_id, id),
+    FOREIGN KEY (workshop_id, supplier_order_id) REFERENCES supplier_orders (workshop_id, id)
+);
+CREATE INDEX ON stock_movements (workshop_id, part_id, id DESC);
+CREATE INDEX ON stock_movements (workshop_id, occurred_at) INCLUDE (part_id, qty, unit_cost)
+    WHERE kind IN ('issue', 'return');
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON stock_movements
+    FOR EACH ROW EXECUTE FUNCTION reject_row_change();

@@ -1,0 +1,32 @@
+CREATE TABLE supplier_bills (
+    id uuid PRIMARY KEY,
+    workshop_id uuid NOT NULL,
+    supplier_id uuid NOT NULL,
+    supplier_order_id uuid,
+    reference text NOT NULL,
+    amount numeric(15, 3) NOT NULL CHECK (amount > 0),
+    due_date date NOT NULL,
+    paid_at timestamptz,
+    created_at timestamptz NOT NULL,
+    FOREIGN KEY (workshop_id, supplier_id) REFERENCES suppliers (workshop_id, id),
+    FOREIGN KEY (workshop_id, supplier_order_id) REFERENCES supplier_orders (workshop_id, id)
+);
+CREATE UNIQUE INDEX supplier_bills_reference_key
+    ON supplier_bills (workshop_id, supplier_id, lower(reference));
+CREATE INDEX ON supplier_bills (workshop_id, due_date, id) INCLUDE (amount) WHERE paid_at IS NULL;
+
+CREATE TABLE payroll_entries (
+    id uuid PRIMARY KEY,
+    workshop_id uuid NOT NULL,
+    membership_id uuid NOT NULL,
+    month text NOT NULL CHECK (month ~ '^\d{4}-(0[1-9]|1[0-2])$'),
+    base numeric(15, 3) NOT NULL CHECK (base >= 0),
+    additions numeric(15, 3) NOT NULL DEFAULT 0 CHECK (additions >= 0),
+    deductions numeric(15, 3) NOT NULL DEFAULT 0 CHECK (deductions >= 0),
+    net numeric(15, 3) NOT NULL GENERATED ALWAYS AS (base + additions - deductions) STORED
+        CHECK (net >= 0),
+    note text,
+    paid_at timestamptz,
+    UNIQUE (workshop_id, month, membership_id),
+    FOREIGN KEY (workshop_id, membership_id) REFERENCES memberships (workshop_id, id)
+);

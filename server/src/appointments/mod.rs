@@ -1,0 +1,7 @@
+pub mod enums;
+
+use crate::router::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

@@ -1,0 +1,5 @@
+use crate::router::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

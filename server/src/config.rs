@@ -1,0 +1,85 @@
+//! Settings read from environment variables.
+
+use std::fmt::Display;
+use std::net::SocketAddr;
+use std::str::FromStr;
+
+use anyhow::{Context, anyhow, ensure};
+use url::Url;
+
+pub const DEFAULT_DATABASE_POOL_SIZE: u32 = 12;
+const DEFAULT_MEDIA_QUOTA_BYTES: i64 = 10 * 1024 * 1024 * 1024;
+const MIN_JWT_SECRET_BYTES: usize = 32;
+
+/// What the production binary needs to build its services.
+pub struct Config {
+    pub database_url: String,
+    pub database_pool_size: u32,
+    pub listen_address: SocketAddr,
+    pub media_store_url: Url,
+    pub smtp_url: String,
+    pub mail_from: String,
+    pub settings: Settings,
+}
+
+/// What request handlers read.
+pub struct Settings {
+    pub jwt_secret: String,
+    pub public_url: Url,
+    pub media_quota_bytes: i64,
+}
+
+impl Config {
+    pub fn read_from_environment() -> anyhow::Result<Self> {
+        Ok(Self {
+            database_url: read_required("DATABASE_URL")?,
+            database_pool_size: read_optional("DATABASE_POOL_SIZE")?
+                .unwrap_or(DEFAULT_DATABASE_POOL_SIZE),
+            listen_address: read_required("LISTEN_ADDRESS")?,
+            media_store_url: read_required("MEDIA_STORE_URL")?,
+            smtp_url: read_required("SMTP_URL")?,
+            mail_from: read_required("MAIL_FROM")?,
+            settings: Settings::read_from_environment()?,
+        })
+    }
+}
+
+impl Settings {
+    /// Returns settings in which every optional value has its default.
+    pub fn new(jwt_secret: String, public_url: Url) -> Self {
+        Self {
+            jwt_secret,
+            public_url,
+            media_quota_bytes: DEFAULT_MEDIA_QUOTA_BYTES,
+        }
+    }
+
+    fn read_from_environment() -> anyhow::Result<Self> {
+        let mut settings = Self::new(read_required("JWT_SECRET")?, read_required("PUBLIC_URL")?);
+        ensure!(
+            settings.jwt_secret.len() >= MIN_JWT_SECRET_BYTES,
+            "JWT_SECRET must be at least {MIN_JWT_SECRET_BYTES} bytes long"
+        );
+        if let Some(media_quota_bytes) = read_optional("MEDIA_QUOTA_BYTES")? {
+            settings.media_quota_bytes = media_quota_bytes;
+        }
+        Ok(settings)
+    }
+
+    /// Returns the absolute URL of `path`, which starts with a slash.
+    pub fn build_public_url(&self, path: &str) -> String {
+        format!("{}{path}", self.public_url.as_str().trim_end_matches('/'))
+    }
+}
+
+pub fn read_required<T: FromStr<Err: Display>>(name: &str) -> anyhow::Result<T> {
+    read_optional(name)?.with_context(|| format!("environment variable {name} is required"))
+}
+
+pub fn read_optional<T: FromStr<Err: Display>>(name: &str) -> anyhow::Result<Option<T>> {
+    let value = std::env::var(name).ok().filter(|value| !value.is_empty());
+    value
+        .map(|value| value.parse())
+        .transpose()
+        .map_err(|error| anyhow!("environment variable {name} is invalid: {error}"))
+}

@@ -1,0 +1,12 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "part_request_status", rename_all = "snake_case")]
+pub enum PartRequestStatus {
+    Requested,
+    Issued,
+    Rejected,
+    Cancelled,
+}

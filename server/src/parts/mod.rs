@@ -1,0 +1,8 @@
+pub mod enums;
+pub mod errors;
+
+use crate::router::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

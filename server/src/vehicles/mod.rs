@@ -1,0 +1,7 @@
+pub mod summary;
+
+use crate::router::ApiRouter;
+
+pub fn build_routes() -> ApiRouter {
+    ApiRouter::new()
+}

@@ -1,0 +1,16 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+/// A vehicle as other records show it. Queries select it with
+/// `build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"`.
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+pub struct VehicleSummary {
+    pub id: Uuid,
+    pub plate: Option<String>,
+    pub vin: Option<String>,
+    pub make: String,
+    pub model: String,
+    pub year: Option<i32>,
+    pub colour: Option<String>,
+}
