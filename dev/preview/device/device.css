@@ -29,7 +29,7 @@
   unicode-bidi: plaintext;
 }
 #device-output a {
-  float: right;
+  margin-left: 12px;
   color: #ff8a80;
   pointer-events: auto;
 }
