@@ -20,8 +20,9 @@ function translateRange(min: string | undefined, max: string | undefined): strin
   const [minText, maxText] = [min, max].map(
     bound => bound && formatAmount(bound, bound.split('.')[1]?.length ?? 0),
   );
-  if (minText && maxText)
+  if (minText && maxText) {
     return i18n.t('common.validation.between', { min: minText, max: maxText });
+  }
   if (minText) return i18n.t('common.validation.atLeast', { min: minText });
   if (maxText) return i18n.t('common.validation.atMost', { max: maxText });
   return i18n.t('common.validation.outOfRange');

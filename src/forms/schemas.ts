@@ -10,8 +10,9 @@ import { translateFieldError, type ServerFieldError } from './fieldErrors';
 export type FieldSchema<Output> = z.ZodType<Output, string>;
 
 function describeIssue(issue: z.core.$ZodRawIssue): Omit<ServerFieldError, 'field'> {
-  if (issue.input === undefined || issue.input === null || issue.input === '')
+  if (issue.input === undefined || issue.input === null || issue.input === '') {
     return { code: 'required' };
+  }
   switch (issue.code) {
     case 'too_big': {
       const params = { max: Number(issue.maximum) };

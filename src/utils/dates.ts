@@ -40,6 +40,11 @@ export function getDaysFromToday(value: DateInput, timeZone: string): number {
   return moment.utc(toLocalDate(value, timeZone)).diff(moment.utc(getToday(timeZone)), 'days');
 }
 
+/** Returns the seconds from `value` to now; negative if `value` is in the future. */
+export function getElapsedSeconds(value: DateInput): number {
+  return moment().diff(value, 'seconds');
+}
+
 /** `17:00` */
 export function formatTime(value: DateInput, timeZone: string): string {
   return toZonedMoment(value, timeZone).format('HH:mm');

@@ -1,7 +1,5 @@
-import moment from 'moment-timezone';
-
 import { i18n } from '../i18n';
-import type { DateInput } from './dates';
+import { getElapsedSeconds, type DateInput } from './dates';
 
 type DurationUnit = 'days' | 'hours' | 'minutes';
 
@@ -15,10 +13,12 @@ function formatDurationParts(seconds: number): [string, string?] {
   const days = Math.floor(totalMinutes / (24 * 60));
   const hours = Math.floor(totalMinutes / 60) % 24;
   const minutes = totalMinutes % 60;
-  if (days > 0)
+  if (days > 0) {
     return [formatUnit('days', days), hours > 0 ? formatUnit('hours', hours) : undefined];
-  if (hours > 0)
+  }
+  if (hours > 0) {
     return [formatUnit('hours', hours), minutes > 0 ? formatUnit('minutes', minutes) : undefined];
+  }
   return [formatUnit('minutes', minutes)];
 }
 
@@ -26,11 +26,6 @@ function formatDurationParts(seconds: number): [string, string?] {
 export function formatDuration(seconds: number): string {
   const [major, minor] = formatDurationParts(seconds);
   return minor ? i18n.t('common.durations.pair', { major, minor }) : major;
-}
-
-/** Returns the seconds from `value` to now; negative if `value` is in the future. */
-export function getElapsedSeconds(value: DateInput): number {
-  return moment().diff(value, 'seconds');
 }
 
 /** `just now`, `42 min ago`, `in 2 h` */

@@ -55,8 +55,9 @@ export function ZoomablePhoto({
       );
     })
     .onEnd(({ translationX }) => {
-      if (scale.value === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE)
+      if (scale.value === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, Math.sign(translationX));
+      }
     });
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [

@@ -45,8 +45,9 @@ export function List<Item>({
 
   const renderCell = ({ item, index }: { item: Item; index: number }): ReactElement => {
     const isLast = index === items.length - 1;
-    if (variant === 'cards')
+    if (variant === 'cards') {
       return <View style={!isLast && styles.spaced}>{renderItem(item, index)}</View>;
+    }
     return (
       <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
         {renderItem(item, index)}

@@ -120,7 +120,8 @@ export function VehicleOutline({
     .withTestId('vehicle-outline-tap')
     .runOnJS(true)
     .maxDistance(12)
-    .onStart(({ x, y }) => {
+    .onEnd(({ x, y }, isSuccessful) => {
+      if (!isSuccessful) return;
       haptics.triggerFeedback('light');
       onPressPosition({ x: toFraction(x, size.width), y: toFraction(y, size.height) });
     });
