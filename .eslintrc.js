@@ -15,7 +15,7 @@ const DEVICE_LIBRARIES = [
 const rawTextRestriction = {
   name: 'react-native',
   importNames: ['Text'],
-  message: 'Use the Text component of src/components, which applies the font and theme.',
+  message: 'Use AppText from src/components, which applies the font and theme.',
 };
 const deviceRestriction = {
   group: DEVICE_LIBRARIES,
@@ -42,8 +42,8 @@ module.exports = {
     'src/services/api/generated.ts',
   ],
   rules: {
-    curly: ['error', 'multi-line'],
-    'no-void': ['error', { allowAsStatement: true }],
+    curly: 'off',
+    'no-void': 'off',
     'react/react-in-jsx-scope': 'off',
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },
@@ -62,14 +62,14 @@ module.exports = {
     {
       files: ['src/**/*.{ts,tsx}'],
       rules: {
-        'no-console': 'error',
+        'no-console': ['error', { allow: ['error'] }],
         'max-lines': ['error', 400],
         '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
         ...restrictImports([rawTextRestriction], [deviceRestriction, previewRestriction]),
       },
     },
     {
-      files: ['src/components/**/{Text,AppText}.tsx'],
+      files: ['src/components/primitives/AppText.tsx'],
       rules: restrictImports([], [deviceRestriction, previewRestriction]),
     },
     {
@@ -77,7 +77,7 @@ module.exports = {
       rules: restrictImports([rawTextRestriction], [previewRestriction]),
     },
     {
-      files: ['*.test.{ts,tsx}', 'src/testing/**', 'jest/**', 'jest.*.js'],
+      files: ['*.test.{ts,tsx}', 'dev/testing/**'],
       env: { jest: true, node: true },
       rules: {
         '@typescript-eslint/explicit-function-return-type': 'off',

@@ -8,14 +8,19 @@ const SCHEMA_FILE = 'server/openapi.json';
 const HOOKS_FILE = 'src/services/api/generated.ts';
 
 function readGeneratedFiles() {
-  return [SCHEMA_FILE, HOOKS_FILE].map(file => fs.existsSync(file) && fs.readFileSync(file, 'utf8'));
+  return [SCHEMA_FILE, HOOKS_FILE].map(
+    file => fs.existsSync(file) && fs.readFileSync(file, 'utf8'),
+  );
 }
 
 async function generateApi() {
   process.chdir(PROJECT_ROOT);
   const previousContents = readGeneratedFiles();
   buildServer();
-  fs.writeFileSync(SCHEMA_FILE, execFileSync(getBinaryPath('export-openapi'), { maxBuffer: 2 ** 26 }));
+  fs.writeFileSync(
+    SCHEMA_FILE,
+    execFileSync(getBinaryPath('export-openapi'), { maxBuffer: 2 ** 26 }),
+  );
   await generateEndpoints({
     schemaFile: SCHEMA_FILE,
     apiFile: './src/services/api/baseApi.ts',

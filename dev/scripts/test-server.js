@@ -1,31 +1,31 @@
 // Runs the server's tests. Arguments go to `cargo test`.
 const { spawnSync } = require('node:child_process');
-const { startDevServer } = require('./dev-server');
 const environment = require('./environment');
 
-const DATABASE_SUFFIX = '_test';
-
-/** `#[sqlx::test]` needs its database to exist, and the dev server creates one as it starts. */
-async function createTestDatabase() {
-  environment.buildServer();
-  const server = await startDevServer({
-    port: environment.getPort('e2eServer'),
-    databaseSuffix: DATABASE_SUFFIX,
-    flags: ['--reset', '--no-seed'],
+function runOnTestDatabase(command, commandArguments) {
+  const { status } = spawnSync(command, commandArguments, {
+    cwd: environment.PROJECT_ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, DATABASE_URL: environment.getDatabaseUrl('_test') },
   });
-  await server.stop();
+  if (status !== 0) process.exit(status ?? 1);
 }
 
 async function testServer() {
   await environment.requirePostgres();
-  await createTestDatabase();
-  const cargoArguments = ['test', '--manifest-path', 'server/Cargo.toml', ...process.argv.slice(2)];
-  const { status } = spawnSync('cargo', cargoArguments, {
-    cwd: environment.PROJECT_ROOT,
-    stdio: 'inherit',
-    env: { ...process.env, DATABASE_URL: environment.getDatabaseUrl(DATABASE_SUFFIX) },
-  });
-  process.exitCode = status ?? 1;
+  environment.buildServer();
+  // `#[sqlx::test]` needs the database in DATABASE_URL to exist.
+  runOnTestDatabase(environment.getBinaryPath('miftah-dev'), [
+    '--reset',
+    '--no-seed',
+    '--prepare-only',
+  ]);
+  runOnTestDatabase('cargo', [
+    'test',
+    '--manifest-path',
+    'server/Cargo.toml',
+    ...process.argv.slice(2),
+  ]);
 }
 
 testServer();

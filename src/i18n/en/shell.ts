@@ -1,1 +1,36 @@
-export const shell = {};
+export const shell = {
+  tabs: {
+    account: 'Account',
+    bills: 'Bills',
+    bookings: 'Bookings',
+    cars: 'Cars',
+    customers: 'Customers',
+    home: 'Home',
+    inspections: 'Inspections',
+    invoices: 'Invoices',
+    jobs: 'Jobs',
+    money: 'Money',
+    more: 'More',
+    myParts: 'My parts',
+    orders: 'Orders',
+    reports: 'Reports',
+    stock: 'Stock',
+    suppliers: 'Suppliers',
+  },
+  switcher: {
+    title: 'Switch role',
+    personal: 'My cars',
+  },
+  offline: {
+    title: "You're offline",
+    message: "This hasn't been saved on your phone yet. It will load when you reconnect.",
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved work is safe. Restart Miftah to carry on.',
+    restart: 'Restart',
+  },
+  photosFailed: "The camera or gallery couldn't be opened.",
+  signOut: 'Sign out',
+  otherLanguage: 'العربية',
+};

@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './fakeDeviceServices';
+export * from './fakeServer';
+export * from './FakeWebSocket';
+export * from './renderWithProviders';
+export * from './startTestApp';

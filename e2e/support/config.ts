@@ -1,0 +1,48 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import type { PlaywrightTestConfig } from '@playwright/test';
+import { PROJECT_ROOT, getPort } from '../../dev/scripts/environment';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH or the Chromium on PATH. Without either, Playwright uses its own. */
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap(name => directories.map(dir => path.join(dir, name)));
+  return process.env.CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
+}
+
+/** Returns what the tests and the screenshots share: a built preview, and a phone-sized Chromium. */
+export function createBaseConfig(suite: 'e2e' | 'screenshot'): PlaywrightTestConfig {
+  const port = getPort(`${suite}Preview`);
+  const viteArguments = `dev/preview --outDir ../../build/${suite}-preview --logLevel error`;
+  return {
+    outputDir: path.join(PROJECT_ROOT, 'test-results', suite),
+    workers: Number(process.env.E2E_WORKERS ?? 2),
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    use: {
+      baseURL: `http://127.0.0.1:${port}`,
+      viewport: { width: 390, height: 844 },
+      locale: 'en-GB',
+      timezoneId: 'Asia/Riyadh',
+      actionTimeout: 15_000,
+      screenshot: 'only-on-failure',
+      launchOptions: {
+        executablePath: findChromium(),
+        args: ['--disable-gpu', '--disable-quic'],
+      },
+    },
+    webServer: {
+      command:
+        `npx vite build ${viteArguments} --emptyOutDir && ` +
+        `npx vite preview ${viteArguments} --host 127.0.0.1 --port ${port}`,
+      cwd: PROJECT_ROOT,
+      port,
+      timeout: 300_000,
+    },
+  };
+}

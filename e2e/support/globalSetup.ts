@@ -1,0 +1,6 @@
+import { buildServer, requirePostgres } from '../../dev/scripts/environment';
+
+export default async function prepareServer() {
+  await requirePostgres();
+  buildServer();
+}

@@ -1,4 +1,0 @@
-import type { errors as english } from '../en/errors';
-import type { Translation } from '../types';
-
-export const errors: Translation<typeof english> = {};

@@ -1,0 +1,5 @@
+import type { ExpenseErrorCode } from '../../../services/api/generated';
+
+export const expenseErrors = {
+  payroll_entry_paid: "This salary is paid, so it can't be changed.",
+} satisfies Record<ExpenseErrorCode, string>;

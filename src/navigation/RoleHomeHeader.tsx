@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HomeHeader, useDisclosure, type HeaderAction, type HomeHeaderProps } from '../components';
+import { useAccount, useMembership, useMode } from '../hooks';
+import { joinDetails } from '../utils';
+import { RoleSwitcherSheet, useCanSwitchRole } from './RoleSwitcherSheet';
+import { useAppNavigation } from './useAppNavigation';
+import { useCanOpen } from './useCanOpen';
+
+interface RoleHomeHeaderProps extends Pick<HomeHeaderProps, 'title' | 'hero' | 'stats'> {
+  /** Defaults to the role, with the workshop's name unless that is the title. */
+  subtitle?: string;
+}
+
+function useDefaultSubtitle(title: string): string {
+  const { t } = useTranslation();
+  const mode = useMode();
+  const account = useAccount();
+  const name = useMembership()?.workshop_name ?? account.display_name;
+  const roleName = mode !== 'pending' && mode !== 'newUser' && t(`common.roles.${mode}`);
+  return joinDetails(roleName, name !== title && name);
+}
+
+function useHeaderActions(): HeaderAction[] {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useCanOpen();
+  const actions: HeaderAction[] = [];
+  if (canOpen('Search')) {
+    actions.push({
+      icon: 'search-outline',
+      label: t('common.actions.search'),
+      onPress: () => navigation.navigate('Search'),
+    });
+  }
+  if (canOpen('Notifications')) {
+    actions.push({
+      icon: 'notifications-outline',
+      label: t('common.labels.notifications'),
+      onPress: () => navigation.navigate('Notifications'),
+    });
+  }
+  return actions;
+}
+
+/** The header of every home, with the role switcher, the search button and the bell. */
+export function RoleHomeHeader({ subtitle, ...headerProps }: RoleHomeHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const switcher = useDisclosure();
+  const canSwitchRole = useCanSwitchRole();
+  const defaultSubtitle = useDefaultSubtitle(headerProps.title);
+  const actions = useHeaderActions();
+  return (
+    <>
+      <HomeHeader
+        {...headerProps}
+        subtitle={subtitle ?? defaultSubtitle}
+        actions={actions}
+        switcher={
+          canSwitchRole ? { label: t('shell.switcher.title'), onPress: switcher.open } : undefined
+        }
+      />
+      <RoleSwitcherSheet {...switcher.sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { BrandScreen, Button, Notice } from '../../components';
+import { emailSchema, FormTextField, useZodForm } from '../../forms';
+import { useSessionActions, useSubmit } from '../../hooks';
+import { getLanguage } from '../../i18n';
+import { useAppNavigation, useCanOpen } from '../../navigation';
+import { useSignInMutation } from '../../services/api/generated';
+
+const signInSchema = z.object({ email: emailSchema(), password: z.string().min(1) });
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useCanOpen();
+  const { startSession, chooseLanguage } = useSessionActions();
+  const [requestTokens] = useSignInMutation();
+  const form = useZodForm(signInSchema, { email: '', password: '' });
+
+  const { submit, isSubmitting, errorMessage } = useSubmit(
+    async (credentials: z.output<typeof signInSchema>) =>
+      startSession(await requestTokens({ credentials }).unwrap()),
+    { form, errorDisplay: 'inline' },
+  );
+  const signIn = form.handleSubmit(submit);
+
+  return (
+    <BrandScreen
+      title={t('common.appName')}
+      subtitle={t('auth.tagline')}
+      cornerAction={{
+        icon: 'language-outline',
+        label: t('shell.otherLanguage'),
+        onPress: () => chooseLanguage(getLanguage() === 'ar' ? 'en' : 'ar'),
+      }}
+    >
+      <FormTextField
+        form={form}
+        name="email"
+        kind="email"
+        label={t('common.labels.email')}
+        placeholder="name@example.com"
+        next="password"
+      />
+      <FormTextField
+        form={form}
+        name="password"
+        kind="password"
+        label={t('auth.password')}
+        onSubmit={signIn}
+      />
+      {canOpen('ResetPassword') && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+          style={styles.forgotPassword}
+        />
+      )}
+      {errorMessage && <Notice tone="red" message={errorMessage} />}
+      <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={signIn} />
+      {canOpen('Register') && (
+        <Button
+          variant="text"
+          label={t('auth.startFree')}
+          onPress={() => navigation.navigate('Register')}
+        />
+      )}
+    </BrandScreen>
+  );
+}
+
+const styles = StyleSheet.create({ forgotPassword: { alignSelf: 'flex-end' } });

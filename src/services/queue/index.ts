@@ -1,0 +1,2 @@
+export { buildRequestStep, buildUploadStep } from './steps';
+export type { QueuedWrite, Write, WriteSummary } from './types';
