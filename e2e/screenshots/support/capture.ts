@@ -10,7 +10,9 @@ const pendingRequests = new WeakMap<Page, Set<Request>>();
 export function trackRequests(page: Page) {
   const requests = new Set<Request>();
   pendingRequests.set(page, requests);
-  page.on('request', request => requests.add(request));
+  page.on('request', request => {
+    if (['xhr', 'image'].includes(request.resourceType())) requests.add(request);
+  });
   page.on('requestfinished', request => requests.delete(request));
   page.on('requestfailed', request => requests.delete(request));
 }
