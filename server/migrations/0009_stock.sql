@@ -24,6 +24,18 @@ CREATE TABLE part_requests (
 CREATE INDEX ON part_requests (workshop_id, work_order_id);
 CREATE INDEX ON part_requests (workshop_id, line_id) WHERE line_id IS NOT NULL;
 CREATE INDEX ON part_requests (workshop_id, status, created_at, id);
+CREATE INDEX ON part_requests (workshop_id, created_at, id);
+
+-- An open request that stock cannot cover.
+CREATE FUNCTION is_part_request_short(r part_requests, p parts)
+RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN r.status = 'requested' AND r.qty > p.on_hand;
+
+-- The one definition of the request list's filter, for its rows and its count.
+CREATE FUNCTION matches_part_request_filter(
+    r part_requests, p parts, status part_request_status, is_short boolean
+) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN (status IS NULL OR r.status = status) AND (NOT is_short OR is_part_request_short(r, p));
 
 CREATE TABLE stock_movements (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -32,6 +44,7 @@ CREATE TABLE stock_movements (
     kind stock_movement_kind NOT NULL,
     -- Signed: negative when stock leaves the store.
     qty numeric(15, 3) NOT NULL CHECK (qty <> 0),
+    on_hand_after numeric(15, 3) NOT NULL CHECK (on_hand_after >= 0),
     unit_cost numeric(15, 3) NOT NULL,
     part_request_id uuid,
     supplier_order_id uuid,
@@ -43,6 +56,7 @@ CREATE TABLE stock_movements (
     FOREIGN KEY (workshop_id, supplier_order_id) REFERENCES supplier_orders (workshop_id, id)
 );
 CREATE INDEX ON stock_movements (workshop_id, part_id, id DESC);
+CREATE UNIQUE INDEX ON stock_movements (part_request_id) WHERE kind = 'issue';
 CREATE INDEX ON stock_movements (workshop_id, occurred_at) INCLUDE (part_id, qty, unit_cost)
     WHERE kind IN ('issue', 'return');
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON stock_movements

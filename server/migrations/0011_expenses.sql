@@ -14,6 +14,15 @@ CREATE TABLE supplier_bills (
 CREATE UNIQUE INDEX supplier_bills_reference_key
     ON supplier_bills (workshop_id, supplier_id, lower(reference));
 CREATE INDEX ON supplier_bills (workshop_id, due_date, id) INCLUDE (amount) WHERE paid_at IS NULL;
+CREATE INDEX ON supplier_bills (workshop_id, due_date, id);
+
+-- The one definition of the bill list's filter, for its rows and its totals.
+CREATE FUNCTION matches_supplier_bill_filter(
+    b supplier_bills, is_paid boolean, due_before date, supplier_id uuid
+) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN (is_paid IS NULL OR CASE WHEN is_paid THEN b.paid_at IS NOT NULL ELSE b.paid_at IS NULL END)
+    AND (due_before IS NULL OR b.due_date < due_before)
+    AND (supplier_id IS NULL OR b.supplier_id = supplier_id);
 
 CREATE TABLE payroll_entries (
     id uuid PRIMARY KEY,

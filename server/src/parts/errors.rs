@@ -5,4 +5,12 @@ use utoipa::ToSchema;
 #[serde(rename_all = "snake_case")]
 pub enum StoreErrorCode {
     InsufficientStock,
+    PartArchived,
+    SkuInUse,
+    PartRequestResolved,
+    ReturnExceedsIssued,
+    SupplierArchived,
+    SupplierOrderStatusChanged,
+    SupplierOrderPartlyReceived,
+    ReceiptExceedsOutstanding,
 }

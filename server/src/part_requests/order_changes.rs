@@ -1,0 +1,90 @@
+//! What a change to a work order or estimate does to its requests. The caller holds the order's lock.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::queries::list_order_requests;
+use super::service::{get_returnable_qty, record_creation_events, return_request};
+use crate::http::ApiResult;
+use crate::parts::stock::lock_parts;
+use crate::work_orders::locking::LockedWorkOrder;
+use crate::workshops::scope::WorkshopScope;
+
+/// Creates one request for each of the estimate lines `line_ids` that has a `part_id`.
+pub async fn create_requests_for_lines(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    order: &LockedWorkOrder,
+    line_ids: &[Uuid],
+) -> ApiResult<()> {
+    let new_ids: Vec<Uuid> = line_ids.iter().map(|_| Uuid::now_v7()).collect();
+    let request_ids = sqlx::query_scalar!(
+        "INSERT INTO part_requests (id, workshop_id, work_order_id, part_id, line_id, qty, created_at)
+         SELECT new.id, $1, $2, l.part_id, l.id, l.qty, $3
+         FROM unnest($4::uuid[], $5::uuid[]) AS new (id, line_id)
+         JOIN estimate_lines l ON (l.workshop_id, l.id) = ($1, new.line_id)
+         WHERE l.part_id IS NOT NULL
+         RETURNING id",
+        scope.workshop.id,
+        order.id,
+        scope.now,
+        &new_ids,
+        line_ids,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    record_creation_events(connection, scope, order, &request_ids).await
+}
+
+pub async fn cancel_open_requests(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    work_order_id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE part_requests SET status = 'cancelled', resolved_at = $3
+         WHERE workshop_id = $1 AND work_order_id = $2 AND status = 'requested'",
+        scope.workshop.id,
+        work_order_id,
+        scope.now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Cancels the line's request if it is still open. An issued one stays issued.
+pub async fn cancel_request_of_line(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    line_id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE part_requests SET status = 'cancelled', resolved_at = $3
+         WHERE workshop_id = $1 AND line_id = $2 AND status = 'requested'",
+        scope.workshop.id,
+        line_id,
+        scope.now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Returns to stock everything that was issued to the order and is still out.
+pub async fn return_issued_parts(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    order: &LockedWorkOrder,
+    reason: &str,
+) -> ApiResult<()> {
+    let mut requests = list_order_requests(connection, scope, order.id).await?;
+    requests.retain(|request| !get_returnable_qty(request).is_zero());
+    // Taking every part's lock up front keeps the lock order that prevents deadlocks.
+    let part_ids: Vec<Uuid> = requests.iter().map(|request| request.part_id).collect();
+    lock_parts(connection, scope, &part_ids).await?;
+    for request in &requests {
+        return_request(connection, scope, order, request, None, Some(reason)).await?;
+    }
+    Ok(())
+}
