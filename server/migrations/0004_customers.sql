@@ -22,9 +22,12 @@ CREATE TABLE customers (
     search_text text NOT NULL
         GENERATED ALWAYS AS (contact_search_text || ' ' || vehicle_search_text) STORED,
     created_at timestamptz NOT NULL,
+    last_visit_at timestamptz,
+    active_at timestamptz NOT NULL GENERATED ALWAYS AS (greatest(created_at, last_visit_at)) STORED,
     UNIQUE (workshop_id, id)
 );
 CREATE INDEX ON customers (workshop_id, created_at DESC, id DESC);
+CREATE INDEX ON customers (workshop_id, active_at DESC, id DESC);
 CREATE INDEX ON customers (workshop_id, phone) WHERE phone IS NOT NULL;
 CREATE INDEX ON customers (linked_user_id) WHERE linked_user_id IS NOT NULL;
 CREATE INDEX ON customers USING gin (workshop_id, search_text gin_trgm_ops);
@@ -69,3 +72,16 @@ CREATE TABLE appointments (
 );
 CREATE INDEX ON appointments (workshop_id, starts_at, id);
 CREATE INDEX ON appointments (workshop_id, customer_id);
+CREATE INDEX ON appointments (workshop_id, vehicle_id);
+
+-- The one filter behind the appointment list and its counts. A null status means not cancelled.
+CREATE FUNCTION filter_appointments(
+    workshop uuid, range_start timestamptz, range_end timestamptz,
+    only_status appointment_status, only_customer uuid
+) RETURNS SETOF appointments LANGUAGE sql STABLE AS $$
+    SELECT * FROM appointments
+    WHERE workshop_id = workshop AND starts_at >= range_start
+        AND (range_end IS NULL OR starts_at < range_end)
+        AND (status = only_status OR (only_status IS NULL AND status <> 'cancelled'))
+        AND (only_customer IS NULL OR customer_id = only_customer)
+$$;

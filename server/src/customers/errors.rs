@@ -5,4 +5,9 @@ use utoipa::ToSchema;
 #[serde(rename_all = "snake_case")]
 pub enum CustomerErrorCode {
     CustomerHasOrders,
+    CustomerAlreadyLinked,
+    VehicleHasOrders,
+    VehicleHasOpenOrder,
+    AppointmentNotBooked,
+    PhotoLimitReached,
 }

@@ -2,14 +2,15 @@ use axum::Json;
 use uuid::Uuid;
 
 use super::models::{Customer, CustomerFilter, CustomerPage, CustomerUpdate, NewCustomer};
-use super::queries;
+use super::{queries, service};
 use crate::http::{
-    ACCOUNTANT, ApiResult, EmptyBody, PageQuery, RECEPTION, Staff, ValidJson, ValidPath, ValidQuery,
+    ACCOUNTANT, ApiResult, EmptyBody, OWNER, PageQuery, RECEPTION, Staff, ValidJson, ValidPath,
+    ValidQuery,
 };
 use crate::infra::changes::ChangeSubject;
 
 #[utoipa::path(get, path = "/customers", tag = "customers", params(CustomerFilter, PageQuery),
-    responses((status = 200, description = "Customers, newest first", body = CustomerPage)))]
+    responses((status = 200, description = "Customers, most recently added or checked in first", body = CustomerPage)))]
 pub async fn list_customers(
     staff: Staff<{ RECEPTION | ACCOUNTANT }>,
     ValidQuery(filter): ValidQuery<CustomerFilter>,
@@ -27,8 +28,11 @@ pub async fn create_customer(
     staff: Staff<RECEPTION>,
     ValidJson(body): ValidJson<NewCustomer>,
 ) -> ApiResult<Json<Customer>> {
+    if body.payment_terms_days.is_some_and(|days| days > 0) {
+        staff.member.require_any_role(OWNER)?;
+    }
     let mut transaction = staff.begin().await?;
-    let customer = queries::insert_customer(&mut transaction, &staff, &body).await?;
+    let customer = service::create_customer(&mut transaction, &staff, &body).await?;
     transaction
         .commit(
             staff.build_change(ChangeSubject::Customer(customer.id)),
@@ -57,8 +61,11 @@ pub async fn update_customer(
     ValidPath(id): ValidPath<Uuid>,
     ValidJson(body): ValidJson<CustomerUpdate>,
 ) -> ApiResult<Json<Customer>> {
+    if body.payment_terms_days.is_some() {
+        staff.member.require_any_role(OWNER)?;
+    }
     let mut transaction = staff.begin().await?;
-    let customer = queries::update_customer(&mut transaction, &staff, id, body).await?;
+    let customer = service::update_customer(&mut transaction, &staff, id, body).await?;
     transaction
         .commit(staff.build_change(ChangeSubject::Customer(id)), customer)
         .await
@@ -71,7 +78,7 @@ pub async fn delete_customer(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<EmptyBody>> {
     let mut transaction = staff.begin().await?;
-    queries::delete_customer(&mut transaction, &staff, id).await?;
+    service::delete_customer(&mut transaction, &staff, id).await?;
     transaction
         .commit(
             staff.build_change(ChangeSubject::Customer(id)),

@@ -1,12 +1,16 @@
+use std::collections::HashMap;
+
 use jiff_sqlx::Timestamp;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::contact::Contact;
-use super::errors::CustomerErrorCode;
-use super::models::{Customer, CustomerFilter, CustomerPage, CustomerUpdate, NewCustomer};
-use crate::http::{ApiError, ApiResult, OrNotFound, PageQuery};
-use crate::text::build_search_pattern;
+use super::linking::list_accounts;
+use super::models::{Customer, CustomerFilter, CustomerListItem, CustomerPage};
+use crate::http::{ApiResult, OrNotFound, PageQuery};
+use crate::text::{build_search_pattern, normalize_phone, trim_optional};
+use crate::vehicles::models::Vehicle;
+use crate::vehicles::queries::list_customer_vehicles;
+use crate::workshops::address::Address;
 use crate::workshops::scope::WorkshopScope;
 
 pub async fn list_customers(
@@ -16,23 +20,43 @@ pub async fn list_customers(
     page: &PageQuery,
 ) -> ApiResult<CustomerPage> {
     let (before_time, before_id) = page.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
-    let mut items = sqlx::query_as!(
-        Customer,
-        "SELECT id, name, phone, email, locale, created_at FROM customers
+    let country = scope.workshop.country.as_deref();
+    let mut rows = sqlx::query!(
+        "SELECT id, name, phone, email, contact_search_text, active_at FROM customers
          WHERE workshop_id = $1
              AND ($2::text IS NULL OR search_text LIKE $2)
-             AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
-         ORDER BY created_at DESC, id DESC LIMIT $5",
+             AND ($3::text IS NULL OR phone = $3)
+             AND ($4::timestamptz IS NULL OR (active_at, id) < ($4, $5))
+         ORDER BY active_at DESC, id DESC LIMIT $6",
         scope.workshop.id,
         build_search_pattern(filter.q.as_deref()),
+        trim_optional(filter.phone.as_deref()).map(|phone| normalize_phone(phone, country)),
         before_time,
         before_id,
         page.get_fetch_limit(),
     )
-    .fetch_all(connection)
+    .fetch_all(&mut *connection)
     .await?;
-    let next_cursor = page.truncate_rows(&mut items, |customer| (customer.created_at, customer.id));
-    Ok(CustomerPage { items, next_cursor })
+    let next_cursor = page.truncate_rows(&mut rows, |row| (row.active_at, row.id));
+
+    let customer_ids: Vec<Uuid> = rows.iter().map(|row| row.id).collect();
+    let mut vehicles_by_customer: HashMap<Uuid, Vec<Vehicle>> = HashMap::new();
+    for vehicle in list_customer_vehicles(connection, scope, &customer_ids).await? {
+        let vehicles = vehicles_by_customer.entry(vehicle.customer_id).or_default();
+        vehicles.push(vehicle);
+    }
+    let items = rows.into_iter().map(|row| CustomerListItem {
+        id: row.id,
+        name: row.name,
+        phone: row.phone,
+        email: row.email,
+        search_text: row.contact_search_text,
+        vehicles: vehicles_by_customer.remove(&row.id).unwrap_or_default(),
+    });
+    Ok(CustomerPage {
+        items: items.collect(),
+        next_cursor,
+    })
 }
 
 pub async fn load_customer(
@@ -40,18 +64,52 @@ pub async fn load_customer(
     scope: &WorkshopScope,
     id: Uuid,
 ) -> ApiResult<Customer> {
-    sqlx::query_as!(
-        Customer,
-        "SELECT id, name, phone, email, locale, created_at FROM customers
-         WHERE workshop_id = $1 AND id = $2",
+    let row = sqlx::query!(
+        r#"SELECT name, phone, email, locale, tax_number, building_number, street, district, city,
+               postal_code, payment_terms_days, linked_user_id, created_at, last_visit_at,
+               EXISTS (SELECT FROM work_orders WHERE workshop_id = $1 AND customer_id = $2)
+               OR EXISTS (
+                   SELECT FROM vehicles v
+                   JOIN work_orders o ON (o.workshop_id, o.vehicle_id) = (v.workshop_id, v.id)
+                   WHERE v.workshop_id = $1 AND v.customer_id = $2
+               ) AS "has_orders!"
+           FROM customers WHERE workshop_id = $1 AND id = $2"#,
         scope.workshop.id,
         id,
     )
-    .fetch_optional(connection)
+    .fetch_optional(&mut *connection)
     .await?
-    .or_not_found("customer")
+    .or_not_found("customer")?;
+    let (mut linked_accounts, unconfirmed_accounts): (Vec<_>, Vec<_>) =
+        list_accounts(connection, scope, id)
+            .await?
+            .into_iter()
+            .partition(|account| Some(account.user_id) == row.linked_user_id);
+    Ok(Customer {
+        id,
+        name: row.name,
+        phone: row.phone,
+        email: row.email,
+        locale: row.locale,
+        tax_number: row.tax_number,
+        address: Address {
+            building_number: row.building_number,
+            street: row.street,
+            district: row.district,
+            city: row.city,
+            postal_code: row.postal_code,
+        },
+        payment_terms_days: row.payment_terms_days,
+        created_at: row.created_at,
+        last_visit_at: row.last_visit_at,
+        has_orders: row.has_orders,
+        vehicles: list_customer_vehicles(connection, scope, &[id]).await?,
+        linked_account: linked_accounts.pop(),
+        unconfirmed_accounts,
+    })
 }
 
+/// A transaction that also locks a vehicle locks the vehicle first.
 pub async fn lock_customer(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
@@ -68,79 +126,39 @@ pub async fn lock_customer(
     Ok(())
 }
 
-pub async fn insert_customer(
+/// Moves the customer to the top of the list, whose first page the app keeps for offline check-in.
+pub async fn record_visit(
     connection: &mut PgConnection,
-    scope: &WorkshopScope,
-    customer: &NewCustomer,
-) -> ApiResult<Customer> {
-    let id = customer.id.unwrap_or_else(Uuid::now_v7);
-    let (phone, email) = (customer.phone.as_deref(), customer.email.as_deref());
-    let contact = Contact::new(&scope.workshop, &customer.name, phone, email);
-    sqlx::query!(
-        "INSERT INTO customers
-             (id, workshop_id, name, phone, email, contact_search_text, locale, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING",
-        id,
-        scope.workshop.id,
-        contact.name,
-        contact.phone,
-        contact.email,
-        contact.build_search_text(),
-        customer.locale.unwrap_or(scope.workshop.locale),
-        scope.now,
-    )
-    .execute(&mut *connection)
-    .await?;
-    load_customer(connection, scope, id).await
-}
-
-pub async fn update_customer(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
     id: Uuid,
-    update: CustomerUpdate,
-) -> ApiResult<Customer> {
-    lock_customer(connection, scope, id).await?;
-    let current = load_customer(connection, scope, id).await?;
-    let contact = Contact::new(
-        &scope.workshop,
-        &update.name.unwrap_or(current.name),
-        update.phone.unwrap_or(current.phone).as_deref(),
-        update.email.unwrap_or(current.email).as_deref(),
-    );
+    visited_at: Timestamp,
+) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE customers SET name = $2, phone = $3, email = $4, contact_search_text = $5, locale = $6
-         WHERE id = $1",
+        "UPDATE customers SET last_visit_at = greatest(last_visit_at, $2) WHERE id = $1",
         id,
-        contact.name,
-        contact.phone,
-        contact.email,
-        contact.build_search_text(),
-        update.locale.unwrap_or(current.locale),
+        visited_at,
     )
-    .execute(&mut *connection)
+    .execute(connection)
     .await?;
-    load_customer(connection, scope, id).await
+    Ok(())
 }
 
-/// Deletes the customer with their vehicles and appointments, unless an order refers to them.
-pub async fn delete_customer(
+/// Copies the search text of the customer's vehicles, so that one index finds a customer by plate.
+pub async fn refresh_vehicle_search_text(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,
 ) -> ApiResult<()> {
+    // Locking in a statement of its own lets the update see a concurrent writer's vehicle.
     lock_customer(connection, scope, id).await?;
-    match sqlx::query!("DELETE FROM customers WHERE id = $1", id)
-        .execute(connection)
-        .await
-    {
-        Err(sqlx::Error::Database(error)) if error.is_foreign_key_violation() => {
-            let message = format!("customer {id} or one of their vehicles has work orders");
-            Err(ApiError::conflict(
-                CustomerErrorCode::CustomerHasOrders,
-                message,
-            ))
-        }
-        result => Ok(result.map(drop)?),
-    }
+    sqlx::query!(
+        "UPDATE customers SET vehicle_search_text = (
+             SELECT coalesce(string_agg(search_text, ' '), '') FROM vehicles
+             WHERE workshop_id = $1 AND customer_id = $2)
+         WHERE id = $2",
+        scope.workshop.id,
+        id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
