@@ -90,3 +90,10 @@ FROM supplier_orders o
 JOIN supplier_order_lines l ON (l.workshop_id, l.supplier_order_id) = (o.workshop_id, o.id)
 WHERE o.status = 'ordered'
 GROUP BY o.workshop_id, l.part_id;
+
+-- A line's receipts at their own costs, plus what is still expected at the ordered cost.
+CREATE FUNCTION calculate_supplier_line_total(
+    l supplier_order_lines, status supplier_order_status, minor_units int
+) RETURNS numeric LANGUAGE sql IMMUTABLE
+RETURN l.received_amount
+    + CASE WHEN status = 'received' THEN 0 ELSE round((l.qty - l.received_qty) * l.cost, minor_units) END;

@@ -39,3 +39,8 @@ CREATE TABLE payroll_entries (
     UNIQUE (workshop_id, month, membership_id),
     FOREIGN KEY (workshop_id, membership_id) REFERENCES memberships (workshop_id, id)
 );
+
+-- The one definition of the payroll list's filter, for its rows and its totals.
+CREATE FUNCTION matches_payroll_filter(e payroll_entries, month text, is_unpaid boolean)
+RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN e.month = month AND (NOT is_unpaid OR e.paid_at IS NULL);

@@ -4,5 +4,6 @@ use utoipa::ToSchema;
 #[derive(Clone, Copy, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum ExpenseErrorCode {
+    SupplierBillPaid,
     PayrollEntryPaid,
 }
