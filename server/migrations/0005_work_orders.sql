@@ -48,6 +48,8 @@ CREATE INDEX ON work_orders (workshop_id, stage, number DESC);
 CREATE INDEX ON work_orders (workshop_id, number DESC) WHERE closed_at IS NULL;
 CREATE INDEX ON work_orders (workshop_id, closed_at) WHERE stage = 'delivered';
 CREATE INDEX ON work_orders (workshop_id, number DESC) WHERE stage = 'delivered' AND NOT has_invoice;
+CREATE INDEX ON work_orders (workshop_id, technician_id, inspection_finished_at)
+    WHERE inspection_finished_at IS NOT NULL;
 CREATE INDEX ON work_orders (workshop_id, customer_id, number DESC);
 CREATE INDEX ON work_orders (workshop_id, vehicle_id, number DESC);
 
@@ -103,6 +105,8 @@ CREATE TABLE checklist_items (
     name text NOT NULL,
     name_ar text,
     position int NOT NULL,
+    -- A removed item is kept, because a rating of it may still be queued on a device.
+    archived_at timestamptz,
     UNIQUE (workshop_id, id)
 );
 

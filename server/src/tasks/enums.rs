@@ -10,3 +10,11 @@ pub enum TaskStatus {
     Done,
     Cancelled,
 }
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "assignment_kind", rename_all = "snake_case")]
+pub enum AssignmentKind {
+    Inspection,
+    Task,
+}

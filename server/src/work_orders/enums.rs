@@ -51,3 +51,41 @@ pub enum WorkOrderEventKind {
     PaymentReversed,
     HandoverOverridden,
 }
+
+/// A named list of work orders that a home number opens.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "work_order_view", rename_all = "snake_case")]
+pub enum WorkOrderView {
+    Open,
+    DeliveredToday,
+    /// Past the promised time and not ready.
+    Late,
+    /// The latest estimate expired, or left the order with nothing approved.
+    StalledEstimate,
+    UnassignedTasks,
+    ReadyToInvoice,
+    DeliveredWithoutInvoice,
+}
+
+/// The outcome of an order's newest estimate that is not a draft.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "estimate_state", rename_all = "snake_case")]
+pub enum EstimateState {
+    Awaiting,
+    Approved,
+    Declined,
+    Expired,
+    Withdrawn,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum PaymentState {
+    NotInvoiced,
+    Unpaid,
+    /// Invoiced to a customer with payment terms, who may take the vehicle before paying.
+    OnTerms,
+    Paid,
+}

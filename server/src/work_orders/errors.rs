@@ -6,4 +6,12 @@ use utoipa::ToSchema;
 pub enum WorkOrderErrorCode {
     InvalidStage,
     WorkOrderClosed,
+    WorkOrderInvoiced,
+    HandoverNeedsInvoice,
+    HandoverNeedsPayment,
+    NotATechnician,
+    InvalidTaskStatus,
+    TaskIsBilled,
+    InspectionEmpty,
+    TooManyInspectionItems,
 }

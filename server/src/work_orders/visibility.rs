@@ -2,8 +2,36 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use crate::http::staff::Member;
-use crate::http::{ApiError, ApiResult};
+use crate::http::{ACCOUNTANT, ApiError, ApiResult, RECEPTION};
 use crate::workshops::scope::WorkshopScope;
+
+/// The roles that see every order, with its customer and amounts.
+pub const OFFICE_ROLES: u8 = RECEPTION | ACCOUNTANT;
+
+/// Decides how much of an order a response holds.
+#[derive(Clone, Copy)]
+pub enum Audience {
+    Office,
+    /// The technician with this membership id.
+    Technician(Uuid),
+}
+
+impl Audience {
+    pub fn from_member(member: &Member) -> Self {
+        if member.has_any_role(OFFICE_ROLES) {
+            Self::Office
+        } else {
+            Self::Technician(member.id)
+        }
+    }
+
+    pub fn get_technician_id(self) -> Option<Uuid> {
+        match self {
+            Self::Office => None,
+            Self::Technician(membership_id) => Some(membership_id),
+        }
+    }
+}
 
 /// Gives 404 unless the order is in the workshop and `member` may work on it: they hold a role in
 /// `unrestricted_roles`, or are the technician of the order or of one of its tasks.
