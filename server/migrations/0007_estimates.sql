@@ -22,6 +22,8 @@ CREATE TABLE estimates (
     signer_name text,
     signature_png bytea,
     recorded_by_user_id uuid REFERENCES users,
+    -- Set on a line that staff recorded as approved after a void. No customer answered it.
+    correction_reason text,
     line_count int,
     approved_line_count int,
     created_at timestamptz NOT NULL,
@@ -34,6 +36,14 @@ CREATE UNIQUE INDEX ON estimates (workshop_id, work_order_id) WHERE status = 'se
 CREATE UNIQUE INDEX ON estimates (workshop_id, work_order_id) WHERE status = 'draft';
 CREATE INDEX ON estimates (workshop_id, responded_at) INCLUDE (line_count, approved_line_count)
     WHERE status = 'responded';
+
+-- The tokens that a resend invalidated, so that their links can say why they stopped working.
+CREATE TABLE replaced_approval_tokens (
+    token text PRIMARY KEY,
+    workshop_id uuid NOT NULL,
+    estimate_id uuid NOT NULL,
+    FOREIGN KEY (workshop_id, estimate_id) REFERENCES estimates (workshop_id, id)
+);
 
 CREATE TABLE estimate_lines (
     id uuid PRIMARY KEY,
@@ -67,6 +77,14 @@ SELECT l.id, l.workshop_id, e.work_order_id, e.version, e.tax_rate AS approved_t
 FROM estimate_lines l
 JOIN estimates e ON (e.workshop_id, e.id) = (l.workshop_id, l.estimate_id)
 WHERE e.status = 'responded' AND l.decision = 'approved' AND l.withdrawn_at IS NULL;
+
+-- The orders that each account may see as a customer. An order appears once per account.
+CREATE VIEW portal_work_orders AS
+SELECT c.linked_user_id AS user_id, o.workshop_id, o.id AS work_order_id
+FROM customers c
+JOIN work_orders o ON (o.workshop_id, o.customer_id) = (c.workshop_id, c.id)
+UNION
+SELECT user_id, workshop_id, work_order_id FROM work_order_access;
 
 CREATE TABLE service_packages (
     id uuid PRIMARY KEY,

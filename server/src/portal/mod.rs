@@ -1,3 +1,5 @@
+pub mod workshops;
+
 use crate::router::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {

@@ -1,1 +1,115 @@
+//! Builders of drafts, sent estimates and approved work.
 
+use serde_json::{Value, json};
+
+use super::check_in::create_test_order;
+use super::{ApiClient, get_id};
+
+pub struct SentEstimate {
+    pub order: Value,
+    /// The draft as it was saved, with `id` and `lines`.
+    pub estimate: Value,
+    pub token: String,
+}
+
+/// Builds one taxable labour line with a quantity of 1.
+pub fn build_labour_line(description: &str, unit_price: &str) -> Value {
+    json!({
+        "kind": "labour", "description": description, "qty": "1", "unit_price": unit_price,
+        "taxable": true,
+    })
+}
+
+/// Builds one taxable line of the stock part `part`.
+pub fn build_part_line(part: &Value, qty: &str, unit_price: &str) -> Value {
+    json!({
+        "kind": "part", "part_id": part["id"], "description": part["name"], "qty": qty,
+        "unit_price": unit_price, "taxable": true,
+    })
+}
+
+pub fn build_estimates_path(order: &Value) -> String {
+    format!("/work-orders/{}/estimates", get_id(order))
+}
+
+pub async fn save_draft(client: &ApiClient, order: &Value, lines: Value) -> Value {
+    let body = json!({ "lines": lines });
+    client
+        .post(build_estimates_path(order), body)
+        .await
+        .expect_ok()
+}
+
+/// Saves `lines` as an estimate of `order` and sends it without an email.
+pub async fn send_estimate(client: &ApiClient, order: &Value, lines: Value) -> SentEstimate {
+    let estimate = save_draft(client, order, lines).await;
+    let path = format!("{}/{}/send", build_estimates_path(order), get_id(&estimate));
+    let link = client
+        .post(path, json!({ "send_email": false }))
+        .await
+        .expect_ok();
+    let token = link["token"].as_str().unwrap().to_owned();
+    SentEstimate {
+        order: order.clone(),
+        estimate,
+        token,
+    }
+}
+
+/// Checks in a vehicle and sends an estimate of two labour lines, of 100.00 and 200.00.
+pub async fn create_sent_estimate(client: &ApiClient) -> SentEstimate {
+    let lines = json!([
+        build_labour_line("Wheel alignment", "100"),
+        build_labour_line("Replace brake pads", "200"),
+    ]);
+    send_estimate(client, &create_test_order(client).await, lines).await
+}
+
+/// Sends `lines` as an estimate of `order` and approves them all. Returns the answered estimate.
+pub async fn approve_lines(client: &ApiClient, order: &Value, lines: Value) -> Value {
+    let indexes: Vec<usize> = (0..lines.as_array().unwrap().len()).collect();
+    send_estimate(client, order, lines)
+        .await
+        .respond(client, &indexes)
+        .await
+}
+
+/// Checks in a vehicle and approves `lines` for it. Returns the order as it was checked in.
+pub async fn create_approved_order(client: &ApiClient, lines: Value) -> Value {
+    let order = create_test_order(client).await;
+    approve_lines(client, &order, lines).await;
+    order
+}
+
+impl SentEstimate {
+    /// Returns the path of a staff action, such as `send` or `withdraw`.
+    pub fn build_staff_path(&self, action: &str) -> String {
+        format!(
+            "{}/{}/{action}",
+            build_estimates_path(&self.order),
+            get_id(&self.estimate)
+        )
+    }
+
+    /// Returns the path of the link's JSON, followed by `suffix`, such as `/respond`.
+    pub fn build_token_path(&self, suffix: &str) -> String {
+        format!("/estimates/{}{suffix}", self.token)
+    }
+
+    /// Builds an answer that approves the lines at `line_indexes`.
+    pub fn build_response(&self, line_indexes: &[usize]) -> Value {
+        let ids: Vec<&Value> = line_indexes
+            .iter()
+            .map(|index| &self.estimate["lines"][index]["id"])
+            .collect();
+        json!({ "signer_name": "Faisal", "approved_line_ids": ids })
+    }
+
+    pub async fn respond(&self, client: &ApiClient, line_indexes: &[usize]) -> Value {
+        let path = self.build_token_path("/respond");
+        client
+            .post(path, self.build_response(line_indexes))
+            .await
+            .expect_ok()
+    }
+}

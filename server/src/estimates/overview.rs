@@ -1,0 +1,115 @@
+//! Everything that the estimate screens show for one order, in one response.
+
+use axum::Json;
+use serde::Serialize;
+use sqlx::PgConnection;
+use sqlx::types::Json as JsonColumn;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::corrections::is_correction_allowed;
+use super::models::Estimate;
+use super::queries::list_order_estimates;
+use super::sending::build_approval_url;
+use crate::accounts::enums::Locale;
+use crate::http::{ACCOUNTANT, ApiResult, OrNotFound, RECEPTION, Staff, ValidPath};
+use crate::inspections::enums::InspectionRating;
+use crate::vehicles::summary::VehicleSummary;
+use crate::work_orders::enums::Stage;
+use crate::workshops::scope::WorkshopScope;
+
+#[derive(Serialize, ToSchema)]
+pub struct EstimateOverview {
+    pub work_order_number: i32,
+    pub stage: Stage,
+    pub technician_id: Option<Uuid>,
+    pub has_invoice: bool,
+    /// Whether the order is delivered and its invoice void, so that it takes a corrected line.
+    pub is_correction_allowed: bool,
+    pub customer: EstimateCustomer,
+    pub vehicle: VehicleSummary,
+    /// The link that awaits an answer. Only reception receives it, since it can approve work.
+    pub approval_url: Option<String>,
+    /// The inspection items that are not rated ok, urgent ones first.
+    pub findings: Vec<InspectionFinding>,
+    /// Every version, newest first.
+    pub items: Vec<Estimate>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct EstimateCustomer {
+    pub name: String,
+    pub email: Option<String>,
+    pub locale: Locale,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct InspectionFinding {
+    pub id: Uuid,
+    pub name: String,
+    pub name_ar: Option<String>,
+    pub rating: InspectionRating,
+    pub note: Option<String>,
+}
+
+#[utoipa::path(get, path = "/work-orders/{id}/estimates", tag = "estimates",
+    params(("id" = Uuid, Path)),
+    responses((status = 200, description = "The order's estimates", body = EstimateOverview)))]
+pub async fn list_estimates(
+    staff: Staff<{ RECEPTION | ACCOUNTANT }>,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Json<EstimateOverview>> {
+    let mut connection = staff.acquire_connection().await?;
+    let order = sqlx::query!(
+        r#"SELECT o.number, o.stage, o.technician_id, o.has_invoice, c.name, c.email, c.locale,
+               build_vehicle_summary(v) AS "vehicle!: JsonColumn<VehicleSummary>",
+               (SELECT token FROM estimates e
+                WHERE e.workshop_id = $1 AND e.work_order_id = $2 AND e.status = 'sent'
+                    AND e.expires_at > $3) AS token
+           FROM work_orders o
+           JOIN customers c ON c.id = o.customer_id
+           JOIN vehicles v ON v.id = o.vehicle_id
+           WHERE o.workshop_id = $1 AND o.id = $2"#,
+        staff.workshop.id,
+        id,
+        staff.now,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .or_not_found("work order")?;
+    let token = order.token.filter(|_| staff.member.has_any_role(RECEPTION));
+
+    Ok(Json(EstimateOverview {
+        work_order_number: order.number,
+        stage: order.stage,
+        technician_id: order.technician_id,
+        has_invoice: order.has_invoice,
+        is_correction_allowed: is_correction_allowed(&mut connection, &staff, id).await?,
+        customer: EstimateCustomer {
+            name: order.name,
+            email: order.email,
+            locale: order.locale,
+        },
+        vehicle: order.vehicle.0,
+        approval_url: token.map(|token| build_approval_url(&staff.user.state.settings, &token)),
+        findings: list_findings(&mut connection, &staff, id).await?,
+        items: list_order_estimates(&mut connection, &staff, id).await?,
+    }))
+}
+
+async fn list_findings(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    work_order_id: Uuid,
+) -> sqlx::Result<Vec<InspectionFinding>> {
+    sqlx::query_as!(
+        InspectionFinding,
+        "SELECT id, name, name_ar, rating, note FROM inspection_items
+         WHERE workshop_id = $1 AND work_order_id = $2 AND rating <> 'ok'
+         ORDER BY rating DESC, position",
+        scope.workshop.id,
+        work_order_id,
+    )
+    .fetch_all(connection)
+    .await
+}
