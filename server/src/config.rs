@@ -27,6 +27,8 @@ pub struct Settings {
     pub jwt_secret: String,
     pub public_url: Url,
     pub media_quota_bytes: i64,
+    /// How many reverse proxies in front of the server append to `X-Forwarded-For`.
+    pub trusted_proxy_count: usize,
 }
 
 impl Config {
@@ -51,6 +53,7 @@ impl Settings {
             jwt_secret,
             public_url,
             media_quota_bytes: DEFAULT_MEDIA_QUOTA_BYTES,
+            trusted_proxy_count: 0,
         }
     }
 
@@ -63,6 +66,7 @@ impl Settings {
         if let Some(media_quota_bytes) = read_optional("MEDIA_QUOTA_BYTES")? {
             settings.media_quota_bytes = media_quota_bytes;
         }
+        settings.trusted_proxy_count = read_optional("TRUSTED_PROXY_COUNT")?.unwrap_or_default();
         Ok(settings)
     }
 

@@ -16,9 +16,12 @@ pub struct NewUser {
     pub password_hash: Option<String>,
 }
 
-pub struct UserCredentials {
+pub struct User {
     pub id: Uuid,
+    pub email: String,
+    pub locale: Locale,
     pub password_hash: Option<String>,
+    pub email_verified_at: Option<Timestamp>,
 }
 
 /// Returns `None` when `user.email` already has an account.
@@ -45,13 +48,24 @@ pub async fn insert_user(
 pub async fn find_user_by_email(
     executor: impl PgExecutor<'_>,
     email: &str,
-) -> sqlx::Result<Option<UserCredentials>> {
+) -> sqlx::Result<Option<User>> {
     sqlx::query_as!(
-        UserCredentials,
-        "SELECT id, password_hash FROM users WHERE email = $1",
+        User,
+        "SELECT id, email, locale, password_hash, email_verified_at FROM users
+         WHERE email = $1 AND deleted_at IS NULL",
         email
     )
     .fetch_optional(executor)
+    .await
+}
+
+pub async fn load_user(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<User> {
+    sqlx::query_as!(
+        User,
+        "SELECT id, email, locale, password_hash, email_verified_at FROM users WHERE id = $1",
+        id
+    )
+    .fetch_one(executor)
     .await
 }
 

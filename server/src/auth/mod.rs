@@ -1,6 +1,8 @@
 //! Registration, sign-in and sessions.
 
 pub mod access_tokens;
+pub mod attempt_limits;
+pub mod client_address;
 mod handlers;
 pub mod models;
 pub mod passwords;

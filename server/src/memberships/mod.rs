@@ -2,8 +2,10 @@
 
 pub mod enums;
 mod handlers;
+mod joining;
 pub mod models;
 pub mod queries;
+pub mod service;
 
 use utoipa_axum::routes;
 
@@ -11,6 +13,11 @@ use crate::router::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
-        .routes(routes!(handlers::join_workshop))
-        .routes(routes!(handlers::update_membership))
+        .routes(routes!(handlers::join_workshop, handlers::list_memberships))
+        .routes(routes!(
+            handlers::get_membership,
+            handlers::update_membership
+        ))
+        .routes(routes!(handlers::withdraw_join_request))
+        .routes(routes!(handlers::list_technicians))
 }

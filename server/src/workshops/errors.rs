@@ -7,4 +7,7 @@ pub enum WorkshopErrorCode {
     InvalidJoinCode,
     AlreadyMember,
     LastOwner,
+    MembershipRemoved,
+    MembershipNotPending,
+    CurrencyLocked,
 }
