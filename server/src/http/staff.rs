@@ -14,7 +14,7 @@ use crate::memberships::enums::{MembershipStatus, Role};
 use crate::state::AppState;
 use crate::workshops::scope::{WorkshopScope, load_workshop_context};
 
-pub(super) const WORKSHOP_ID_HEADER: &str = "x-workshop-id";
+pub const WORKSHOP_ID_HEADER: &str = "x-workshop-id";
 
 pub const OWNER: u8 = 1 << Role::Owner as u8;
 pub const RECEPTION: u8 = 1 << Role::Reception as u8;

@@ -6,6 +6,7 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 use super::background_jobs::{BackgroundJob, enqueue_job};
 use super::clock::add_duration;
 use crate::media::cleanup::delete_unattached_media;
+use crate::notifications::delete_expired_notifications;
 use crate::state::AppState;
 
 const HOURLY_SCHEDULE: &str = "0 17 * * * *";
@@ -51,5 +52,6 @@ pub async fn delete_expired_records(state: &AppState) -> anyhow::Result<()> {
     )
     .execute(pool)
     .await?;
+    delete_expired_notifications(pool, now).await?;
     delete_unattached_media(state).await
 }

@@ -5,6 +5,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::enums::{Stage, WorkOrderEventKind};
+use crate::notifications::notify_work_order_event;
 use crate::workshops::scope::WorkshopScope;
 
 /// What an event is about. It holds no amount, because technicians read the history.
@@ -44,7 +45,7 @@ pub async fn record_event(
         details.reason,
         scope.clamp_occurred_at(details.occurred_at),
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
-    Ok(())
+    notify_work_order_event(connection, scope, work_order_id, kind, &details).await
 }
