@@ -54,6 +54,7 @@ export * from './sheets/ConfirmSheet';
 export * from './sheets/PickerSheet';
 export * from './sheets/Sheet';
 export * from './sheets/useDisclosure';
+export * from './sheets/useRecordDisclosure';
 export * from './vehicle/LicensePlate';
 export * from './vehicle/VehicleOutline';
 export type { HeaderAction } from './screen/HeaderActions';

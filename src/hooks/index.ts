@@ -1,4 +1,5 @@
 export * from './session';
+export * from './useCurrencyFormat';
 export * from './useFormatters';
 export * from './usePagedQuery';
 export * from './usePhotos';
