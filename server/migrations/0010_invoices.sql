@@ -26,6 +26,10 @@ CREATE TABLE invoices (
     balance numeric(15, 3) NOT NULL GENERATED ALWAYS AS (
         CASE WHEN status IN ('unpaid', 'partial') THEN total - prepaid - paid ELSE 0 END
     ) STORED,
+    -- What the document adds to the customer's account: signed, and net of prepayments.
+    billed_amount numeric(15, 3) NOT NULL GENERATED ALWAYS AS (
+        CASE WHEN kind = 'credit_note' THEN prepaid - total ELSE total - prepaid END
+    ) STORED,
     -- What the document adds to reports: signed, and net of what prepayments already reported.
     reported_revenue numeric(15, 3) NOT NULL,
     reported_tax numeric(15, 3) NOT NULL,
@@ -42,19 +46,47 @@ CREATE TABLE invoices (
     FOREIGN KEY (workshop_id, work_order_id) REFERENCES work_orders (workshop_id, id),
     FOREIGN KEY (workshop_id, customer_id) REFERENCES customers (workshop_id, id),
     FOREIGN KEY (workshop_id, original_invoice_id) REFERENCES invoices (workshop_id, id),
-    CHECK ((kind = 'credit_note') = (original_invoice_id IS NOT NULL))
-);
+    CHECK ((kind = 'credit_note') = (original_invoice_id IS NOT NULL)),
+    CHECK (kind = 'final' OR status IN ('paid', 'void'))
+-- Moves the snapshot and the XML out of the row, which keeps lists and sums on few pages.
+) WITH (toast_tuple_target = 512);
 CREATE UNIQUE INDEX ON invoices (workshop_id, work_order_id) WHERE kind = 'final' AND status <> 'void';
 CREATE INDEX ON invoices (workshop_id, work_order_id);
 CREATE INDEX ON invoices (workshop_id, customer_id, sequence_number DESC);
 CREATE INDEX ON invoices (workshop_id, due_date) INCLUDE (balance)
     WHERE status IN ('unpaid', 'partial');
+CREATE INDEX ON invoices (workshop_id, sequence_number) WHERE status IN ('unpaid', 'partial');
+CREATE INDEX ON invoices (workshop_id, sequence_number) WHERE status = 'void';
+CREATE INDEX ON invoices (workshop_id, kind, sequence_number) WHERE kind <> 'final';
 CREATE INDEX ON invoices (workshop_id, issued_at)
     INCLUDE (kind, total, reported_revenue, reported_tax, reported_parts_revenue);
 
+-- The filter of the invoice list and of every figure that opens it. A null argument matches all.
+CREATE FUNCTION filter_invoices(
+    _workshop_id uuid, _is_open boolean, _due_from date, _due_to date, _status invoice_status,
+    _kind invoice_kind, _start timestamptz, _end timestamptz, _customer_id uuid,
+    _work_order_id uuid, _search_pattern text, _search_number int
+) RETURNS SETOF invoices LANGUAGE sql STABLE AS $$
+    SELECT * FROM invoices
+    WHERE workshop_id = _workshop_id
+        AND (NOT _is_open OR status IN ('unpaid', 'partial'))
+        AND (_due_from IS NULL OR due_date >= _due_from)
+        AND (_due_to IS NULL OR due_date <= _due_to)
+        AND (_status IS NULL OR (status = _status AND kind <> 'credit_note'))
+        AND (_kind IS NULL OR kind = _kind)
+        AND (_start IS NULL OR issued_at >= _start)
+        AND (_end IS NULL OR issued_at < _end)
+        AND (_customer_id IS NULL OR customer_id = _customer_id)
+        AND (_work_order_id IS NULL OR work_order_id = _work_order_id)
+        AND (_search_pattern IS NULL OR sequence_number = _search_number OR customer_id = ANY (ARRAY(
+            SELECT id FROM customers
+            WHERE workshop_id = _workshop_id AND search_text LIKE _search_pattern)))
+$$;
+
 CREATE FUNCTION reject_invoice_change() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-    mutable_columns text[] := ARRAY['paid', 'balance', 'status'];
+    -- Generated columns are listed because a BEFORE trigger sees them as null.
+    mutable_columns text[] := ARRAY['paid', 'balance', 'billed_amount', 'status'];
 BEGIN
     IF to_jsonb(NEW) - mutable_columns <> to_jsonb(OLD) - mutable_columns THEN
         RAISE EXCEPTION 'only paid and status of invoice % can change', OLD.number;
@@ -90,3 +122,14 @@ CREATE INDEX ON payments (workshop_id, invoice_id);
 CREATE INDEX ON payments (workshop_id, received_at, id) INCLUDE (amount, method);
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON payments
     FOR EACH ROW EXECUTE FUNCTION reject_row_change();
+
+-- The filter of the payment list and of every figure that opens it. A null argument matches all.
+CREATE FUNCTION filter_payments(
+    _workshop_id uuid, _start timestamptz, _end timestamptz, _method payment_method
+) RETURNS SETOF payments LANGUAGE sql STABLE AS $$
+    SELECT * FROM payments
+    WHERE workshop_id = _workshop_id
+        AND (_start IS NULL OR received_at >= _start)
+        AND (_end IS NULL OR received_at < _end)
+        AND (_method IS NULL OR method = _method)
+$$;

@@ -1,7 +1,20 @@
+//! Payments, and the reversals and refunds that undo them.
+
 pub mod enums;
+mod handlers;
+pub mod ledger;
+pub mod lists;
+pub mod models;
+mod service;
+
+use utoipa_axum::routes;
 
 use crate::router::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
+        .routes(routes!(handlers::record_payment))
+        .routes(routes!(handlers::record_customer_payment))
+        .routes(routes!(handlers::reverse_payment))
+        .routes(routes!(handlers::list_payments))
 }
