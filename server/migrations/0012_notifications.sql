@@ -27,12 +27,3 @@ CREATE INDEX ON notifications (inbox_id, sequence DESC);
 CREATE INDEX ON notifications (inbox_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (workshop_id, work_order_id);
 CREATE INDEX ON notifications (workshop_id, membership_id) WHERE membership_id IS NOT NULL;
-
--- The accounts that follow an order as its customer: the linked one, and those that opened its link.
-CREATE FUNCTION list_order_customer_users(uuid, uuid) RETURNS TABLE (user_id uuid)
-LANGUAGE sql STABLE AS $$
-    SELECT c.linked_user_id FROM work_orders o JOIN customers c ON c.id = o.customer_id
-    WHERE o.workshop_id = $1 AND o.id = $2 AND c.linked_user_id IS NOT NULL
-    UNION
-    SELECT a.user_id FROM work_order_access a WHERE a.workshop_id = $1 AND a.work_order_id = $2
-$$;

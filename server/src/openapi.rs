@@ -6,11 +6,13 @@ use utoipa::openapi::{Content, Ref, ResponseBuilder};
 
 use crate::http::error::ErrorBody;
 use crate::router::build_api_routes;
+use crate::work_orders::WorkOrderView;
 
 #[derive(OpenApi)]
 #[openapi(
     info(title = "Miftah API", description = "The API of the Miftah workshop app."),
-    components(schemas(ErrorBody)),
+    // An enum that only query parameters use is not collected from the routes.
+    components(schemas(ErrorBody, WorkOrderView)),
     security(("access_token" = [], "workshop_id" = []))
 )]
 struct BaseDocument;

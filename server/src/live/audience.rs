@@ -99,7 +99,10 @@ async fn load_order_links(
         r#"WITH events AS (
                SELECT id, kind, membership_id FROM work_order_events
                WHERE workshop_id = $1 AND work_order_id = $2)
-           SELECT ARRAY(SELECT user_id FROM list_order_customer_users($1, $2)) AS "customers!",
+           SELECT ARRAY(
+                   SELECT user_id FROM portal_work_orders
+                   WHERE workshop_id = $1 AND work_order_id = $2 AND user_id IS NOT NULL
+               ) AS "customers!",
                array_remove(ARRAY(
                    SELECT technician_id FROM work_orders WHERE workshop_id = $1 AND id = $2
                    UNION SELECT technician_id FROM tasks WHERE workshop_id = $1 AND work_order_id = $2

@@ -31,7 +31,8 @@ pub async fn notify_work_order_event(
                      AND NOT EXISTS (SELECT FROM members WHERE roles && $8))
                  OR ($9 AND m.id = coalesce($10, (SELECT technician_id FROM work_orders WHERE id = $2)))
              UNION
-             SELECT user_id, user_id FROM list_order_customer_users($1, $2) WHERE $11
+             SELECT user_id, user_id FROM portal_work_orders
+             WHERE $11 AND workshop_id = $1 AND work_order_id = $2 AND user_id IS NOT NULL
          )
          INSERT INTO notifications (workshop_id, inbox_id, kind, work_order_id, subject, subject_ar, created_at)
          SELECT $1, r.inbox_id, $3, $2, $4, $5, $6 FROM recipients r

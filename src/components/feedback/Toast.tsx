@@ -30,7 +30,11 @@ function Toast({ title, kind }: { title?: string; kind: ToastKind }): ReactEleme
 }
 
 /** An open sheet covers the toast, so a sheet shows its own errors in a `Notice`. */
-export function showToast(message: string, kind: ToastKind = 'success'): void {
+export function showToast(
+  message: string,
+  kind: ToastKind = 'success',
+  onPress?: () => void,
+): void {
   AccessibilityInfo.announceForAccessibility(message);
   Notifier.showNotification({
     title: message,
@@ -38,6 +42,7 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
     componentProps: { kind },
     duration: TOAST_KINDS[kind].durationMs,
     queueMode: 'reset',
+    onPress,
     // A confirmation must not block the header buttons under it.
     containerStyle: kind === 'success' ? { pointerEvents: 'none' } : undefined,
   });
