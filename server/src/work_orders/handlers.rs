@@ -1,12 +1,18 @@
 use axum::Json;
 use uuid::Uuid;
 
+use super::closing::{self, Cancellation, Handover};
+use super::counts::{self, StageCounts};
+use super::detail::{WorkOrderDetail, load_work_order};
+use super::editing::{self, WorkOrderUpdate};
 use super::history::{self, WorkOrderEventPage};
-use super::listing::{self, StageCounts, WorkOrderFilter, WorkOrderPage};
+use super::listing::{self, WorkOrderFilter, WorkOrderPage};
+use super::locking::lock_work_order;
 use super::notes::{self, NewWorkOrderNote, WorkOrderNote};
 use super::visibility::{Audience, OFFICE_ROLES, require_assignment};
 use crate::http::{
     ApiResult, PageQuery, RECEPTION, Staff, TECHNICIAN, ValidJson, ValidPath, ValidQuery,
+    WriteTransaction,
 };
 use crate::infra::changes::ChangeSubject;
 
@@ -26,7 +32,73 @@ pub async fn list_work_orders(
     responses((status = 200, description = "The open orders of each stage", body = StageCounts)))]
 pub async fn get_stage_counts(staff: Staff<OFFICE_ROLES>) -> ApiResult<Json<StageCounts>> {
     let mut connection = staff.acquire_connection().await?;
-    Ok(Json(listing::count_stages(&mut connection, &staff).await?))
+    Ok(Json(counts::count_stages(&mut connection, &staff).await?))
+}
+
+#[utoipa::path(get, path = "/work-orders/{id}", tag = "work_orders", params(("id" = Uuid, Path)),
+    responses((status = 200, description = "The work order", body = WorkOrderDetail)))]
+pub async fn get_work_order(
+    staff: Staff<{ OFFICE_ROLES | TECHNICIAN }>,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Json<WorkOrderDetail>> {
+    let mut connection = staff.acquire_connection().await?;
+    let audience = Audience::from_member(&staff.member);
+    if let Audience::Technician(_) = audience {
+        require_assignment(&mut connection, &staff, &staff.member, OFFICE_ROLES, id).await?;
+    }
+    Ok(Json(
+        load_work_order(&mut connection, &staff, audience, id).await?,
+    ))
+}
+
+#[utoipa::path(patch, path = "/work-orders/{id}", tag = "work_orders", params(("id" = Uuid, Path)),
+    request_body = WorkOrderUpdate,
+    responses((status = 200, description = "The updated order", body = WorkOrderDetail)))]
+pub async fn update_work_order(
+    staff: Staff<RECEPTION>,
+    ValidPath(id): ValidPath<Uuid>,
+    ValidJson(body): ValidJson<WorkOrderUpdate>,
+) -> ApiResult<Json<WorkOrderDetail>> {
+    let mut transaction = staff.begin().await?;
+    let mut order = lock_work_order(&mut transaction, &staff, id).await?;
+    editing::update_work_order(&mut transaction, &staff, &mut order, body).await?;
+    commit_order(transaction, &staff, id).await
+}
+
+#[utoipa::path(post, path = "/work-orders/{id}/cancel", tag = "work_orders",
+    params(("id" = Uuid, Path)), request_body = Cancellation,
+    responses((status = 200, description = "The cancelled order", body = WorkOrderDetail)))]
+pub async fn cancel_work_order(
+    staff: Staff<RECEPTION>,
+    ValidPath(id): ValidPath<Uuid>,
+    ValidJson(body): ValidJson<Cancellation>,
+) -> ApiResult<Json<WorkOrderDetail>> {
+    let mut transaction = staff.begin().await?;
+    closing::cancel_work_order(&mut transaction, &staff, id, &body).await?;
+    commit_order(transaction, &staff, id).await
+}
+
+#[utoipa::path(post, path = "/work-orders/{id}/handover", tag = "work_orders",
+    params(("id" = Uuid, Path)), request_body = Handover,
+    responses((status = 200, description = "The delivered order", body = WorkOrderDetail)))]
+pub async fn hand_over_work_order(
+    staff: Staff<RECEPTION>,
+    ValidPath(id): ValidPath<Uuid>,
+    ValidJson(body): ValidJson<Handover>,
+) -> ApiResult<Json<WorkOrderDetail>> {
+    let mut transaction = staff.begin().await?;
+    closing::hand_over_work_order(&mut transaction, &staff, &staff.member, id, &body).await?;
+    commit_order(transaction, &staff, id).await
+}
+
+async fn commit_order(
+    mut transaction: WriteTransaction,
+    staff: &Staff<RECEPTION>,
+    id: Uuid,
+) -> ApiResult<Json<WorkOrderDetail>> {
+    let order = load_work_order(&mut transaction, staff, Audience::Office, id).await?;
+    let change = staff.build_change(ChangeSubject::WorkOrder(id));
+    transaction.commit(change, order).await
 }
 
 #[utoipa::path(get, path = "/work-orders/{id}/events", tag = "work_orders",

@@ -10,7 +10,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::enums::{EstimateState, PaymentState, Stage, WorkOrderView};
-use super::rules::get_payment_state;
+use super::rules::{calculate_approved_total, get_payment_state};
 use crate::accounts::enums::Locale;
 use crate::http::validation::validate_line;
 use crate::http::{ApiResult, PageQuery};
@@ -55,6 +55,8 @@ pub struct WorkOrderSummary {
     /// The final invoice that stands, if any.
     pub invoice_id: Option<Uuid>,
     pub balance: Option<Money>,
+    /// What the approved lines come to with tax. Set only while a ready order awaits its invoice.
+    pub uninvoiced_total: Option<Money>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -63,15 +65,6 @@ pub struct WorkOrderPage {
     pub next_cursor: Option<String>,
     /// Null for a list that spans the workshop's whole history.
     pub total_count: Option<i64>,
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct StageCounts {
-    pub checked_in: i64,
-    pub inspecting: i64,
-    pub awaiting_approval: i64,
-    pub in_progress: i64,
-    pub ready: i64,
 }
 
 impl WorkOrderFilter {
@@ -104,7 +97,8 @@ pub async fn list_work_orders(
                 WHERE o.closed_at IS NULL AND r.workshop_id = $1 AND r.work_order_id = o.id
                     AND r.status = 'requested' LIMIT 1) AS is_waiting_for_parts,
                e.state AS "estimate_state?: EstimateState", e.viewed_at AS "estimate_viewed_at?",
-               i.id AS "invoice_id?", i.balance AS "balance?: Decimal"
+               i.id AS "invoice_id?", i.balance AS "balance?: Decimal",
+               l.subtotal, l.taxable_subtotal
            FROM (SELECT id FROM filter_work_orders($1, $2, $3, $4, $5, $6, $7, $8, $9)
                  WHERE $10::int IS NULL OR number < $10 ORDER BY number DESC LIMIT $11) page
            JOIN work_orders o ON o.id = page.id
@@ -118,6 +112,13 @@ pub async fn list_work_orders(
                WHERE o.has_invoice AND workshop_id = $1 AND work_order_id = o.id
                    AND kind = 'final' AND status <> 'void' LIMIT 1
            ) i ON true
+           CROSS JOIN LATERAL (
+               SELECT sum(line_total) AS subtotal,
+                   sum(line_total) FILTER (WHERE taxable) AS taxable_subtotal
+               FROM billable_lines
+               WHERE o.stage = 'ready' AND NOT o.has_invoice AND workshop_id = $1
+                   AND work_order_id = o.id
+           ) l
            ORDER BY o.number DESC"#,
         scope.workshop.id,
         filter.stage,
@@ -153,6 +154,7 @@ pub async fn list_work_orders(
         payment_state: get_payment_state(row.balance, row.payment_terms_days),
         invoice_id: row.invoice_id,
         balance: row.balance.map(|balance| scope.to_money(balance)),
+        uninvoiced_total: calculate_approved_total(scope, row.subtotal, row.taxable_subtotal),
     })
     .fetch_all(&mut *connection)
     .await?;
@@ -189,25 +191,6 @@ pub async fn summarize_work_orders(
         filter.parse_order_number(),
         scope.now,
         scope.get_today_range()?.start,
-    )
-    .fetch_one(connection)
-    .await?)
-}
-
-/// Counts the open orders of each stage.
-pub async fn count_stages(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-) -> ApiResult<StageCounts> {
-    Ok(sqlx::query_as!(
-        StageCounts,
-        r#"SELECT count(*) FILTER (WHERE stage = 'checked_in') AS "checked_in!",
-               count(*) FILTER (WHERE stage = 'inspecting') AS "inspecting!",
-               count(*) FILTER (WHERE stage = 'awaiting_approval') AS "awaiting_approval!",
-               count(*) FILTER (WHERE stage = 'in_progress') AS "in_progress!",
-               count(*) FILTER (WHERE stage = 'ready') AS "ready!"
-           FROM work_orders WHERE workshop_id = $1 AND stage < 'delivered'"#,
-        scope.workshop.id,
     )
     .fetch_one(connection)
     .await?)

@@ -1,5 +1,8 @@
 //! Work orders after check-in: lists, detail, stages, history, cancellation and handover.
 
+mod closing;
+mod counts;
+pub mod detail;
 pub mod editing;
 pub mod enums;
 pub mod errors;
@@ -9,17 +12,18 @@ mod history;
 pub mod listing;
 pub mod locking;
 mod notes;
+mod office_view;
 mod rules;
 pub mod stages;
 pub mod visibility;
 
 use utoipa_axum::routes;
 
+pub use counts::{StageCounts, ViewCounts, count_stages, count_views};
 pub use editing::{assign_technician, require_technician};
 pub use enums::WorkOrderView;
 pub use listing::{
-    StageCounts, WorkOrderFilter, WorkOrderPage, WorkOrderSummary, count_stages, list_work_orders,
-    summarize_work_orders,
+    WorkOrderFilter, WorkOrderPage, WorkOrderSummary, list_work_orders, summarize_work_orders,
 };
 
 use crate::router::ApiRouter;
@@ -28,6 +32,12 @@ pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(handlers::list_work_orders))
         .routes(routes!(handlers::get_stage_counts))
+        .routes(routes!(
+            handlers::get_work_order,
+            handlers::update_work_order
+        ))
+        .routes(routes!(handlers::cancel_work_order))
+        .routes(routes!(handlers::hand_over_work_order))
         .routes(routes!(handlers::list_work_order_events))
         .routes(routes!(handlers::add_work_order_note))
 }

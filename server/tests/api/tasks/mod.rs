@@ -1,0 +1,3 @@
+mod assignments;
+mod planning;
+mod progress;

@@ -1,0 +1,5 @@
+mod cancellation;
+mod detail;
+mod editing;
+mod handover;
+mod listing;
