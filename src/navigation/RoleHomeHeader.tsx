@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HomeHeader, useDisclosure, type HeaderAction, type HomeHeaderProps } from '../components';
 import { useAccount, useMembership, useMode } from '../hooks';
+import { useLatestNotification } from '../screens/Inbox/useLatestNotification';
 import { joinDetails } from '../utils';
 import { RoleSwitcherSheet, useCanSwitchRole } from './RoleSwitcherSheet';
 import { useAppNavigation } from './useAppNavigation';
@@ -25,6 +26,7 @@ function useHeaderActions(): HeaderAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
+  const unreadCount = useLatestNotification()?.unread_count;
   const actions: HeaderAction[] = [];
   if (canOpen('Search')) {
     actions.push({
@@ -37,6 +39,7 @@ function useHeaderActions(): HeaderAction[] {
     actions.push({
       icon: 'notifications-outline',
       label: t('common.labels.notifications'),
+      badgeCount: unreadCount,
       onPress: () => navigation.navigate('Notifications'),
     });
   }

@@ -4,6 +4,7 @@ import { ScreenBannerContext } from '../components';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { approvalTokenChanged, selectAccount, selectRoles } from '../redux/sessionSlice';
 import { ConnectionBanner } from '../screens/Inbox/ConnectionBanner';
+import { InboxToasts } from '../screens/Inbox/InboxToasts';
 import { useGetMeQuery } from '../services/api/generated';
 import { getScreenComponent, listAccessibleScreens } from './access';
 import { AccountLoadingScreen } from './AccountLoadingScreen';
@@ -52,6 +53,7 @@ export function RootNavigator(): ReactElement {
           ))}
         </Stack.Navigator>
       </ScreenBannerContext>
+      {isSignedIn && <InboxToasts />}
     </AccessibleScreensContext>
   );
 }

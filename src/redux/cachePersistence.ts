@@ -1,11 +1,12 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
+import { RECENT_CUSTOMERS } from '../services/api/prefetch';
 
 /**
  * Android's AsyncStorage reads at most about 2 MB per key. An Arabic character takes two bytes,
  * and redux-persist escapes the JSON once more.
  */
 export const MAX_CACHE_LENGTH = 750_000;
-const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 4;
+const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 2;
 const MAX_PAGE_COUNT = 2;
 
 export interface CacheEntry {
@@ -20,6 +21,12 @@ type CacheEntries = Record<string, CacheEntry | undefined>;
 function isSearchResult({ originalArgs }: CacheEntry): boolean {
   const queryArgs = (originalArgs ?? {}) as { q?: string; args?: { q?: string } };
   return Boolean(queryArgs.q ?? queryArgs.args?.q);
+}
+
+/** Recent entries come first, after the customers that an offline check-in searches. */
+function getPriority(entry: CacheEntry): number {
+  const isRecentCustomers = JSON.stringify(entry.originalArgs) === JSON.stringify(RECENT_CUSTOMERS);
+  return isRecentCustomers ? Number.MAX_SAFE_INTEGER : (entry.fulfilledTimeStamp ?? 0);
 }
 
 /** Rehydration drops an entry that is pending or failed, so every entry is stored as fulfilled. */
@@ -44,11 +51,11 @@ function measureEntry(entry: CacheEntry): number {
   return length;
 }
 
-/** Returns the most recently fetched entries that fit in `MAX_CACHE_LENGTH` characters. */
+/** Returns the entries of the highest priority that fit in `MAX_CACHE_LENGTH` characters. */
 export function selectEntriesToPersist(entries: CacheEntries): CacheEntries {
   const candidates = Object.entries(entries)
     .flatMap(([key, entry]) => (entry?.data && !isSearchResult(entry) ? [{ key, entry }] : []))
-    .sort((a, b) => (b.entry.fulfilledTimeStamp ?? 0) - (a.entry.fulfilledTimeStamp ?? 0));
+    .sort((a, b) => getPriority(b.entry) - getPriority(a.entry));
   const selected: CacheEntries = {};
   let remainingLength = MAX_CACHE_LENGTH;
   for (const { key, entry } of candidates) {

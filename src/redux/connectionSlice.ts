@@ -2,9 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface ConnectionState {
   isOnline: boolean;
+  isInForeground: boolean;
 }
 
-const initialState: ConnectionState = { isOnline: true };
+const initialState: ConnectionState = { isOnline: true, isInForeground: true };
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -13,11 +14,14 @@ export const connectionSlice = createSlice({
     reachabilityChanged(state, action: PayloadAction<boolean>) {
       state.isOnline = action.payload;
     },
+    foregroundChanged(state, action: PayloadAction<boolean>) {
+      state.isInForeground = action.payload;
+    },
   },
   selectors: {
     selectIsOnline: state => state.isOnline,
   },
 });
 
-export const { reachabilityChanged } = connectionSlice.actions;
+export const { reachabilityChanged, foregroundChanged } = connectionSlice.actions;
 export const { selectIsOnline } = connectionSlice.selectors;

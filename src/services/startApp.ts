@@ -1,12 +1,13 @@
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../device';
 import { parseApprovalToken } from '../navigation/approvalLink';
-import { reachabilityChanged } from '../redux/connectionSlice';
+import { foregroundChanged, reachabilityChanged } from '../redux/connectionSlice';
 import { cacheMarkedStale } from '../redux/freshnessSlice';
 import { approvalTokenChanged, sessionStarted } from '../redux/sessionSlice';
 import type { AppRuntime } from '../redux/store';
 import { startFreshnessTracking } from './api/freshness';
 import { applyLanguage } from './language';
+import { startLiveUpdates } from './live/liveUpdates';
 import { removeSentWrites, startQueueReplay } from './queue/replay';
 import { endSession, startSessionTracking } from './session/session';
 
@@ -28,8 +29,10 @@ async function subscribeToLinks({ store, services }: AppRuntime): Promise<Unsubs
 
 function subscribeToAppState({ store, services }: AppRuntime): Unsubscribe {
   const subscription = AppState.addEventListener('change', appState => {
-    if (appState === 'active') store.dispatch(cacheMarkedStale());
-    if (appState === 'background') void services.flushStorage();
+    // iOS reports `inactive` for a system dialog, during which the app keeps running.
+    if (appState === 'inactive') return;
+    store.dispatch(foregroundChanged(appState === 'active'));
+    void services.flushStorage();
   });
   return () => subscription.remove();
 }
@@ -57,7 +60,8 @@ export async function startApp(runtime: AppRuntime): Promise<Unsubscribe> {
   startSessionTracking(startListening);
   startFreshnessTracking(startListening);
   startQueueReplay(startListening);
-  // Any action starts the replay of the restored queue.
+  startLiveUpdates(startListening);
+  // The first action starts the replay of the restored queue, and the live connection.
   store.dispatch(cacheMarkedStale());
   void store.dispatch(removeSentWrites());
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

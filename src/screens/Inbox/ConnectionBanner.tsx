@@ -1,22 +1,53 @@
-import type { ReactElement } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { OfflineBanner } from '../../components';
-import { useIsOnline } from '../../hooks';
+import { useFormatters, useIsOnline } from '../../hooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useCanOpen } from '../../navigation/useCanOpen';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnsentWrites } from '../../redux/queueSlice';
+import type { RootState } from '../../redux/store';
 
+/** Most writes finish sooner, and a banner that flashes would move the content under the thumb. */
+const SLOW_WRITE_MS = 4000;
+
+function selectLastFetchTime(state: RootState): number {
+  const entries = Object.values(state.api.queries);
+  return entries.reduce((latest, entry) => Math.max(latest, entry?.fulfilledTimeStamp ?? 0), 0);
+}
+
+/** Returns whether the write that was queued at `createdAt` has waited for `SLOW_WRITE_MS`. */
+function useIsWriteSlow(createdAt: number | undefined): boolean {
+  const [slowWriteTime, setSlowWriteTime] = useState<number>();
+  useEffect(() => {
+    if (createdAt === undefined) return undefined;
+    const remainingMs = createdAt + SLOW_WRITE_MS - Date.now();
+    const timer = setTimeout(() => setSlowWriteTime(createdAt), remainingMs);
+    return () => clearTimeout(timer);
+  }, [createdAt]);
+  return (
+    createdAt !== undefined &&
+    (createdAt === slowWriteTime || createdAt + SLOW_WRITE_MS < Date.now())
+  );
+}
+
+/** Shows on every screen that the device is offline, or that writes wait to be uploaded. */
 export function ConnectionBanner(): ReactElement | null {
   const navigation = useAppNavigation();
-  const canOpen = useCanOpen();
-  const isOnline = useIsOnline();
-  const pendingCount = useAppSelector(state => selectUnsentWrites(state).length);
-  if (isOnline) return null;
+  const isOnUploads = useRoute().name === 'Uploads';
+  const { formatTime, formatDateTime, toLocalDate, getToday } = useFormatters();
+  const isOffline = !useIsOnline();
+  const writes = useAppSelector(selectUnsentWrites);
+  const savedAt = useAppSelector(state => (isOffline ? selectLastFetchTime(state) : 0));
+  const isWriteSlow = useIsWriteSlow(writes[0]?.createdAt);
+
+  const formatSavedAt =
+    savedAt && toLocalDate(savedAt) === getToday() ? formatTime : formatDateTime;
   return (
     <OfflineBanner
-      isOffline
-      pendingCount={pendingCount}
-      onPress={canOpen('Uploads') ? () => navigation.navigate('Uploads') : undefined}
+      isOffline={isOffline}
+      savedAtLabel={savedAt ? formatSavedAt(savedAt) : undefined}
+      pendingCount={!isOnUploads && (isOffline || isWriteSlow) ? writes.length : 0}
+      onPress={() => navigation.navigate('Uploads')}
     />
   );
 }
