@@ -9,6 +9,7 @@ pub mod auth;
 pub mod check_in;
 pub mod config;
 pub mod customers;
+pub mod documents;
 pub mod estimates;
 pub mod exports;
 pub mod health;

@@ -1,10 +1,11 @@
 use axum::Json;
 use axum::http::header;
-use axum::response::IntoResponse;
+use axum::response::{Html, IntoResponse};
 use uuid::Uuid;
 
 use super::billing::{OrderBilling, load_order_billing};
 use super::detail::{load_invoice, load_invoice_xml};
+use super::document::render_invoice_document;
 use super::final_invoice::issue_final_invoice;
 use super::models::{Invoice, InvoiceFilter, InvoicePage, InvoiceVoidRequest, NewInvoice};
 use super::prepayment::issue_prepayment_invoice;
@@ -91,6 +92,19 @@ pub async fn get_invoice(
 ) -> ApiResult<Json<Invoice>> {
     let mut connection = staff.acquire_connection().await?;
     Ok(Json(load_invoice(&mut connection, &staff, id).await?))
+}
+
+#[utoipa::path(get, path = "/invoices/{id}/document", tag = "invoices", params(("id" = Uuid, Path)),
+    responses((status = 200, description = "The document as self-contained HTML", body = String,
+        content_type = "text/html")))]
+pub async fn get_invoice_document(
+    staff: Staff<ACCOUNTANT>,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Html<String>> {
+    let mut connection = staff.acquire_connection().await?;
+    Ok(Html(
+        render_invoice_document(&mut connection, &staff.user.state, &staff, id).await?,
+    ))
 }
 
 #[utoipa::path(get, path = "/invoices/{id}/xml", tag = "invoices", params(("id" = Uuid, Path)),

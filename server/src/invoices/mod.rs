@@ -2,6 +2,7 @@
 
 mod billing;
 pub mod detail;
+pub mod document;
 pub mod enums;
 pub mod errors;
 mod final_invoice;
@@ -33,6 +34,7 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(handlers::record_prepayment))
         .routes(routes!(handlers::list_invoices))
         .routes(routes!(handlers::get_invoice))
+        .routes(routes!(handlers::get_invoice_document))
         .routes(routes!(handlers::get_invoice_xml))
         .routes(routes!(handlers::void_invoice))
 }

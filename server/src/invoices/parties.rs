@@ -35,6 +35,18 @@ pub struct Buyer {
 }
 
 impl Party {
+    /// Returns the address on one line, or `None` when it is empty.
+    pub fn format_address(&self) -> Option<String> {
+        let join_present = |values: &[&Option<String>], separator: &str| {
+            let present: Vec<&str> = values.iter().filter_map(|value| value.as_deref()).collect();
+            (!present.is_empty()).then(|| present.join(separator))
+        };
+        let address = &self.address;
+        let street = join_present(&[&address.building_number, &address.street], " ");
+        let city = join_present(&[&address.city, &address.postal_code], " ");
+        join_present(&[&street, &address.district, &city], " · ")
+    }
+
     /// Returns the request paths of the tax details that are absent, such as `address.street`.
     fn list_missing_tax_fields(&self) -> Vec<&'static str> {
         let fields = [

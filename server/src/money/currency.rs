@@ -57,6 +57,11 @@ impl Currency {
         Money(rounded)
     }
 
+    /// Returns `amount` with the currency's code, such as `SAR 1,234.50`.
+    pub fn format_amount(&self, amount: Decimal) -> String {
+        format!("{} {}", self.code, self.to_money(amount).format_grouped())
+    }
+
     /// Refuses an input `amount` that is finer than the minor unit.
     pub fn check_decimal_places(&self, field: &str, amount: Decimal) -> Result<(), FieldError> {
         if amount.normalize().scale() <= self.minor_units {
@@ -74,15 +79,20 @@ impl Money {
 
     /// Returns the amount with group separators, such as `1,234.50`.
     pub fn format_grouped(self) -> String {
-        let mut text = self.0.to_string();
-        let first_digit_index = usize::from(self.0.is_sign_negative());
-        let mut index = text.find('.').unwrap_or(text.len());
-        while index > first_digit_index + 3 {
-            index -= 3;
-            text.insert(index, ',');
-        }
-        text
+        group_digits(&self.0.to_string())
     }
+}
+
+/// Adds group separators to the whole part of a decimal `number`.
+pub fn group_digits(number: &str) -> String {
+    let mut text = number.to_owned();
+    let first_digit_index = usize::from(text.starts_with('-'));
+    let mut index = text.find('.').unwrap_or(text.len());
+    while index > first_digit_index + 3 {
+        index -= 3;
+        text.insert(index, ',');
+    }
+    text
 }
 
 impl Quantity {

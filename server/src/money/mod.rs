@@ -3,5 +3,5 @@
 mod currency;
 mod totals;
 
-pub use currency::{AMOUNT_LIMIT, Currency, Money, Quantity};
+pub use currency::{AMOUNT_LIMIT, Currency, Money, Quantity, group_digits};
 pub use totals::{PricedLine, Totals, calculate_line_total, calculate_totals};

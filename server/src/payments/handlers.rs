@@ -1,4 +1,5 @@
 use axum::Json;
+use axum::response::Html;
 use uuid::Uuid;
 
 use super::ledger::load_payment_invoice_id;
@@ -6,6 +7,7 @@ use super::models::{
     CustomerPaymentAllocation, NewPayment, Payment, PaymentFilter, PaymentPage,
     PaymentReversalRequest,
 };
+use super::receipt::render_receipt_document;
 use super::{lists, service};
 use crate::http::{ACCOUNTANT, ApiResult, PageQuery, Staff, ValidJson, ValidPath, ValidQuery};
 use crate::infra::changes::ChangeSubject;
@@ -71,5 +73,18 @@ pub async fn list_payments(
     let mut connection = staff.acquire_connection().await?;
     Ok(Json(
         lists::list_payments(&mut connection, &staff, &filter, &page).await?,
+    ))
+}
+
+#[utoipa::path(get, path = "/payments/{id}/document", tag = "payments", params(("id" = Uuid, Path)),
+    responses((status = 200, description = "The receipt as self-contained HTML", body = String,
+        content_type = "text/html")))]
+pub async fn get_receipt_document(
+    staff: Staff<ACCOUNTANT>,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Html<String>> {
+    let mut connection = staff.acquire_connection().await?;
+    Ok(Html(
+        render_receipt_document(&mut connection, &staff.user.state, &staff, id).await?,
     ))
 }

@@ -5,6 +5,7 @@ mod handlers;
 pub mod ledger;
 pub mod lists;
 pub mod models;
+pub mod receipt;
 mod service;
 
 use utoipa_axum::routes;
@@ -17,4 +18,5 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(handlers::record_customer_payment))
         .routes(routes!(handlers::reverse_payment))
         .routes(routes!(handlers::list_payments))
+        .routes(routes!(handlers::get_receipt_document))
 }
