@@ -1,18 +1,40 @@
-//! Sample data, created through the real API.
+//! A sample Riyadh workshop with three months of history, created through the real API.
 
+mod customers;
+mod expenses;
+mod fixtures;
+mod schedule;
+mod store;
 mod team;
+mod visit;
 
 use axum::routing::get;
 use axum::{Json, Router};
-use jiff::Timestamp;
+use jiff::{SignedDuration, Timestamp};
 
 use crate::api_client::ApiClient;
 use crate::clocks::FixedClock;
+use schedule::{HISTORY_DAY_COUNT, SeedCalendar};
 
-/// Creates the sample workshop. `client` reads its time from `clock`.
+/// Creates the workshop as it stands at `now`. `client` reads its time from `clock`.
 pub async fn seed_workshop(client: &ApiClient, clock: &FixedClock, now: Timestamp) {
-    clock.set_time(now);
-    team::create_team(client).await;
+    let calendar = SeedCalendar::new(now);
+    clock.set_time(calendar.get_time(-HISTORY_DAY_COUNT - 1, 9, 0));
+    let team = team::create_team(client).await;
+    let customers = customers::create_customers(&team).await;
+    let mut visits = schedule::plan_visits(&calendar, &customers);
+    let store = store::create_store(&team, &visits).await;
+
+    for (time, visit_index, step) in schedule::list_steps_in_time_order(&visits) {
+        clock.set_time(time);
+        visits[visit_index].run_step(step, &team, &store).await;
+    }
+    expenses::create_expenses(&team, &store, &calendar, clock).await;
+
+    clock.set_time(now - SignedDuration::from_mins(5));
+    store::order_low_stock(&team, &store).await;
+    customers::book_appointments(&team, &customers, &calendar).await;
+    team::request_to_join(client, &team).await;
 }
 
 pub fn build_account_routes() -> Router {
