@@ -26,15 +26,12 @@ pub async fn find_own_records(
     let orders = sqlx::query!(
         r#"SELECT o.id, i.id AS "invoice_id?",
                (o.number = $3 OR v.search_text LIKE $2) IS TRUE AS "is_order_match!"
-           FROM (
-               SELECT o.id FROM customers c
-               JOIN work_orders o ON (o.workshop_id, o.customer_id) = (c.workshop_id, c.id)
-               WHERE c.linked_user_id = $1
-               UNION SELECT work_order_id FROM work_order_access WHERE user_id = $1) visible
-           JOIN work_orders o ON o.id = visible.id
+           FROM portal_work_orders p
+           JOIN work_orders o ON o.id = p.work_order_id
            JOIN vehicles v ON v.id = o.vehicle_id
            LEFT JOIN invoices i ON (i.workshop_id, i.work_order_id) = (o.workshop_id, o.id)
-           WHERE o.number = $3 OR i.sequence_number = $4 OR v.search_text LIKE $2
+           WHERE p.user_id = $1
+               AND (o.number = $3 OR i.sequence_number = $4 OR v.search_text LIKE $2)
            ORDER BY (o.number = $3 OR i.sequence_number = $4) IS TRUE DESC, o.created_at DESC, o.id,
                i.sequence_number DESC
            LIMIT $5"#,

@@ -1,7 +1,7 @@
+use crate::invoices::lists::parse_sequence_number;
 use crate::text::{build_search_pattern, normalize_search_text};
 
 const TRIGRAM_LENGTH: usize = 3;
-const INVOICE_NUMBER_PREFIX: &str = "inv";
 
 /// A query, in the forms that the searched columns are compared with.
 pub struct SearchTerm {
@@ -17,12 +17,11 @@ impl SearchTerm {
     /// Returns `None` for a blank `query`.
     pub fn parse(query: &str) -> Option<Self> {
         let text = normalize_search_text(query);
-        let invoice_digits = text.strip_prefix(INVOICE_NUMBER_PREFIX).unwrap_or(&text);
         Some(Self {
             pattern: build_search_pattern(Some(query))?,
             is_indexable: text.chars().count() >= TRIGRAM_LENGTH,
             order_number: text.parse().ok(),
-            invoice_number: invoice_digits.parse().ok(),
+            invoice_number: parse_sequence_number(query),
         })
     }
 }

@@ -1,0 +1,57 @@
+use jiff_sqlx::Date;
+use serde::Serialize;
+use sqlx::PgConnection;
+use utoipa::ToSchema;
+
+use super::PREVIEW_ROW_COUNT;
+use super::orders::{OrderFigures, load_order_figures};
+use crate::appointments::enums::AppointmentStatus;
+use crate::appointments::{
+    Appointment, AppointmentFilter, list_appointments, summarize_appointments,
+};
+use crate::http::{ApiResult, PageQuery};
+use crate::work_orders::enums::Stage;
+use crate::work_orders::{WorkOrderFilter, WorkOrderSummary, list_work_orders};
+use crate::workshops::scope::WorkshopScope;
+
+#[derive(Serialize, ToSchema)]
+pub struct ReceptionHome {
+    pub today: Date,
+    /// Today's appointments that are not cancelled.
+    pub appointment_count: i64,
+    /// The first of today's appointments whose customer has not arrived.
+    pub appointments: Vec<Appointment>,
+    /// The first orders in the `ready` stage.
+    pub ready_orders: Vec<WorkOrderSummary>,
+    pub orders: OrderFigures,
+}
+
+pub async fn build_reception_home(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+) -> ApiResult<ReceptionHome> {
+    let today = scope.get_today();
+    let page = PageQuery::first_page(PREVIEW_ROW_COUNT);
+    let build_day_filter = |status| AppointmentFilter {
+        date: Some(today),
+        status,
+        ..Default::default()
+    };
+    let booked = build_day_filter(Some(AppointmentStatus::Booked));
+    let ready = WorkOrderFilter {
+        stage: Some(Stage::Ready),
+        ..Default::default()
+    };
+    Ok(ReceptionHome {
+        today,
+        appointment_count: summarize_appointments(connection, scope, &build_day_filter(None))
+            .await?,
+        appointments: list_appointments(connection, scope, &booked, &page)
+            .await?
+            .items,
+        ready_orders: list_work_orders(connection, scope, &ready, &page)
+            .await?
+            .items,
+        orders: load_order_figures(connection, scope).await?,
+    })
+}
