@@ -48,7 +48,7 @@ impl Party {
     }
 
     /// Returns the request paths of the tax details that are absent, such as `address.street`.
-    fn list_missing_tax_fields(&self) -> Vec<&'static str> {
+    pub fn list_missing_tax_fields(&self) -> Vec<&'static str> {
         let fields = [
             ("tax_number", &self.tax_number),
             ("address.building_number", &self.address.building_number),
