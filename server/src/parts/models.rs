@@ -150,7 +150,7 @@ pub struct PartSummary {
 
 #[derive(Serialize, ToSchema)]
 pub struct StockMovement {
-    pub id: i64,
+    pub id: String,
     pub kind: StockMovementKind,
     /// Negative when stock leaves the store.
     pub qty: Quantity,

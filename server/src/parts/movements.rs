@@ -13,7 +13,7 @@ pub async fn list_stock_movements(
     part_id: Uuid,
     page: &PageQuery,
 ) -> ApiResult<StockMovementPage> {
-    let mut items = sqlx::query!(
+    let mut rows = sqlx::query!(
         r#"SELECT m.id, m.kind, m.qty, m.on_hand_after, m.unit_cost, m.reason, m.occurred_at,
                m.part_request_id, m.supplier_order_id, u.display_name AS "actor_name?",
                CASE WHEN m.kind = 'issue' THEN r.qty - r.returned_qty END AS returnable_qty,
@@ -32,8 +32,11 @@ pub async fn list_stock_movements(
         page.decode_cursor::<i64>()?,
         page.get_fetch_limit(),
     )
-    .map(|row| StockMovement {
-        id: row.id,
+    .fetch_all(connection)
+    .await?;
+    let next_cursor = page.truncate_rows(&mut rows, |row| row.id);
+    let items = rows.into_iter().map(|row| StockMovement {
+        id: row.id.to_string(),
         kind: row.kind,
         qty: row.qty.into(),
         on_hand_after: row.on_hand_after.into(),
@@ -46,9 +49,9 @@ pub async fn list_stock_movements(
         supplier_order_id: row.supplier_order_id,
         supplier_name: row.supplier_name,
         occurred_at: row.occurred_at,
+    });
+    Ok(StockMovementPage {
+        items: items.collect(),
+        next_cursor,
     })
-    .fetch_all(connection)
-    .await?;
-    let next_cursor = page.truncate_rows(&mut items, |movement| movement.id);
-    Ok(StockMovementPage { items, next_cursor })
 }

@@ -1,9 +1,7 @@
 use axum::Json;
 use uuid::Uuid;
 
-use super::models::{
-    PayrollEntry, PayrollEntryUpdate, PayrollFilter, PayrollGeneration, PayrollPage,
-};
+use super::models::{PayrollEntry, PayrollEntryUpdate, PayrollFilter, PayrollMonth, PayrollPage};
 use super::{queries, service};
 use crate::http::{
     ACCOUNTANT, ApiResult, EmptyBody, OWNER, PageQuery, Staff, ValidJson, ValidPath, ValidQuery,
@@ -25,22 +23,27 @@ pub async fn list_payroll(
 }
 
 /// Adds the month's missing entries and leaves existing ones unchanged.
-#[utoipa::path(post, path = "/payroll/generate", tag = "payroll", request_body = PayrollGeneration,
+#[utoipa::path(post, path = "/payroll/generate", tag = "payroll", request_body = PayrollMonth,
     responses((status = 200, description = "The month's first page", body = PayrollPage)))]
 pub async fn generate_payroll(
     staff: Staff<ACCOUNTANT>,
-    ValidJson(body): ValidJson<PayrollGeneration>,
+    ValidJson(body): ValidJson<PayrollMonth>,
 ) -> ApiResult<Json<PayrollPage>> {
     let mut transaction = staff.begin().await?;
     service::generate_entries(&mut transaction, &staff, &body.month).await?;
-    let filter = PayrollFilter {
-        month: Some(body.month),
-        unpaid: false,
-    };
-    let page = PageQuery::default();
-    let payroll = queries::list_payroll(&mut transaction, &staff, &filter, &page).await?;
-    let change = staff.build_change(ChangeSubject::Expenses);
-    transaction.commit(change, payroll).await
+    commit_month(transaction, &staff, body.month).await
+}
+
+/// Marks every unpaid entry of the month paid.
+#[utoipa::path(post, path = "/payroll/pay", tag = "payroll", request_body = PayrollMonth,
+    responses((status = 200, description = "The month's first page", body = PayrollPage)))]
+pub async fn pay_payroll(
+    staff: Staff<ACCOUNTANT>,
+    ValidJson(body): ValidJson<PayrollMonth>,
+) -> ApiResult<Json<PayrollPage>> {
+    let mut transaction = staff.begin().await?;
+    service::pay_month(&mut transaction, &staff, &body.month).await?;
+    commit_month(transaction, &staff, body.month).await
 }
 
 #[utoipa::path(get, path = "/payroll/{id}", tag = "payroll", params(("id" = Uuid, Path)),
@@ -100,6 +103,21 @@ pub async fn reopen_payroll_entry(
     let mut transaction = staff.begin().await?;
     service::set_entry_paid(&mut transaction, &staff, id, false).await?;
     commit_entry(transaction, &staff, id).await
+}
+
+async fn commit_month(
+    mut transaction: WriteTransaction,
+    scope: &WorkshopScope,
+    month: String,
+) -> ApiResult<Json<PayrollPage>> {
+    let filter = PayrollFilter {
+        month: Some(month),
+        unpaid: false,
+    };
+    let page = PageQuery::default();
+    let payroll = queries::list_payroll(&mut transaction, scope, &filter, &page).await?;
+    let change = scope.build_change(ChangeSubject::Expenses);
+    transaction.commit(change, payroll).await
 }
 
 async fn commit_entry(

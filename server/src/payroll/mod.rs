@@ -13,6 +13,7 @@ pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(handlers::list_payroll))
         .routes(routes!(handlers::generate_payroll))
+        .routes(routes!(handlers::pay_payroll))
         .routes(routes!(
             handlers::get_payroll_entry,
             handlers::update_payroll_entry,

@@ -33,7 +33,7 @@ impl PayrollFilter {
 }
 
 #[derive(Deserialize, Validate, ToSchema)]
-pub struct PayrollGeneration {
+pub struct PayrollMonth {
     /// `YYYY-MM`.
     #[validate(custom(function = "validate_month"))]
     pub month: String,
@@ -69,8 +69,11 @@ pub struct PayrollEntry {
 #[derive(Serialize, ToSchema)]
 pub struct PayrollSummary {
     pub month: String,
+    /// The entries that the filter selects. The other figures cover the whole month.
     pub total_count: i64,
     pub total_amount: Money,
+    pub month_count: i64,
+    pub month_amount: Money,
     pub unpaid_count: i64,
     pub unpaid_amount: Money,
     /// Active members who have base pay but no entry: generating adds them.

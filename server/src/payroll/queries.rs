@@ -30,11 +30,12 @@ pub async fn summarize_payroll(
     let month = filter.get_month(scope);
     let row = sqlx::query!(
         r#"SELECT * FROM
-           (SELECT count(*) AS "total_count!", sum(net) AS total_amount,
-                count(*) FILTER (WHERE paid_at IS NULL) AS "unpaid_count!",
-                sum(net) FILTER (WHERE paid_at IS NULL) AS unpaid_amount
-            FROM payroll_entries e
-            WHERE workshop_id = $1 AND matches_payroll_filter(e, $2, $3)) entries,
+           (SELECT count(*) FILTER (WHERE matches_payroll_filter(e, $2, $3)) AS "total_count!",
+                sum(net) FILTER (WHERE matches_payroll_filter(e, $2, $3)) AS total_amount,
+                count(*) FILTER (WHERE matches_payroll_filter(e, $2, true)) AS "unpaid_count!",
+                sum(net) FILTER (WHERE matches_payroll_filter(e, $2, true)) AS unpaid_amount,
+                count(*) AS "month_count!", sum(net) AS month_amount
+            FROM payroll_entries e WHERE workshop_id = $1 AND month = $2) entries,
            (SELECT count(monthly_base) AS "missing_entry_count!",
                 count(*) FILTER (WHERE monthly_base IS NULL) AS "missing_base_count!"
             FROM memberships m
@@ -51,6 +52,8 @@ pub async fn summarize_payroll(
         month,
         total_count: row.total_count,
         total_amount: scope.to_money(row.total_amount.unwrap_or_default()),
+        month_count: row.month_count,
+        month_amount: scope.to_money(row.month_amount.unwrap_or_default()),
         unpaid_count: row.unpaid_count,
         unpaid_amount: scope.to_money(row.unpaid_amount.unwrap_or_default()),
         missing_entry_count: row.missing_entry_count,

@@ -89,6 +89,24 @@ pub async fn set_entry_paid(
     Ok(())
 }
 
+pub async fn pay_month(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    month: &str,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE payroll_entries SET paid_at = $3 WHERE id IN (
+             SELECT id FROM payroll_entries WHERE workshop_id = $1 AND month = $2 AND paid_at IS NULL
+             ORDER BY id FOR NO KEY UPDATE)",
+        scope.workshop.id,
+        month,
+        scope.now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 /// Locks the entry, and refuses a paid one.
 pub async fn lock_unpaid_entry(
     connection: &mut PgConnection,

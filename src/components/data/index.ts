@@ -1,5 +1,7 @@
 // These components read the store, so they stay out of the design system's index.
+export * from './ConfirmWriteSheet';
 export * from './FormSheet';
 export * from './PagedList';
 export * from './QueryError';
+export * from './QueryScreen';
 export * from './QueryView';

@@ -1,0 +1,160 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  FilterChips,
+  ListRow,
+  Notice,
+  Screen,
+  Stack,
+  useDisclosure,
+} from '../../components';
+import { ConfirmWriteSheet, PagedList } from '../../components/data';
+import { useFormatters, usePagedQuery, useSubmit } from '../../hooks';
+import { useAppNavigation, useCanOpen, type RouteProps } from '../../navigation';
+import {
+  api,
+  useGeneratePayrollMutation,
+  usePayPayrollMutation,
+  type PayrollEntry,
+} from '../../services/api/generated';
+import { joinDetails } from '../../utils';
+import { MonthStepper, useMonthFormatter } from './MonthStepper';
+import { PayrollStatusChip } from './PayrollStatusChip';
+import { PayrollTotals } from './PayrollTotals';
+
+function PayrollRow({ entry }: { entry: PayrollEntry }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatAmount } = useFormatters();
+  return (
+    <ListRow
+      leading={<Avatar name={entry.display_name} />}
+      title={entry.display_name}
+      subtitle={joinDetails(...entry.roles.map(role => t(`common.roles.${role}`)))}
+      accessibilityLabel={`${entry.display_name}, ${formatAmount(entry.net)}`}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <AppText variant="bodyStrong">{formatAmount(entry.net)}</AppText>
+          <PayrollStatusChip entry={entry} />
+        </Stack>
+      }
+      onPress={() => navigation.navigate('PayrollEntry', { payrollEntryId: entry.id })}
+    />
+  );
+}
+
+function MissingBaseNotice({ count }: { count: number }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useCanOpen();
+  const teamAction = {
+    label: t('expenses.payroll.openTeam'),
+    onPress: () => navigation.navigate('Team'),
+  };
+  return (
+    <Notice
+      tone="blue"
+      message={t('expenses.payroll.missingBase', { count })}
+      action={canOpen('Team') ? teamAction : undefined}
+    />
+  );
+}
+
+export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, getToday } = useFormatters();
+  const formatMonth = useMonthFormatter();
+  const [month, setMonth] = useState(route.params?.month ?? getToday().slice(0, 'YYYY-MM'.length));
+  const [filter, setFilter] = useState<'all' | 'unpaid'>(route.params?.filter ?? 'all');
+  const payroll = usePagedQuery(api.endpoints.listPayroll, { month, unpaid: filter === 'unpaid' });
+  const payAllSheet = useDisclosure();
+  const [generatePayroll] = useGeneratePayrollMutation();
+  const [payPayroll] = usePayPayrollMutation();
+  const generation = useSubmit(() => generatePayroll({ payrollMonth: { month } }).unwrap(), {
+    successMessage: t('expenses.payroll.generated'),
+  });
+  const summary = payroll.firstPage;
+  const emptyState = summary?.month_count ? 'unpaid' : 'all';
+
+  function renderFooter(): ReactElement | undefined {
+    if (summary?.missing_entry_count) {
+      const label = summary.month_count
+        ? t('expenses.payroll.addMissing', { count: summary.missing_entry_count })
+        : t('expenses.payroll.generate');
+      return (
+        <Button
+          icon="people-outline"
+          label={label}
+          isLoading={generation.isSubmitting}
+          onPress={generation.submit}
+        />
+      );
+    }
+    if (!summary?.unpaid_count) return undefined;
+    return (
+      <Button
+        icon="checkmark-done"
+        label={t('expenses.payroll.payAll')}
+        onPress={payAllSheet.open}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('expenses.payroll.title')}
+      toolbar={
+        <FilterChips
+          value={filter}
+          onChange={setFilter}
+          options={[
+            { value: 'all', label: t('common.labels.all'), count: summary?.month_count },
+            { value: 'unpaid', label: t('expenses.payroll.unpaid'), count: summary?.unpaid_count },
+          ]}
+        />
+      }
+      footer={renderFooter()}
+      isScrollable={false}
+    >
+      <PagedList
+        query={payroll}
+        variant="rows"
+        renderItem={entry => <PayrollRow entry={entry} />}
+        header={
+          <Card>
+            <MonthStepper month={month} onChange={setMonth} />
+            {summary?.month_count ? <PayrollTotals summary={summary} /> : null}
+          </Card>
+        }
+        footer={
+          summary?.missing_base_count ? (
+            <MissingBaseNotice count={summary.missing_base_count} />
+          ) : null
+        }
+        empty={
+          <EmptyState
+            isCompact
+            icon="people-outline"
+            title={t(`expenses.payroll.empty.${emptyState}.title`, { month: formatMonth(month) })}
+            message={t(`expenses.payroll.empty.${emptyState}.message`)}
+          />
+        }
+      />
+      <ConfirmWriteSheet
+        {...payAllSheet.sheetProps}
+        title={t('expenses.payroll.payAllTitle', { month: formatMonth(month) })}
+        message={t('expenses.payroll.payAllMessage', {
+          amount: formatMoney(summary?.unpaid_amount ?? 0),
+        })}
+        confirmLabel={t('expenses.payroll.confirmPayment')}
+        successMessage={t('expenses.payroll.markedAllPaid')}
+        onConfirm={() => payPayroll({ payrollMonth: { month } }).unwrap()}
+      />
+    </Screen>
+  );
+}

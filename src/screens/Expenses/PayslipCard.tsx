@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Avatar,
+  Card,
+  DashedRule,
+  HeroAmount,
+  KeyValueRow,
+  Row,
+  Section,
+  Summary,
+} from '../../components';
+import { useCurrencyFormat, useFormatters } from '../../hooks';
+import type { PayrollEntry } from '../../services/api/generated';
+import { joinDetails } from '../../utils';
+import { PayrollStatusChip } from './PayrollStatusChip';
+
+export function PayslipCard({ entry }: { entry: PayrollEntry }): ReactElement {
+  const { t } = useTranslation();
+  const currencyFormat = useCurrencyFormat();
+  const { formatAmount } = useFormatters();
+  const formatChange = (sign: '+' | '-', amount: string): string =>
+    `${Number(amount) ? sign : ''}${formatAmount(amount)}`;
+
+  return (
+    <>
+      <Card>
+        <Row justify="space-between" wrap>
+          <HeroAmount label={t('expenses.payroll.net')} amount={entry.net} {...currencyFormat} />
+          <PayrollStatusChip entry={entry} />
+        </Row>
+        <Summary
+          leading={<Avatar name={entry.display_name} />}
+          title={entry.display_name}
+          subtitle={joinDetails(...entry.roles.map(role => t(`common.roles.${role}`)))}
+        />
+        <DashedRule />
+        <KeyValueRow label={t('expenses.payroll.base')} value={formatAmount(entry.base)} />
+        <KeyValueRow
+          label={t('expenses.payroll.additions')}
+          value={formatChange('+', entry.additions)}
+        />
+        <KeyValueRow
+          label={t('expenses.payroll.deductions')}
+          value={formatChange('-', entry.deductions)}
+        />
+        <DashedRule />
+        <KeyValueRow
+          emphasis="strong"
+          label={t('expenses.payroll.net')}
+          value={formatAmount(entry.net)}
+        />
+      </Card>
+      {entry.note ? (
+        <Section title={t('common.labels.note')}>
+          <Card>
+            <AppText tone="secondary">{entry.note}</AppText>
+          </Card>
+        </Section>
+      ) : null}
+    </>
+  );
+}

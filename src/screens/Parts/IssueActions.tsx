@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, Notice, Row, useDisclosure } from '../../components';
+import { FormSheet } from '../../components/data';
+import { FormTextField, noteSchema, optional } from '../../forms';
+import { useSubmit } from '../../hooks';
+import { useAppNavigation } from '../../navigation';
+import {
+  useIssuePartRequestMutation,
+  useRejectPartRequestMutation,
+  type PartRequest,
+} from '../../services/api/generated';
+import { formatPartQuantity } from './quantities';
+
+const rejectionSchema = z.object({ reason: optional(noteSchema()) });
+
+/** The storekeeper's answers to an open request. A refusal, such as a shortage, stays above them. */
+export function IssueActions({ request }: { request: PartRequest }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const rejectSheet = useDisclosure();
+  const [issuePartRequest] = useIssuePartRequestMutation();
+  const [rejectPartRequest] = useRejectPartRequestMutation();
+  const { id } = request;
+  const issue = useSubmit(() => issuePartRequest({ id }).unwrap(), {
+    successMessage: t('parts.requests.issued'),
+    errorDisplay: 'inline',
+  });
+
+  return (
+    <>
+      {issue.errorMessage ? <Notice tone="red" message={issue.errorMessage} /> : null}
+      <Row>
+        <Button
+          flex
+          isCompact
+          variant="outline"
+          label={t('parts.requests.reject')}
+          onPress={rejectSheet.open}
+        />
+        {request.is_short && (
+          <Button
+            flex
+            isCompact
+            variant="tinted"
+            label={t('parts.order')}
+            onPress={() => {
+              issue.clearError();
+              navigation.navigate('SupplierOrderForm', { partId: request.part_id });
+            }}
+          />
+        )}
+        <Button
+          flex
+          isCompact
+          label={t('parts.requests.issue')}
+          isLoading={issue.isSubmitting}
+          onPress={issue.submit}
+        />
+      </Row>
+      <FormSheet
+        {...rejectSheet.sheetProps}
+        title={t('parts.requests.rejectTitle')}
+        subtitle={formatPartQuantity(request.qty, request.part)}
+        schema={rejectionSchema}
+        defaultValues={{ reason: '' }}
+        isDestructive
+        submitLabel={t('parts.requests.rejectSubmit')}
+        successMessage={t('parts.requests.rejected')}
+        onSubmit={partRequestRejection => rejectPartRequest({ id, partRequestRejection }).unwrap()}
+      >
+        {(form, submit) => (
+          <FormTextField
+            form={form}
+            name="reason"
+            isOptional
+            onSubmit={submit}
+            label={t('common.labels.reason')}
+            hint={t('parts.requests.rejectHint')}
+          />
+        )}
+      </FormSheet>
+    </>
+  );
+}
