@@ -66,7 +66,9 @@ export function DevPanel({
       ))}
       {accounts?.[0] && (
         <p>
-          By form: {accounts[0].email}, password {accounts[0].password}
+          Email: {accounts[0].email}
+          <br />
+          Password: {accounts[0].password}
         </p>
       )}
       {failedEmail && <p role="alert">Could not sign in as {failedEmail}.</p>}

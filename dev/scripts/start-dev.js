@@ -24,7 +24,7 @@ const commands = [
     env: {
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
-      EXPO_NO_DEPENDENCY_VALIDATION: '1',
+      EXPO_OFFLINE: '1',
       ...(process.env.DEV_HOST && { EXPO_PUBLIC_SERVER_URL: getUrl('server') }),
     },
   },
