@@ -230,6 +230,30 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.newPayment,
       }),
     }),
+    getCustomerStatement: build.query<
+      GetCustomerStatementApiResponse,
+      GetCustomerStatementApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}/statement`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    getCustomerStatementDocument: build.query<
+      GetCustomerStatementDocumentApiResponse,
+      GetCustomerStatementDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}/statement/document`,
+        params: {
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
     getApproval: build.query<GetApprovalApiResponse, GetApprovalApiArg>({
       query: (queryArg) => ({
         url: `/estimates/${encodeURIComponent(String(queryArg.token))}`,
@@ -264,6 +288,14 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
+    getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+      query: (queryArg) => ({
+        url: `/home`,
+        params: {
+          role: queryArg.role,
+        },
+      }),
+    }),
     listInvoices: build.query<ListInvoicesApiResponse, ListInvoicesApiArg>({
       query: (queryArg) => ({
         url: `/invoices`,
@@ -285,6 +317,14 @@ const injectedRtkApi = api.injectEndpoints({
     getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
       query: (queryArg) => ({
         url: `/invoices/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    getInvoiceDocument: build.query<
+      GetInvoiceDocumentApiResponse,
+      GetInvoiceDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invoices/${encodeURIComponent(String(queryArg.id))}/document`,
       }),
     }),
     recordPayment: build.mutation<
@@ -546,6 +586,14 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getReceiptDocument: build.query<
+      GetReceiptDocumentApiResponse,
+      GetReceiptDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payments/${encodeURIComponent(String(queryArg.id))}/document`,
+      }),
+    }),
     reversePayment: build.mutation<
       ReversePaymentApiResponse,
       ReversePaymentApiArg
@@ -574,7 +622,14 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/payroll/generate`,
         method: "POST",
-        body: queryArg.payrollGeneration,
+        body: queryArg.payrollMonth,
+      }),
+    }),
+    payPayroll: build.mutation<PayPayrollApiResponse, PayPayrollApiArg>({
+      query: (queryArg) => ({
+        url: `/payroll/pay`,
+        method: "POST",
+        body: queryArg.payrollMonth,
       }),
     }),
     getPayrollEntry: build.query<
@@ -1061,12 +1116,37 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.newWorkOrder,
       }),
     }),
+    getWorkOrder: build.query<GetWorkOrderApiResponse, GetWorkOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/work-orders/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateWorkOrder: build.mutation<
+      UpdateWorkOrderApiResponse,
+      UpdateWorkOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/work-orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.workOrderUpdate,
+      }),
+    }),
     getOrderBilling: build.query<
       GetOrderBillingApiResponse,
       GetOrderBillingApiArg
     >({
       query: (queryArg) => ({
         url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/billing`,
+      }),
+    }),
+    cancelWorkOrder: build.mutation<
+      CancelWorkOrderApiResponse,
+      CancelWorkOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: "POST",
+        body: queryArg.cancellation,
       }),
     }),
     recordCorrectedLines: build.mutation<
@@ -1156,6 +1236,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/finish-inspection`,
         method: "POST",
         body: queryArg.actionTime,
+      }),
+    }),
+    handOverWorkOrder: build.mutation<
+      HandOverWorkOrderApiResponse,
+      HandOverWorkOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/handover`,
+        method: "POST",
+        body: queryArg.handover,
       }),
     }),
     getInspection: build.query<GetInspectionApiResponse, GetInspectionApiArg>({
@@ -1440,6 +1530,24 @@ export type RecordCustomerPaymentApiArg = {
   id: string;
   newPayment: NewPayment;
 };
+export type GetCustomerStatementApiResponse =
+  /** status 200 The customer's account in the period */ CustomerStatement;
+export type GetCustomerStatementApiArg = {
+  id: string;
+  /** The first date, in the workshop's time zone. */
+  from: string;
+  /** The last date. */
+  to: string;
+};
+export type GetCustomerStatementDocumentApiResponse =
+  /** status 200 The statement as self-contained HTML */ string;
+export type GetCustomerStatementDocumentApiArg = {
+  id: string;
+  /** The first date, in the workshop's time zone. */
+  from: string;
+  /** The last date. */
+  to: string;
+};
 export type GetApprovalApiResponse =
   /** status 200 The estimate behind the link */ Approval;
 export type GetApprovalApiArg = {
@@ -1465,6 +1573,12 @@ export type MarkApprovalViewedApiArg = {
 export type GetHealthApiResponse =
   /** status 200 The database answers */ EmptyBody;
 export type GetHealthApiArg = void;
+export type GetHomeApiResponse =
+  /** status 200 Everything that the role's home shows */ Home;
+export type GetHomeApiArg = {
+  /** One of the caller's roles. An owner holds every role. */
+  role: Role;
+};
 export type ListInvoicesApiResponse =
   /** status 200 Invoices and credit notes, newest first */ InvoicePage;
 export type ListInvoicesApiArg = {
@@ -1490,6 +1604,11 @@ export type ListInvoicesApiArg = {
 export type GetInvoiceApiResponse =
   /** status 200 The invoice or credit note */ Invoice;
 export type GetInvoiceApiArg = {
+  id: string;
+};
+export type GetInvoiceDocumentApiResponse =
+  /** status 200 The document as self-contained HTML */ string;
+export type GetInvoiceDocumentApiArg = {
   id: string;
 };
 export type RecordPaymentApiResponse =
@@ -1677,6 +1796,11 @@ export type ListPaymentsApiArg = {
   /** The page size, from 1 to 200. The default is 50. */
   limit?: number;
 };
+export type GetReceiptDocumentApiResponse =
+  /** status 200 The receipt as self-contained HTML */ string;
+export type GetReceiptDocumentApiArg = {
+  id: string;
+};
 export type ReversePaymentApiResponse = /** status 200 The reversal */ Payment;
 export type ReversePaymentApiArg = {
   id: string;
@@ -1697,7 +1821,12 @@ export type ListPayrollApiArg = {
 export type GeneratePayrollApiResponse =
   /** status 200 The month's first page */ PayrollPage;
 export type GeneratePayrollApiArg = {
-  payrollGeneration: PayrollGeneration;
+  payrollMonth: PayrollMonth;
+};
+export type PayPayrollApiResponse =
+  /** status 200 The month's first page */ PayrollPage;
+export type PayPayrollApiArg = {
+  payrollMonth: PayrollMonth;
 };
 export type GetPayrollEntryApiResponse =
   /** status 200 The entry */ PayrollEntry;
@@ -2006,10 +2135,27 @@ export type CreateWorkOrderApiResponse =
 export type CreateWorkOrderApiArg = {
   newWorkOrder: NewWorkOrder;
 };
+export type GetWorkOrderApiResponse =
+  /** status 200 The work order */ WorkOrderDetail;
+export type GetWorkOrderApiArg = {
+  id: string;
+};
+export type UpdateWorkOrderApiResponse =
+  /** status 200 The updated order */ WorkOrderDetail;
+export type UpdateWorkOrderApiArg = {
+  id: string;
+  workOrderUpdate: WorkOrderUpdate;
+};
 export type GetOrderBillingApiResponse =
   /** status 200 The order's approved total and balance */ OrderBilling;
 export type GetOrderBillingApiArg = {
   id: string;
+};
+export type CancelWorkOrderApiResponse =
+  /** status 200 The cancelled order */ WorkOrderDetail;
+export type CancelWorkOrderApiArg = {
+  id: string;
+  cancellation: Cancellation;
 };
 export type RecordCorrectedLinesApiResponse =
   /** status 200 The estimate that holds the lines */ Estimate;
@@ -2075,6 +2221,12 @@ export type FinishInspectionApiResponse =
 export type FinishInspectionApiArg = {
   id: string;
   actionTime: ActionTime;
+};
+export type HandOverWorkOrderApiResponse =
+  /** status 200 The delivered order */ WorkOrderDetail;
+export type HandOverWorkOrderApiArg = {
+  id: string;
+  handover: Handover;
 };
 export type GetInspectionApiResponse =
   /** status 200 The rated and unrated items */ Inspection;
@@ -2519,6 +2671,36 @@ export type NewPayment = {
   amount: string;
   method: PaymentMethod;
 };
+export type StatementEntryKind =
+  "final" | "prepayment" | "credit_note" | "payment" | "reversal" | "refund";
+export type StatementEntry = {
+  /** Positive when it adds to what the customer owes. */
+  amount: Money;
+  /** What the customer owes after this entry. */
+  balance: Money;
+  invoice_id: string;
+  kind: StatementEntryKind;
+  /** An invoice or receipt number. */
+  number: string;
+  occurred_at: string;
+  plate?: string | null;
+};
+export type CustomerStatement = {
+  /** Invoices less credit notes. */
+  billed_amount: Money;
+  closing_balance: Money;
+  /** What the customer owes now, whatever the period. */
+  current_balance: Money;
+  customer_name: string;
+  /** Oldest first. */
+  entries: StatementEntry[];
+  from: string;
+  open_invoice_count: number;
+  opening_balance: Money;
+  /** Payments less reversals and refunds. */
+  paid_amount: Money;
+  to: string;
+};
 export type LineDecision = "pending" | "approved" | "declined";
 export type MediaUrls = {
   id: string;
@@ -2588,6 +2770,259 @@ export type EstimateResponse = {
   signature?: string | null;
   signer_name: string;
 };
+export type GettingStarted = {
+  has_customers: boolean;
+  has_parts: boolean;
+  has_team: boolean;
+};
+export type OpenBalance = {
+  amount: Money;
+  count: number;
+  earliest_due_date?: string | null;
+};
+export type MoneyFigures = {
+  collected_today: Money;
+  invoiced_today: Money;
+  overdue_bills: OpenBalance;
+  overdue_invoices: OpenBalance;
+  unpaid_invoices: OpenBalance;
+};
+export type DelayedOrder = {
+  promised_at: string;
+  vehicle: VehicleSummary;
+};
+export type StageCounts = {
+  awaiting_approval: number;
+  checked_in: number;
+  in_progress: number;
+  inspecting: number;
+  ready: number;
+};
+export type ViewCounts = {
+  delivered_today: number;
+  delivered_without_invoice: number;
+  late: number;
+  ready_to_invoice: number;
+  stalled_estimate: number;
+  unassigned_tasks: number;
+};
+export type OrderFigures = {
+  most_delayed?: DelayedOrder | null;
+  stages: StageCounts;
+  views: ViewCounts;
+};
+export type OwnerHome = {
+  getting_started?: GettingStarted | null;
+  /** True for a Saudi workshop that lacks a detail which its invoices require. */
+  is_tax_profile_incomplete: boolean;
+  join_request_count: number;
+  money: MoneyFigures;
+  orders: OrderFigures;
+  shortage_count: number;
+  today: string;
+};
+export type EstimateState =
+  "awaiting" | "approved" | "declined" | "expired" | "withdrawn";
+export type PaymentState = "not_invoiced" | "unpaid" | "on_terms" | "paid";
+export type WorkOrderSummary = {
+  balance?: Money | null;
+  closed_at?: string | null;
+  complaint: string;
+  created_at: string;
+  customer_id: string;
+  customer_locale: Locale;
+  customer_name: string;
+  estimate_state?: EstimateState | null;
+  estimate_viewed_at?: string | null;
+  id: string;
+  /** The final invoice that stands, if any. */
+  invoice_id?: string | null;
+  is_late: boolean;
+  is_possible_duplicate: boolean;
+  is_waiting_for_parts: boolean;
+  number: number;
+  odometer: number;
+  payment_state: PaymentState;
+  priority: number;
+  promised_at?: string | null;
+  stage: Stage;
+  uninvoiced_total?: Money | null;
+  vehicle: VehicleSummary;
+};
+export type ReceptionHome = {
+  /** Today's appointments that are not cancelled. */
+  appointment_count: number;
+  /** The first of today's appointments whose customer has not arrived. */
+  appointments: Appointment[];
+  orders: OrderFigures;
+  /** The first orders in the `ready` stage. */
+  ready_orders: WorkOrderSummary[];
+  today: string;
+};
+export type AssignmentCounts = {
+  done: number;
+  started: number;
+  todo: number;
+};
+export type TechnicianHome = {
+  /** The first 100 jobs, in working order. */
+  assignments: Assignment[];
+  counts: AssignmentCounts;
+};
+export type PartUnit = "piece" | "litre";
+export type Part = {
+  cost?: Money | null;
+  id: string;
+  is_archived: boolean;
+  is_low_stock: boolean;
+  min_level: Quantity;
+  name: string;
+  name_ar?: string | null;
+  on_hand: Quantity;
+  /** The quantity that suppliers have yet to deliver. */
+  on_order: Quantity;
+  price?: Money | null;
+  sku: string;
+  unit: PartUnit;
+};
+export type PartPage = {
+  items: Part[];
+  next_cursor?: string | null;
+  /** Counted for the low-stock filter only. */
+  total_count?: number | null;
+};
+export type SupplierOrderStatus =
+  "draft" | "ordered" | "received" | "cancelled";
+export type SupplierOrder = {
+  closed_at?: string | null;
+  created_at: string;
+  id: string;
+  /** Some of the ordered quantity has arrived and some has not. A `received` order is then
+    closed short. */
+  is_partly_received: boolean;
+  line_count: number;
+  number: number;
+  ordered_at?: string | null;
+  status: SupplierOrderStatus;
+  supplier_id: string;
+  supplier_name: string;
+  supplier_phone?: string | null;
+  /** Receipts at their own costs, plus what is still expected at the ordered costs. */
+  total: Money;
+};
+export type SupplierOrderPage = {
+  items: SupplierOrder[];
+  next_cursor?: string | null;
+  /** Counted for drafts and submitted orders only. */
+  total_count?: number | null;
+};
+export type PartSummary = {
+  id: string;
+  name: string;
+  name_ar?: string | null;
+  sku: string;
+  unit: PartUnit;
+};
+export type PartRequestStatus =
+  "requested" | "issued" | "rejected" | "cancelled";
+export type PartRequest = {
+  created_at: string;
+  id: string;
+  /** The request is open and `qty` exceeds `on_hand`. */
+  is_short: boolean;
+  /** The approved estimate line that created the request. */
+  line_id?: string | null;
+  on_hand: Quantity;
+  on_order: Quantity;
+  part: PartSummary;
+  part_id: string;
+  qty: Quantity;
+  /** The requesting member, or else the order's technician. */
+  recipient_name?: string | null;
+  rejection_reason?: string | null;
+  /** The requesting membership; null when an estimate line created the request. */
+  requested_by?: string | null;
+  resolved_at?: string | null;
+  returned_qty: Quantity;
+  status: PartRequestStatus;
+  vehicle: VehicleSummary;
+  work_order_id: string;
+  work_order_number: number;
+};
+export type PartRequestPage = {
+  items: PartRequest[];
+  next_cursor?: string | null;
+  /** Counted for open requests only. */
+  total_count?: number | null;
+};
+export type StorekeeperHome = {
+  low_stock: PartPage;
+  on_order: SupplierOrderPage;
+  requested: PartRequestPage;
+};
+export type MethodAmount = {
+  amount: Money;
+  method: PaymentMethod;
+};
+export type PayrollSummary = {
+  /** Active members who have neither base pay nor an entry: generating skips them. */
+  missing_base_count: number;
+  /** Active members who have base pay but no entry: generating adds them. */
+  missing_entry_count: number;
+  month: string;
+  month_amount: Money;
+  month_count: number;
+  total_amount: Money;
+  /** The entries that the filter selects. The other figures cover the whole month. */
+  total_count: number;
+  unpaid_amount: Money;
+  unpaid_count: number;
+};
+export type DailyAmount = {
+  amount: Money;
+  date: string;
+};
+export type Period = {
+  /** The first day. */
+  from: string;
+  /** The last day, which is included. */
+  to: string;
+};
+export type RecentCollections = {
+  amount: Money;
+  days: DailyAmount[];
+  period: Period;
+};
+export type AccountantHome = {
+  collected_by_method: MethodAmount[];
+  money: MoneyFigures;
+  order_views: ViewCounts;
+  /** The current month's payroll. */
+  payroll: PayrollSummary;
+  /** The approved total of the orders in the `ready_to_invoice` view. */
+  ready_to_invoice_amount: Money;
+  recent_collections: RecentCollections;
+  today: string;
+  unpaid_bills: OpenBalance;
+};
+export type Home =
+  | (OwnerHome & {
+      role: "owner";
+    })
+  | (ReceptionHome & {
+      role: "reception";
+    })
+  | (TechnicianHome & {
+      role: "technician";
+    })
+  | (StorekeeperHome & {
+      role: "storekeeper";
+    })
+  | (AccountantHome & {
+      role: "accountant";
+    });
+export type Role =
+  "owner" | "reception" | "technician" | "storekeeper" | "accountant";
 export type InvoiceKind = "final" | "prepayment" | "credit_note";
 export type InvoiceStatus = "unpaid" | "partial" | "paid" | "void";
 export type InvoiceListItem = {
@@ -2691,8 +3126,6 @@ export type Invoice = {
 export type InvoiceVoidRequest = {
   reason: string;
 };
-export type Role =
-  "owner" | "reception" | "technician" | "storekeeper" | "accountant";
 export type MembershipStatus = "pending" | "active" | "removed";
 export type Workshop = {
   address: Address;
@@ -2779,46 +3212,6 @@ export type MembershipUpdate = {
   roles?: Role[] | null;
   status?: MembershipStatus | null;
 };
-export type PartUnit = "piece" | "litre";
-export type PartSummary = {
-  id: string;
-  name: string;
-  name_ar?: string | null;
-  sku: string;
-  unit: PartUnit;
-};
-export type PartRequestStatus =
-  "requested" | "issued" | "rejected" | "cancelled";
-export type PartRequest = {
-  created_at: string;
-  id: string;
-  /** The request is open and `qty` exceeds `on_hand`. */
-  is_short: boolean;
-  /** The approved estimate line that created the request. */
-  line_id?: string | null;
-  on_hand: Quantity;
-  on_order: Quantity;
-  part: PartSummary;
-  part_id: string;
-  qty: Quantity;
-  /** The requesting member, or else the order's technician. */
-  recipient_name?: string | null;
-  rejection_reason?: string | null;
-  /** The requesting membership; null when an estimate line created the request. */
-  requested_by?: string | null;
-  resolved_at?: string | null;
-  returned_qty: Quantity;
-  status: PartRequestStatus;
-  vehicle: VehicleSummary;
-  work_order_id: string;
-  work_order_number: number;
-};
-export type PartRequestPage = {
-  items: PartRequest[];
-  next_cursor?: string | null;
-  /** Counted for open requests only. */
-  total_count?: number | null;
-};
 export type NotificationKind =
   | "job_assigned"
   | "estimate_sent"
@@ -2866,27 +3259,6 @@ export type PartReturn = {
   qty?: string | null;
   reason?: string | null;
 };
-export type Part = {
-  cost?: Money | null;
-  id: string;
-  is_archived: boolean;
-  is_low_stock: boolean;
-  min_level: Quantity;
-  name: string;
-  name_ar?: string | null;
-  on_hand: Quantity;
-  /** The quantity that suppliers have yet to deliver. */
-  on_order: Quantity;
-  price?: Money | null;
-  sku: string;
-  unit: PartUnit;
-};
-export type PartPage = {
-  items: Part[];
-  next_cursor?: string | null;
-  /** Counted for the low-stock filter only. */
-  total_count?: number | null;
-};
 export type NewPart = {
   cost: string;
   min_level: string;
@@ -2917,7 +3289,7 @@ export type StockMovementKind =
   "opening" | "issue" | "return" | "receive" | "adjust";
 export type StockMovement = {
   actor_name?: string | null;
-  id: number;
+  id: string;
   kind: StockMovementKind;
   occurred_at: string;
   on_hand_after: Quantity;
@@ -2957,17 +3329,6 @@ export type PaymentPage = {
 export type PaymentReversalRequest = {
   reason: string;
 };
-export type PayrollSummary = {
-  /** Active members who have neither base pay nor an entry: generating skips them. */
-  missing_base_count: number;
-  /** Active members who have base pay but no entry: generating adds them. */
-  missing_entry_count: number;
-  month: string;
-  total_amount: Money;
-  total_count: number;
-  unpaid_amount: Money;
-  unpaid_count: number;
-};
 export type PayrollEntry = {
   additions: Money;
   /** The member's `monthly_base` when the entry was generated. */
@@ -2986,7 +3347,7 @@ export type PayrollPage = PayrollSummary & {
   items: PayrollEntry[];
   next_cursor?: string | null;
 };
-export type PayrollGeneration = {
+export type PayrollMonth = {
   /** `YYYY-MM`. */
   month: string;
 };
@@ -3055,16 +3416,6 @@ export type Supplier = {
 export type ReorderSuggestion = {
   lines: ReorderLine[];
   supplier?: Supplier | null;
-};
-export type Period = {
-  /** The first day. */
-  from: string;
-  /** The last day, which is included. */
-  to: string;
-};
-export type MethodAmount = {
-  amount: Money;
-  method: PaymentMethod;
 };
 export type ReportFigures = Period & {
   approval_rate?: Quantity | null;
@@ -3165,13 +3516,6 @@ export type ServicePackageInput = {
   name: string;
   name_ar?: string | null;
 };
-export type StageCounts = {
-  awaiting_approval: number;
-  checked_in: number;
-  in_progress: number;
-  inspecting: number;
-  ready: number;
-};
 export type SupplierBillStatus = "unpaid" | "overdue" | "paid";
 export type SupplierBill = {
   amount: Money;
@@ -3200,31 +3544,6 @@ export type SupplierBillInput = {
   supplier_id: string;
   /** One of that supplier's orders. */
   supplier_order_id?: string | null;
-};
-export type SupplierOrderStatus =
-  "draft" | "ordered" | "received" | "cancelled";
-export type SupplierOrder = {
-  closed_at?: string | null;
-  created_at: string;
-  id: string;
-  /** Some of the ordered quantity has arrived and some has not. A `received` order is then
-    closed short. */
-  is_partly_received: boolean;
-  line_count: number;
-  number: number;
-  ordered_at?: string | null;
-  status: SupplierOrderStatus;
-  supplier_id: string;
-  supplier_name: string;
-  supplier_phone?: string | null;
-  /** Receipts at their own costs, plus what is still expected at the ordered costs. */
-  total: Money;
-};
-export type SupplierOrderPage = {
-  items: SupplierOrder[];
-  next_cursor?: string | null;
-  /** Counted for drafts and submitted orders only. */
-  total_count?: number | null;
 };
 export type SupplierOrderLine = {
   /** The ordered unit cost. */
@@ -3355,33 +3674,6 @@ export type VehicleVisitPage = {
   items: VehicleVisit[];
   next_cursor?: string | null;
 };
-export type EstimateState =
-  "awaiting" | "approved" | "declined" | "expired" | "withdrawn";
-export type PaymentState = "not_invoiced" | "unpaid" | "on_terms" | "paid";
-export type WorkOrderSummary = {
-  balance?: Money | null;
-  closed_at?: string | null;
-  complaint: string;
-  created_at: string;
-  customer_id: string;
-  customer_locale: Locale;
-  customer_name: string;
-  estimate_state?: EstimateState | null;
-  estimate_viewed_at?: string | null;
-  id: string;
-  /** The final invoice that stands, if any. */
-  invoice_id?: string | null;
-  is_late: boolean;
-  is_possible_duplicate: boolean;
-  is_waiting_for_parts: boolean;
-  number: number;
-  odometer: number;
-  payment_state: PaymentState;
-  priority: number;
-  promised_at?: string | null;
-  stage: Stage;
-  vehicle: VehicleSummary;
-};
 export type WorkOrderPage = {
   items: WorkOrderSummary[];
   next_cursor?: string | null;
@@ -3444,6 +3736,87 @@ export type NewWorkOrder = {
   technician_id?: string | null;
   vehicle_id: string;
 };
+export type InspectionItem = {
+  checklist_item_id?: string | null;
+  id: string;
+  name: string;
+  name_ar?: string | null;
+  note?: string | null;
+  photos: MediaUrls[];
+  position: number;
+  rating: InspectionRating;
+  section?: string | null;
+  section_ar?: string | null;
+};
+export type WorkOrderNote = {
+  author_name: string;
+  body: string;
+  created_at: string;
+  id: string;
+};
+export type OfficeView = {
+  approved_total?: Money | null;
+  balance?: Money | null;
+  cancellation_reason?: string | null;
+  customer_locale: Locale;
+  customer_phone?: string | null;
+  estimate_state?: EstimateState | null;
+  has_draft_estimate: boolean;
+  /** The final invoice that stands, if any. */
+  invoice_id?: string | null;
+  payment_state: PaymentState;
+  /** Accounts that opened this order's approval link, while the customer has no linked account. */
+  unconfirmed_accounts: CustomerAccount[];
+};
+export type PhotoKind = "checkin" | "inspection";
+export type Photo = {
+  id: string;
+  inspection_item_id?: string | null;
+  kind: PhotoKind;
+  taken_at: string;
+  thumbnail_url: string;
+  /** A signed path, relative to the API's address. */
+  url: string;
+};
+export type WorkOrderDetail = {
+  closed_at?: string | null;
+  complaint: string;
+  created_at: string;
+  customer_id: string;
+  customer_name: string;
+  damage_marks: DamageMark[];
+  /** Eighths of a tank. */
+  fuel_level: number;
+  id: string;
+  inspection_finished_at?: string | null;
+  inspection_items: InspectionItem[];
+  is_late: boolean;
+  is_possible_duplicate: boolean;
+  notes: WorkOrderNote[];
+  number: number;
+  odometer: number;
+  /** Absent for a technician. */
+  office?: OfficeView;
+  part_requests: PartRequest[];
+  photos: Photo[];
+  priority: number;
+  promised_at?: string | null;
+  stage: Stage;
+  /** A technician gets only their own. */
+  tasks: Task[];
+  technician_id?: string | null;
+  technician_name?: string | null;
+  vehicle: VehicleSummary;
+  vehicle_id: string;
+};
+export type WorkOrderUpdate = {
+  is_possible_duplicate?: boolean | null;
+  /** Higher runs first. The app uses 0 for normal, 1 for high and 2 for urgent. */
+  priority?: number | null;
+  promised_at?: string | null;
+  /** The previous technician's open tasks, and unassigned ones, follow this change. */
+  technician_id?: string | null;
+};
 export type StandingInvoice = {
   balance: Money;
   due_date: string;
@@ -3464,6 +3837,11 @@ export type OrderBilling = {
   prepaid: Money;
   /** The largest prepayment that can be taken now. */
   prepayment_limit: Money;
+};
+export type Cancellation = {
+  reason: string;
+  /** Puts the parts that were issued to the order back in stock. */
+  return_parts?: boolean;
 };
 export type EstimateExpiryReason = "replaced" | "withdrawn" | "cancelled";
 export type EstimateLine = {
@@ -3616,18 +3994,6 @@ export type WorkOrderEventPage = {
   items: WorkOrderEvent[];
   next_cursor?: string | null;
 };
-export type InspectionItem = {
-  checklist_item_id?: string | null;
-  id: string;
-  name: string;
-  name_ar?: string | null;
-  note?: string | null;
-  photos: MediaUrls[];
-  position: number;
-  rating: InspectionRating;
-  section?: string | null;
-  section_ar?: string | null;
-};
 export type UnratedItem = {
   checklist_item_id: string;
   /** The id that the item takes when it is rated. It is the same on every device, so photos that
@@ -3647,6 +4013,10 @@ export type Inspection = {
   unrated_items: UnratedItem[];
   vehicle: VehicleSummary;
   work_order_id: string;
+};
+export type Handover = {
+  /** Lets an owner hand over an order that is not invoiced or not paid. */
+  override_reason?: string | null;
 };
 export type InspectionItemInput = {
   checklist_item_id?: string | null;
@@ -3701,24 +4071,8 @@ export type NewInvoice = {
   /** The total that the user saw. The request is refused if the invoice would have another. */
   expected_total?: string | null;
 };
-export type WorkOrderNote = {
-  author_name: string;
-  body: string;
-  created_at: string;
-  id: string;
-};
 export type NewWorkOrderNote = {
   body: string;
-};
-export type PhotoKind = "checkin" | "inspection";
-export type Photo = {
-  id: string;
-  inspection_item_id?: string | null;
-  kind: PhotoKind;
-  taken_at: string;
-  thumbnail_url: string;
-  /** A signed path, relative to the API's address. */
-  url: string;
 };
 export type NewPhoto = {
   /** The inspection item that the photo shows. Without one, it is a check-in photo. */
@@ -3808,6 +4162,10 @@ export const {
   useUnlinkCustomerAccountMutation,
   useCreateLinkCodeMutation,
   useRecordCustomerPaymentMutation,
+  useGetCustomerStatementQuery,
+  useLazyGetCustomerStatementQuery,
+  useGetCustomerStatementDocumentQuery,
+  useLazyGetCustomerStatementDocumentQuery,
   useGetApprovalQuery,
   useLazyGetApprovalQuery,
   useLinkApprovalMutation,
@@ -3815,10 +4173,14 @@ export const {
   useMarkApprovalViewedMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useGetHomeQuery,
+  useLazyGetHomeQuery,
   useListInvoicesQuery,
   useLazyListInvoicesQuery,
   useGetInvoiceQuery,
   useLazyGetInvoiceQuery,
+  useGetInvoiceDocumentQuery,
+  useLazyGetInvoiceDocumentQuery,
   useRecordPaymentMutation,
   useVoidInvoiceMutation,
   useGetInvoiceXmlQuery,
@@ -3860,10 +4222,13 @@ export const {
   useRestorePartMutation,
   useListPaymentsQuery,
   useLazyListPaymentsQuery,
+  useGetReceiptDocumentQuery,
+  useLazyGetReceiptDocumentQuery,
   useReversePaymentMutation,
   useListPayrollQuery,
   useLazyListPayrollQuery,
   useGeneratePayrollMutation,
+  usePayPayrollMutation,
   useGetPayrollEntryQuery,
   useLazyGetPayrollEntryQuery,
   useDeletePayrollEntryMutation,
@@ -3935,8 +4300,12 @@ export const {
   useListWorkOrdersQuery,
   useLazyListWorkOrdersQuery,
   useCreateWorkOrderMutation,
+  useGetWorkOrderQuery,
+  useLazyGetWorkOrderQuery,
+  useUpdateWorkOrderMutation,
   useGetOrderBillingQuery,
   useLazyGetOrderBillingQuery,
+  useCancelWorkOrderMutation,
   useRecordCorrectedLinesMutation,
   useWithdrawEstimateLineMutation,
   useListEstimatesQuery,
@@ -3950,6 +4319,7 @@ export const {
   useListWorkOrderEventsQuery,
   useLazyListWorkOrderEventsQuery,
   useFinishInspectionMutation,
+  useHandOverWorkOrderMutation,
   useGetInspectionQuery,
   useLazyGetInspectionQuery,
   useRateInspectionItemsMutation,
