@@ -1,8 +1,9 @@
 use axum::Json;
+use axum::response::Html;
 use uuid::Uuid;
 
 use super::models::{PayrollEntry, PayrollEntryUpdate, PayrollFilter, PayrollMonth, PayrollPage};
-use super::{queries, service};
+use super::{payslip, queries, service};
 use crate::http::{
     ACCOUNTANT, ApiResult, EmptyBody, OWNER, PageQuery, Staff, ValidJson, ValidPath, ValidQuery,
     WriteTransaction,
@@ -55,6 +56,19 @@ pub async fn get_payroll_entry(
     let mut connection = staff.acquire_connection().await?;
     let entry = queries::load_payroll_entry(&mut connection, &staff, id).await?;
     Ok(Json(entry))
+}
+
+#[utoipa::path(get, path = "/payroll/{id}/document", tag = "payroll", params(("id" = Uuid, Path)),
+    responses((status = 200, description = "The payslip as self-contained HTML", body = String,
+        content_type = "text/html")))]
+pub async fn get_payslip_document(
+    staff: Staff<ACCOUNTANT>,
+    ValidPath(id): ValidPath<Uuid>,
+) -> ApiResult<Html<String>> {
+    let mut connection = staff.acquire_connection().await?;
+    let state = &staff.user.state;
+    let html = payslip::render_payslip_document(&mut connection, state, &staff, id).await?;
+    Ok(Html(html))
 }
 
 #[utoipa::path(patch, path = "/payroll/{id}", tag = "payroll", params(("id" = Uuid, Path)),

@@ -2,6 +2,7 @@
 
 mod handlers;
 pub mod models;
+mod payslip;
 pub mod queries;
 mod service;
 
@@ -19,6 +20,7 @@ pub fn build_routes() -> ApiRouter {
             handlers::update_payroll_entry,
             handlers::delete_payroll_entry
         ))
+        .routes(routes!(handlers::get_payslip_document))
         .routes(routes!(handlers::pay_payroll_entry))
         .routes(routes!(handlers::reopen_payroll_entry))
 }

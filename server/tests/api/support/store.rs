@@ -1,5 +1,6 @@
 //! Builders for parts, part requests, suppliers, supplier orders and bills.
 
+use miftah_dev::api_client::ApiResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
@@ -70,4 +71,13 @@ pub async fn create_supplier_bill(client: &ApiClient, amount: &str, due_date: &s
         "amount": amount, "due_date": due_date,
     });
     get_id(&client.post("/supplier-bills", bill).await.expect_ok())
+}
+
+pub fn list_sorted_statuses(responses: &[ApiResponse]) -> Vec<u16> {
+    let mut statuses: Vec<u16> = responses
+        .iter()
+        .map(|response| response.status.as_u16())
+        .collect();
+    statuses.sort_unstable();
+    statuses
 }
