@@ -32,3 +32,42 @@ CREATE TABLE refresh_tokens (
     rotated_at timestamptz
 );
 CREATE INDEX ON refresh_tokens (session_id);
+
+CREATE TYPE email_code_purpose AS ENUM (
+    'email_verification', 'password_reset', 'provider_sign_in', 'account_deletion'
+);
+
+-- A new code replaces the previous one of the same email and purpose.
+CREATE TABLE email_codes (
+    email text NOT NULL,
+    purpose email_code_purpose NOT NULL,
+    code_hash bytea NOT NULL,
+    attempt_count int NOT NULL DEFAULT 0,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (email, purpose)
+);
+
+CREATE TYPE identity_provider AS ENUM ('google', 'apple');
+
+CREATE TABLE identities (
+    provider identity_provider NOT NULL,
+    subject text NOT NULL,
+    user_id uuid NOT NULL REFERENCES users,
+    PRIMARY KEY (provider, subject)
+);
+CREATE INDEX ON identities (user_id);
+
+-- A row outlives the ID token that carried its nonce.
+CREATE TABLE used_nonces (
+    nonce_hash text PRIMARY KEY,
+    expires_at timestamptz NOT NULL
+);
+
+-- Kept only to be revoked at account deletion. A token arrives before its identity exists.
+CREATE TABLE apple_refresh_tokens (
+    subject text NOT NULL,
+    client_id text NOT NULL,
+    refresh_token text NOT NULL,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (subject, client_id)
+);

@@ -7,6 +7,8 @@ use std::str::FromStr;
 use anyhow::{Context, anyhow, ensure};
 use url::Url;
 
+use crate::auth::providers::settings::ProviderSettings;
+
 pub const DEFAULT_DATABASE_POOL_SIZE: u32 = 12;
 const DEFAULT_MEDIA_QUOTA_BYTES: i64 = 10 * 1024 * 1024 * 1024;
 const MIN_JWT_SECRET_BYTES: usize = 32;
@@ -29,6 +31,11 @@ pub struct Settings {
     pub media_quota_bytes: i64,
     /// How many reverse proxies in front of the server append to `X-Forwarded-For`.
     pub trusted_proxy_count: usize,
+    pub identity_providers: Vec<ProviderSettings>,
+    pub apple_team_id: Option<String>,
+    /// The SHA-256 fingerprints of the certificates that sign the Android app.
+    pub android_certificate_fingerprints: Vec<String>,
+    pub privacy_contact_email: Option<String>,
 }
 
 impl Config {
@@ -54,6 +61,10 @@ impl Settings {
             public_url,
             media_quota_bytes: DEFAULT_MEDIA_QUOTA_BYTES,
             trusted_proxy_count: 0,
+            identity_providers: Vec::new(),
+            apple_team_id: None,
+            android_certificate_fingerprints: Vec::new(),
+            privacy_contact_email: None,
         }
     }
 
@@ -67,6 +78,13 @@ impl Settings {
             settings.media_quota_bytes = media_quota_bytes;
         }
         settings.trusted_proxy_count = read_optional("TRUSTED_PROXY_COUNT")?.unwrap_or_default();
+        settings.identity_providers = ProviderSettings::read_from_environment()?;
+        settings.apple_team_id = read_optional("APPLE_TEAM_ID")?;
+        if let Some(list) = read_optional::<String>("ANDROID_CERTIFICATE_FINGERPRINTS")? {
+            let fingerprints = list.split(',').map(|entry| entry.trim().to_uppercase());
+            settings.android_certificate_fingerprints = fingerprints.collect();
+        }
+        settings.privacy_contact_email = read_optional("PRIVACY_CONTACT_EMAIL")?;
         Ok(settings)
     }
 

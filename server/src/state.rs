@@ -5,6 +5,7 @@ use object_store::ObjectStore;
 use sqlx::PgPool;
 
 use crate::auth::access_tokens::AccessTokenKeys;
+use crate::auth::providers::client::ProviderConnections;
 use crate::config::Settings;
 use crate::infra::clock::Clock;
 use crate::infra::mail::Mailer;
@@ -27,6 +28,7 @@ pub struct SharedState {
     pub services: Services,
     pub access_token_keys: AccessTokenKeys,
     pub media_signer: MediaSigner,
+    pub provider_connections: ProviderConnections,
 }
 
 impl AppState {
@@ -34,6 +36,7 @@ impl AppState {
         Ok(Self(Arc::new(SharedState {
             access_token_keys: AccessTokenKeys::new(&settings.jwt_secret)?,
             media_signer: MediaSigner::new(&settings.jwt_secret),
+            provider_connections: ProviderConnections::default(),
             pool,
             settings,
             services,

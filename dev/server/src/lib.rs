@@ -2,6 +2,7 @@
 
 pub mod api_client;
 pub mod clocks;
+pub mod identity_provider;
 pub mod mailbox;
 pub mod seed;
 pub mod stand_ins;

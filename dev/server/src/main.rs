@@ -10,6 +10,7 @@ use clap::Parser;
 use jiff::Timestamp;
 use miftah_dev::api_client::ApiClient;
 use miftah_dev::clocks::{FixedClock, OffsetClock, apply_request_offset, build_clock_routes};
+use miftah_dev::identity_provider::{FakeIdentityProvider, relay_completion_to_preview};
 use miftah_dev::mailbox::build_mailbox_routes;
 use miftah_dev::seed::{build_account_routes, seed_workshop};
 use miftah_dev::stand_ins::StandIns;
@@ -77,11 +78,16 @@ async fn main() -> anyhow::Result<()> {
         return Ok(());
     }
 
-    let state = stand_ins.build_state(pool, stand_ins.build_settings(), clock.clone());
+    let identity_provider = FakeIdentityProvider::new(clock.clone());
+    let mut settings = stand_ins.build_settings();
+    settings.identity_providers = identity_provider.build_settings(&settings.public_url);
+    let state = stand_ins.build_state(pool, settings, clock.clone());
     let router = build_router(state.clone())
         .merge(build_account_routes())
         .merge(build_clock_routes(clock))
         .merge(build_mailbox_routes(stand_ins.mailer.clone()))
+        .merge(identity_provider.build_routes())
+        .layer(middleware::from_fn(relay_completion_to_preview))
         .layer(middleware::from_fn(apply_request_offset))
         // The browser preview has another origin; a phone has none.
         .layer(CorsLayer::very_permissive().max_age(std::time::Duration::from_secs(3600)));

@@ -6,4 +6,10 @@ use utoipa::ToSchema;
 pub enum AccountErrorCode {
     InvalidCredentials,
     EmailTaken,
+    WrongPassword,
+    InvalidEmailCode,
+    InvalidIdToken,
+    EmailConfirmationRequired,
+    EmailNotVerified,
+    IdentityTaken,
 }

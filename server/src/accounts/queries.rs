@@ -3,7 +3,7 @@ use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use super::enums::{AuthProvider, Locale};
-use super::models::{Me, OwnMembership};
+use super::models::{Me, OwnMembership, ProfileUpdate};
 use crate::http::SignedIn;
 use crate::memberships::enums::{MembershipStatus, Role};
 use crate::workshops::queries::load_workshop;
@@ -67,6 +67,23 @@ pub async fn load_user(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<
     )
     .fetch_one(executor)
     .await
+}
+
+pub async fn update_profile(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    update: &ProfileUpdate,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE users SET display_name = coalesce($2, display_name), locale = coalesce($3, locale)
+         WHERE id = $1",
+        user_id,
+        update.display_name.as_deref().map(str::trim),
+        update.locale,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 pub async fn load_me(connection: &mut PgConnection, user: &SignedIn) -> sqlx::Result<Me> {

@@ -2,6 +2,8 @@ use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
 
+use super::attempt_limits::PASSWORD_LIMIT;
+use super::client_address::ClientAddress;
 use super::models::{Credentials, RefreshTokenBody, Registration, TokenPair};
 use super::passwords::{hash_password, verify_password};
 use super::sessions::{create_session, revoke_session, rotate_refresh_token};
@@ -39,19 +41,23 @@ pub async fn register_user(
     responses((status = 200, description = "A new session", body = TokenPair)))]
 pub async fn sign_in(
     State(state): State<AppState>,
+    address: ClientAddress,
     ValidJson(body): ValidJson<Credentials>,
 ) -> ApiResult<Json<TokenPair>> {
-    let user = find_user_by_email(&state.pool, &normalize_email(&body.email)).await?;
-    let stored_hash = user.as_ref().and_then(|user| user.password_hash.clone());
-    let is_valid = verify_password(body.password, stored_hash).await?;
-    let Some(user) = user.filter(|_| is_valid) else {
-        let code = AccountErrorCode::InvalidCredentials;
-        return Err(ApiError::new(
-            StatusCode::UNAUTHORIZED,
-            code,
-            "email or password is wrong",
-        ));
+    let email = normalize_email(&body.email);
+    let attempt = async {
+        let user = find_user_by_email(&state.pool, &email).await?;
+        let stored_hash = user.as_ref().and_then(|user| user.password_hash.clone());
+        let is_valid = verify_password(body.password, stored_hash).await?;
+        Ok(user.filter(|_| is_valid))
     };
+    let user = PASSWORD_LIMIT
+        .run_attempt(&state, &email, address, attempt)
+        .await?
+        .ok_or_else(|| {
+            let code = AccountErrorCode::InvalidCredentials;
+            ApiError::new(StatusCode::UNAUTHORIZED, code, "email or password is wrong")
+        })?;
 
     let mut transaction = WriteTransaction::begin_anonymous(&state.pool).await?;
     let tokens = create_session(&mut transaction, &state, user.id).await?;

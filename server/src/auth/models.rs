@@ -29,6 +29,21 @@ pub struct RefreshTokenBody {
     pub refresh_token: String,
 }
 
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct PasswordResetRequest {
+    #[validate(custom(function = "validate_email"))]
+    pub email: String,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct PasswordReset {
+    #[validate(custom(function = "validate_email"))]
+    pub email: String,
+    pub code: String,
+    #[validate(custom(function = "validate_password"))]
+    pub password: String,
+}
+
 #[derive(Serialize, ToSchema)]
 pub struct TokenPair {
     pub access_token: String,

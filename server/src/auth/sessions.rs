@@ -91,6 +91,21 @@ pub async fn revoke_session(
     Ok(())
 }
 
+pub async fn revoke_user_sessions(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    kept_session_id: Option<Uuid>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2",
+        user_id,
+        kept_session_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 async fn issue_token_pair(
     connection: &mut PgConnection,
     state: &AppState,

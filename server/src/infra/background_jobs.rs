@@ -10,6 +10,7 @@ use uuid::Uuid;
 
 use super::cleanup::delete_expired_records;
 use super::mail::Email;
+use crate::auth::providers::apple_tokens::AppleRefreshToken;
 use crate::state::AppState;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -21,6 +22,7 @@ const MAX_ATTEMPT_COUNT: i32 = 75;
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum BackgroundJob {
     SendEmail(Email),
+    RevokeAppleToken(AppleRefreshToken),
     DeleteExpiredRecords,
 }
 
@@ -33,6 +35,7 @@ impl BackgroundJob {
     async fn run(self, state: &AppState) -> anyhow::Result<()> {
         match self {
             Self::SendEmail(email) => state.services.mailer.send_email(email).await,
+            Self::RevokeAppleToken(token) => token.revoke_token(state).await,
             Self::DeleteExpiredRecords => delete_expired_records(state).await,
         }
     }

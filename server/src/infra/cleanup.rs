@@ -5,6 +5,7 @@ use tokio_cron_scheduler::{Job, JobScheduler};
 
 use super::background_jobs::{BackgroundJob, enqueue_job};
 use super::clock::add_duration;
+use crate::auth::cleanup::delete_expired_credentials;
 use crate::media::cleanup::delete_unattached_media;
 use crate::notifications::delete_expired_notifications;
 use crate::state::AppState;
@@ -33,9 +34,7 @@ pub async fn start_cleanup_schedule(state: AppState) -> anyhow::Result<JobSchedu
 pub async fn delete_expired_records(state: &AppState) -> anyhow::Result<()> {
     let pool = &state.pool;
     let now = state.get_current_time();
-    sqlx::query!("DELETE FROM sessions WHERE expires_at <= $1", now)
-        .execute(pool)
-        .await?;
+    delete_expired_credentials(pool, now).await?;
     sqlx::query!("DELETE FROM rate_limits WHERE expires_at <= $1", now)
         .execute(pool)
         .await?;

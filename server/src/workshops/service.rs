@@ -6,13 +6,14 @@ use super::details::WorkshopDetails;
 use super::errors::WorkshopErrorCode;
 use super::input::WorkshopInput;
 use super::queries;
-use super::scope::WorkshopScope;
+use super::scope::{WorkshopScope, load_workshop_context};
 use crate::accounts::queries::load_user;
 use crate::http::{ApiError, ApiResult, OrNotFound, SignedIn};
 use crate::inspections::insert_default_checklist;
 use crate::media::queries::find_media;
 use crate::memberships::queries::insert_owner;
 use crate::money::Currency;
+use crate::service_packages::insert_starter_packages;
 
 /// Creates a workshop that `user` owns.
 pub async fn set_up_workshop(
@@ -29,6 +30,9 @@ pub async fn set_up_workshop(
     queries::update_details(connection, workshop_id, &details).await?;
     insert_owner(connection, user, workshop_id).await?;
     insert_default_checklist(connection, workshop_id).await?;
+    let workshop = load_workshop_context(connection, workshop_id).await?;
+    let scope = WorkshopScope::new(&user.state, workshop, Some(user.user_id));
+    insert_starter_packages(connection, &scope).await?;
     Ok(workshop_id)
 }
 
