@@ -4,11 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet, useDisclosure } from '../components';
 
+interface DiscardGuardProps {
+  isDirty: boolean;
+  /** Runs when the user confirms, for example to delete a stored draft. */
+  onDiscard?: () => void;
+}
+
 /**
  * Asks before navigation removes the current screen while `isDirty`. For a form, pass
  * `isDirty && !isSubmitting` and navigate away inside the submit handler.
  */
-export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement {
+export function DiscardGuard({ isDirty, onDiscard }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const prompt = useDisclosure();
@@ -31,6 +37,7 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactElement {
       isDestructive
       onConfirm={() => {
         setIsConfirmed(true);
+        onDiscard?.();
         prompt.close();
       }}
       onClosed={() => {

@@ -1,5 +1,6 @@
 export * from './session';
 export * from './useCurrencyFormat';
+export * from './useDebouncedValue';
 export * from './useFormatters';
 export * from './usePagedQuery';
 export * from './usePhotos';

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
-
-const DEBOUNCE_DELAY_MS = 250;
+import { useState } from 'react';
+import { useDebouncedValue } from './useDebouncedValue';
 
 export interface SearchText {
   /** Spread into a `SearchField` or into a `Screen`'s `search`. */
@@ -11,13 +10,8 @@ export interface SearchText {
 
 export function useSearchText(): SearchText {
   const [value, setValue] = useState('');
-  const [settledText, setSettledText] = useState('');
   const text = value.trim();
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledText(text), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const settledText = useDebouncedValue(text);
 
   return { field: { value, onChangeText: setValue }, q: (text && settledText) || undefined };
 }

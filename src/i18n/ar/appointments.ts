@@ -1,4 +1,38 @@
 import type { appointments as english } from '../en/appointments';
 import type { Translation } from '../types';
 
-export const appointments: Translation<typeof english> = {};
+export const appointments: Translation<typeof english> = {
+  title: 'المواعيد',
+  book: 'حجز موعد',
+  newTitle: 'موعد جديد',
+  editTitle: 'تعديل الموعد',
+  booked: 'تم حجز الموعد: {{time}}',
+  count_zero: 'لا مواعيد',
+  count_one: 'موعد واحد',
+  count_two: 'موعدان',
+  count_few: '{{count}} مواعيد',
+  count_many: '{{count}} موعدًا',
+  count_other: '{{count}} موعد',
+  emptyTitle: 'لا توجد مواعيد',
+  emptyMessage: 'احجز موعدًا، وستُعبّأ بياناته عند استلام السيارة.',
+  chooseDate: 'الانتقال إلى تاريخ',
+  previousWeek: 'الأسبوع السابق',
+  nextWeek: 'الأسبوع التالي',
+  checkIn: 'استلام',
+  checkInCustomer: 'استلام سيارة {{name}}',
+  arrived: 'وصل',
+  missed: 'لم يحضر',
+  cancelled: 'ملغى',
+  cancelledTitle: 'المواعيد الملغاة',
+  openCustomer: 'فتح ملف العميل',
+  alreadyBooked: 'أوقات محجوزة',
+  notePlaceholder: 'سبب الزيارة',
+  cancellation: {
+    action: 'إلغاء الموعد',
+    title: 'إلغاء هذا الموعد؟',
+    message: 'سيُلغى موعد {{name, isolate}} ({{time}})، ولن يُبلَّغ العميل تلقائيًا.',
+    confirm: 'نعم، ألغِ الموعد',
+    keep: 'إبقاء الموعد',
+    done: 'تم إلغاء الموعد',
+  },
+};

@@ -1,1 +1,32 @@
-export const appointments = {};
+export const appointments = {
+  title: 'Bookings',
+  book: 'New booking',
+  newTitle: 'New booking',
+  editTitle: 'Edit booking',
+  booked: 'Booked for {{time}}',
+  count_one: '{{count}} booking',
+  count_other: '{{count}} bookings',
+  emptyTitle: 'Nothing booked',
+  emptyMessage: 'Book a visit, and its details are filled in at check-in.',
+  chooseDate: 'Go to a date',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  checkIn: 'Check in',
+  checkInCustomer: 'Check in {{name}}',
+  arrived: 'Arrived',
+  missed: 'No-show',
+  cancelled: 'Cancelled',
+  cancelledTitle: 'Cancelled bookings',
+  openCustomer: 'Open customer',
+  alreadyBooked: 'Already booked',
+  notePlaceholder: 'What the car is coming in for',
+  cancellation: {
+    action: 'Cancel booking',
+    title: 'Cancel this booking?',
+    message:
+      "{{name, isolate}} will no longer be expected {{time}}. They aren't told automatically.",
+    confirm: 'Yes, cancel it',
+    keep: 'Keep booking',
+    done: 'Booking cancelled',
+  },
+};

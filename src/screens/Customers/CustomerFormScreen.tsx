@@ -1,69 +1,128 @@
-import type { ReactElement } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { Button, Screen } from '../../components';
+import { Button, RowGroup, Screen, SwitchRow } from '../../components';
+import { QueryScreen } from '../../components/data';
+import { DiscardGuard, FormChoiceField, FormTextField, useZodForm } from '../../forms';
+import { useHasRole, useSubmit, useWorkshop } from '../../hooks';
+import { useAppNavigation, type RouteProps } from '../../navigation';
 import {
-  DiscardGuard,
-  emailSchema,
-  FormTextField,
-  optional,
-  phoneSchema,
-  textSchema,
-  useZodForm,
-} from '../../forms';
-import { useSubmit } from '../../hooks';
-import { useAppNavigation } from '../../navigation';
-import { useCreateCustomerMutation } from '../../services/api/generated';
+  useCreateCustomerMutation,
+  useGetCustomerQuery,
+  useUpdateCustomerMutation,
+  type Customer,
+} from '../../services/api/generated';
+import { BuyerFields } from './BuyerFields';
+import { ContactFields } from './ContactFields';
+import {
+  buildCustomerSchema,
+  hasBuyerDetails,
+  toCustomerValues,
+  type CustomerOutput,
+} from './customerForm';
+import { VehicleFields } from './VehicleFields';
 
-const customerSchema = z.object({
-  name: textSchema(),
-  phone: optional(phoneSchema()),
-  email: optional(emailSchema()),
-});
+interface CustomerFormProps {
+  customer?: Customer;
+  searchText?: string;
+}
 
-export function CustomerFormScreen(): ReactElement {
+export function CustomerFormScreen({ route }: RouteProps<'CustomerForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { customerId, searchText } = route.params ?? {};
+  const query = useGetCustomerQuery(customerId ? { id: customerId } : skipToken);
+
+  if (!customerId) return <CustomerForm searchText={searchText} />;
+  return (
+    <QueryScreen title={t('customers.editTitle')} query={query} requiresFreshData>
+      {customer => <CustomerForm customer={customer} />}
+    </QueryScreen>
+  );
+}
+
+function CustomerForm({ customer, searchText }: CustomerFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOwner = useHasRole()('owner');
   const [createCustomer] = useCreateCustomerMutation();
-  const form = useZodForm(customerSchema, { name: '', phone: '', email: '' });
+  const [updateCustomer] = useUpdateCustomerMutation();
+  const defaultValues = toCustomerValues(customer, useWorkshop().locale, searchText);
+  const [hasVehicle, setHasVehicle] = useState(defaultValues.vehicle.plate !== '');
+  const [isBusiness, setIsBusiness] = useState(customer !== undefined && hasBuyerDetails(customer));
+  const form = useZodForm(buildCustomerSchema(hasVehicle), defaultValues);
 
-  const { submit, isSubmitting } = useSubmit(
-    async (newCustomer: z.output<typeof customerSchema>) => {
-      await createCustomer({ newCustomer }).unwrap();
-      navigation.goBack();
-    },
-    { form, successMessage: t('customers.added') },
-  );
-  const save = form.handleSubmit(submit);
+  async function saveCustomer({ vehicle, ...values }: CustomerOutput): Promise<void> {
+    const fields = {
+      ...values,
+      ...(!isBusiness && { tax_number: null, address: {} }),
+      payment_terms_days: isOwner ? (values.payment_terms_days ?? 0) : undefined,
+    };
+    if (customer) await updateCustomer({ id: customer.id, customerUpdate: fields }).unwrap();
+    else await createCustomer({ newCustomer: { ...fields, vehicle } }).unwrap();
+    navigation.goBack();
+  }
+  const { submit, isSubmitting } = useSubmit(saveCustomer, {
+    form,
+    successMessage: t(customer ? 'common.states.saved' : 'customers.added'),
+  });
 
   return (
     <Screen
-      title={t('customers.newTitle')}
-      footer={<Button label={t('common.actions.save')} isLoading={isSubmitting} onPress={save} />}
+      title={t(customer ? 'customers.editTitle' : 'customers.newTitle')}
+      footer={
+        <Button
+          label={t('common.actions.save')}
+          isLoading={isSubmitting}
+          onPress={form.handleSubmit(submit)}
+        />
+      }
     >
-      <FormTextField
-        form={form}
-        name="name"
-        kind="name"
-        label={t('common.labels.name')}
-        next="phone"
-      />
-      <FormTextField
-        form={form}
-        name="phone"
-        kind="phone"
-        label={t('common.labels.phone')}
-        isOptional
-        next="email"
-      />
-      <FormTextField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('common.labels.email')}
-        isOptional
-        onSubmit={save}
-      />
+      <FormProvider {...form}>
+        <ContactFields customerId={customer?.id} />
+        <FormChoiceField
+          form={form}
+          name="locale"
+          label={t('customers.form.language')}
+          hint={t('customers.form.languageHint')}
+          options={[
+            { value: 'ar', label: t('customers.languages.ar') },
+            { value: 'en', label: t('customers.languages.en') },
+          ]}
+        />
+        {!customer && (
+          <RowGroup>
+            <SwitchRow
+              icon="car-outline"
+              title={t('customers.form.withVehicle')}
+              subtitle={t('customers.form.withVehicleHint')}
+              value={hasVehicle}
+              onChange={setHasVehicle}
+            />
+          </RowGroup>
+        )}
+        {hasVehicle && <VehicleFields />}
+        <RowGroup>
+          <SwitchRow
+            icon="business-outline"
+            title={t('customers.buyer.title')}
+            subtitle={t('customers.buyer.hint')}
+            value={isBusiness}
+            onChange={setIsBusiness}
+          />
+        </RowGroup>
+        {isBusiness && <BuyerFields />}
+        {isOwner && (
+          <FormTextField
+            form={form}
+            name="payment_terms_days"
+            kind="integer"
+            isOptional
+            label={t('customers.form.paymentTerms')}
+            hint={t('customers.form.paymentTermsHint')}
+          />
+        )}
+      </FormProvider>
       <DiscardGuard isDirty={form.formState.isDirty && !isSubmitting} />
     </Screen>
   );

@@ -1,21 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, EmptyState, ListRow, Screen, type Action } from '../../components';
+import { EmptyState, Screen, type Action } from '../../components';
 import { PagedList } from '../../components/data';
-import { usePagedQuery, useSearchText } from '../../hooks';
+import { useSearchText } from '../../hooks';
 import { useAppNavigation, useCanOpen } from '../../navigation';
-import { api } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { CustomerRow } from './CustomerRow';
+import { useCustomerSearch } from './useCustomerSearch';
 
 export function CustomersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
   const search = useSearchText();
-  const customers = usePagedQuery(api.endpoints.listCustomers, { q: search.q });
+  const customers = useCustomerSearch(search.q);
 
   const addAction: Action | undefined = canOpen('CustomerForm')
-    ? { icon: 'add', label: t('customers.add'), onPress: () => navigation.navigate('CustomerForm') }
+    ? {
+        icon: 'add',
+        label: t('customers.add'),
+        onPress: () =>
+          navigation.navigate('CustomerForm', {
+            searchText: customers.items?.length ? undefined : search.q,
+          }),
+      }
+    : undefined;
+  const importAction: Action | undefined = canOpen('Import')
+    ? {
+        label: t('customers.import'),
+        onPress: () => navigation.navigate('Import', { kind: 'customers' }),
+      }
     : undefined;
   const isEmpty = customers.items?.length === 0 && !search.q;
 
@@ -36,18 +49,14 @@ export function CustomersScreen(): ReactElement {
             title={t('customers.emptyTitle')}
             message={t('customers.emptyMessage')}
             action={addAction}
+            secondaryAction={importAction}
           />
         }
-        renderItem={({ id: customerId, name, phone, email }) => (
-          <ListRow
-            leading={<Avatar name={name} />}
-            title={name}
-            subtitle={joinDetails(phone ?? email)}
-            onPress={
-              canOpen('CustomerDetail')
-                ? () => navigation.navigate('CustomerDetail', { customerId })
-                : undefined
-            }
+        renderItem={customer => (
+          <CustomerRow
+            customer={customer}
+            searchText={search.q}
+            onPress={() => navigation.navigate('CustomerDetail', { customerId: customer.id })}
           />
         )}
       />

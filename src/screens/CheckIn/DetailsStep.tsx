@@ -1,0 +1,150 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, FilterChips, Notice, Section } from '../../components';
+import { FormChoiceField, FormDateTimeField, FormSelectField, FormTextField } from '../../forms';
+import { useFormatters, useWorkshop } from '../../hooks';
+import { useGetVehicleQuery, useListTechniciansQuery } from '../../services/api/generated';
+import { VehicleCard } from '../Customers/VehicleCard';
+import { DeclinedWork } from './DeclinedWork';
+import {
+  appendComplaint,
+  detailsSchema,
+  getCustomerName,
+  getVehicleDetails,
+  type StepProps,
+} from './draft';
+import { FuelGauge } from './FuelGauge';
+import { OpenOrderNotice } from './OpenOrderNotice';
+import { StepScreen } from './StepScreen';
+import { useDraftForm } from './useDraftForm';
+
+const COMPLAINT_TOPICS = [
+  'oilChange',
+  'service',
+  'brakes',
+  'airConditioning',
+  'warningLight',
+  'noise',
+  'battery',
+  'tyres',
+] as const;
+
+export function DetailsStep(props: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const { draft, updateDraft, notice } = props;
+  const { formatOdometer, timeZone, getToday } = useFormatters();
+  const odometerUnit = useWorkshop().odometer_unit;
+  const form = useDraftForm(props, 'details', detailsSchema);
+  const technicians = useListTechniciansQuery().currentData?.items ?? [];
+  const vehicleQuery = useGetVehicleQuery(draft.vehicle ? { id: draft.vehicle.id } : skipToken);
+  const vehicle = vehicleQuery.currentData ?? draft.vehicle;
+
+  const openOrder = vehicle?.open_work_order;
+  const lastOdometer = vehicle?.last_odometer ?? 0;
+  const lastReading = { reading: formatOdometer(lastOdometer) };
+  const odometer = detailsSchema.shape.odometer.safeParse(draft.details.odometer).data;
+  const isOdometerSettled =
+    form.formState.touchedFields.odometer ?? String(odometer).length >= String(lastOdometer).length;
+  const isOdometerLower = isOdometerSettled && odometer !== undefined && odometer < lastOdometer;
+
+  const addComplaint = (topic: string): void =>
+    form.setValue('complaint', appendComplaint(draft.details.complaint, topic), {
+      shouldValidate: true,
+    });
+
+  return (
+    <StepScreen
+      name="details"
+      footer={
+        <Button
+          label={t('common.actions.next')}
+          onPress={form.handleSubmit(() => updateDraft({ step: 'condition' }))}
+        />
+      }
+    >
+      {notice}
+      <VehicleCard vehicle={getVehicleDetails(draft)} subtitle={getCustomerName(draft)} />
+      {openOrder && openOrder.id !== draft.workOrderId && (
+        <OpenOrderNotice tone="amber" workOrderId={openOrder.id} number={openOrder.number} />
+      )}
+      <FormTextField
+        form={form}
+        name="odometer"
+        kind="integer"
+        isLarge
+        autoFocus={draft.details.odometer === '' && !openOrder}
+        label={t('checkIn.odometer')}
+        suffix={t(`common.units.${odometerUnit}`)}
+        hint={
+          lastOdometer > 0 && !isOdometerLower ? t('checkIn.lastOdometer', lastReading) : undefined
+        }
+        next="complaint"
+      />
+      {isOdometerLower && <Notice tone="amber" message={t('checkIn.lowerOdometer', lastReading)} />}
+      <Controller
+        control={form.control}
+        name="fuel_level"
+        render={({ field }) => <FuelGauge level={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        form={form}
+        name="complaint"
+        kind="multiline"
+        label={t('checkIn.complaint')}
+        placeholder={t('checkIn.complaintPlaceholder')}
+      />
+      <FilterChips
+        value={null}
+        options={COMPLAINT_TOPICS.map(topic => ({
+          value: topic,
+          label: t(`checkIn.topics.${topic}`),
+          icon: 'add',
+        }))}
+        onChange={topic => addComplaint(t(`checkIn.topics.${topic}`))}
+      />
+      {vehicle && (
+        <DeclinedWork
+          vehicleId={vehicle.id}
+          complaint={draft.details.complaint}
+          onAdd={addComplaint}
+        />
+      )}
+      <Section title={t('checkIn.plan')} />
+      <FormDateTimeField
+        form={form}
+        name="promised_at"
+        mode="datetime"
+        isOptional
+        timeZone={timeZone}
+        minimumDate={getToday()}
+        label={t('checkIn.promisedTime')}
+      />
+      <FormChoiceField
+        form={form}
+        name="priority"
+        label={t('checkIn.priority')}
+        options={[
+          { value: '0', label: t('checkIn.priorities.normal'), tone: 'blue' },
+          { value: '1', label: t('checkIn.priorities.high'), tone: 'amber', icon: 'flag-outline' },
+          { value: '2', label: t('checkIn.priorities.urgent'), tone: 'red', icon: 'flame-outline' },
+        ]}
+      />
+      {technicians.length > 1 && (
+        <FormSelectField
+          form={form}
+          name="technician_id"
+          isOptional
+          icon="construct-outline"
+          label={t('common.roles.technician')}
+          options={technicians.map(technician => ({
+            value: technician.id,
+            label: technician.display_name,
+            description: t('checkIn.openTasks', { number: technician.open_task_count }),
+          }))}
+        />
+      )}
+    </StepScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Avatar,
+  Card,
+  DashedRule,
+  IconButton,
+  KeyValueRow,
+  Row,
+  Stack,
+} from '../../components';
+import { useDeviceServices } from '../../device';
+import type { Customer } from '../../services/api/generated';
+import { joinDetails } from '../../utils';
+
+export function CustomerProfileCard({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation();
+  const { links } = useDeviceServices();
+  const { name, phone, email, tax_number: taxNumber, payment_terms_days: termsDays } = customer;
+  const { building_number, street, district, city, postal_code } = customer.address;
+  const address = joinDetails(building_number, street, district, city, postal_code);
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={name} size={52} />
+        <Stack flex gap="none">
+          <AppText variant="heading">{name}</AppText>
+          <AppText tone="secondary">{phone ?? t('customers.noPhone')}</AppText>
+        </Stack>
+        {phone && (
+          <IconButton
+            icon="call-outline"
+            variant="tinted"
+            label={t('common.actions.call')}
+            onPress={() => links.dialPhoneNumber(phone)}
+          />
+        )}
+      </Row>
+      <DashedRule />
+      {email && <KeyValueRow label={t('common.labels.email')} value={email} />}
+      <KeyValueRow
+        label={t('customers.form.language')}
+        value={t(`customers.languages.${customer.locale}`)}
+      />
+      {taxNumber && <KeyValueRow label={t('customers.buyer.taxNumber')} value={taxNumber} />}
+      {termsDays > 0 && (
+        <KeyValueRow
+          label={t('customers.paymentTerms')}
+          value={t('common.durations.days', { count: termsDays })}
+        />
+      )}
+      {address !== '' && (
+        <AppText variant="caption" tone="secondary">
+          {address}
+        </AppText>
+      )}
+    </Card>
+  );
+}
