@@ -1,6 +1,7 @@
 import type { StartListening } from '../../redux/listeners';
 import {
   accountLoaded,
+  modeChosen,
   selectWorkshopId,
   sessionEnded,
   sessionStarted,
@@ -60,9 +61,10 @@ export function startSessionTracking(startListening: StartListening): void {
   });
   // The workshop travels in a header, not in the cache key, so its data must leave with it.
   startListening({
-    predicate: (_action, state, previousState) => {
+    predicate: (action, state, previousState) => {
       const previousId = selectWorkshopId(previousState);
-      return previousId !== null && previousId !== selectWorkshopId(state);
+      const isFirstWorkshop = previousId === null && !modeChosen.match(action);
+      return !isFirstWorkshop && previousId !== selectWorkshopId(state);
     },
     effect: async (_action, { dispatch, extra }) => {
       dispatch(api.util.resetApiState());
