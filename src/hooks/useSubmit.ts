@@ -60,6 +60,8 @@ export function useSubmit<
       if (successMessage) showToast(successMessage);
       return true;
     } catch (error) {
+      // A failed request is plain data. An Error is a fault in the app or on the device.
+      if (error instanceof Error) console.error(error);
       reportError(toApiError(error));
       return false;
     } finally {
