@@ -4,6 +4,8 @@ import type { ApiError } from '../api/errors';
 
 interface InspectionItemChange {
   id: string;
+  /** Set for a finding outside the checklist. */
+  name?: string;
   rating: 'ok' | 'attention' | 'urgent' | null;
   note?: string | null;
 }
@@ -12,7 +14,7 @@ interface InspectionItemChange {
 export type WriteSummary = { workOrderId: string; vehicleName: string } & (
   | { kind: 'check_in'; plate: string | null; customerName: string; draft: unknown }
   | { kind: 'photo'; file: StoredFile; inspectionItemId?: string }
-  | { kind: 'inspection'; items: InspectionItemChange[] }
+  | { kind: 'inspection'; items: InspectionItemChange[]; isFinished?: boolean }
   | { kind: 'task'; taskId: string; status: 'started' | 'done' }
 );
 
