@@ -8,8 +8,12 @@ export type DateInput = string | number | Date;
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
-function getCalendarName(kind: keyof (typeof CALENDAR_NAMES)['en'], index: number): string {
-  return CALENDAR_NAMES[getLanguage()][kind][index] ?? '';
+function getCalendarName(
+  kind: keyof (typeof CALENDAR_NAMES)['en'],
+  index: number,
+  language = getLanguage(),
+): string {
+  return CALENDAR_NAMES[language][kind][index] ?? '';
 }
 
 function toZonedMoment(value: DateInput, timeZone: string): Moment {
@@ -51,9 +55,9 @@ export function formatTime(value: DateInput, timeZone: string): string {
 }
 
 /** `10 Jan 2027` */
-export function formatDate(value: DateInput, timeZone: string): string {
+export function formatDate(value: DateInput, timeZone: string, language = getLanguage()): string {
   const date = toZonedMoment(value, timeZone);
-  return `${date.date()} ${getCalendarName('shortMonths', date.month())} ${date.year()}`;
+  return `${date.date()} ${getCalendarName('shortMonths', date.month(), language)} ${date.year()}`;
 }
 
 /** `24 Jan` in the current year, otherwise `3 Oct 2026`. */

@@ -37,8 +37,8 @@ export function formatAmount(amount: Big.BigSource, minorUnits: number): string 
   return groupDigits(new Big(amount).round(minorUnits, Big.roundHalfUp).toFixed(minorUnits));
 }
 
-export function getCurrencySymbol(currency: string): string {
-  return getLanguage() === 'ar' ? (ARABIC_CURRENCY_SYMBOLS[currency] ?? currency) : currency;
+export function getCurrencySymbol(currency: string, language = getLanguage()): string {
+  return language === 'ar' ? (ARABIC_CURRENCY_SYMBOLS[currency] ?? currency) : currency;
 }
 
 /** Returns `SAR 1,234.50` in English and `1,234.50 ر.س` in Arabic. */
