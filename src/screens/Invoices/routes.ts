@@ -1,11 +1,27 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import type { PaymentMethod } from '../../services/api/generated';
+import { InvoiceDetailScreen } from './InvoiceDetailScreen';
 
+export type InvoiceListFilter = 'unpaid' | 'overdue' | 'paid' | 'void';
+
+/** Dates are `YYYY-MM-DD` in the workshop's time zone, and both ends of a range are included. */
 export type InvoicesParamList = {
-  Invoices: { filter?: string; customerId?: string; from?: string; to?: string } | undefined;
+  Invoices:
+    | {
+        filter?: InvoiceListFilter;
+        customerId?: string;
+        from?: string;
+        to?: string;
+        dueFrom?: string;
+        dueTo?: string;
+      }
+    | undefined;
   InvoicePreview: { workOrderId: string };
-  InvoiceDetail: { invoiceId: string };
-  Payments: { method?: string; from?: string; to?: string } | undefined;
+  InvoiceDetail: { invoiceId: string; opensPayment?: boolean };
+  Payments: { method?: PaymentMethod; from?: string; to?: string } | undefined;
   CustomerStatement: { customerId: string };
 };
 
-export const invoicesScreens: ScreenRegistry<InvoicesParamList> = {};
+export const invoicesScreens: ScreenRegistry<InvoicesParamList> = {
+  InvoiceDetail: { component: InvoiceDetailScreen, access: ['accountant'] },
+};

@@ -1,0 +1,145 @@
+import Big from 'big.js';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { KeyValueRow, PAYMENT_METHOD_APPEARANCES } from '../../components';
+import { FormSheet } from '../../components/data';
+import {
+  amountSchema,
+  choiceSchema,
+  FormChoiceField,
+  FormMoneyField,
+  type ZodForm,
+} from '../../forms';
+import { useCurrencyFormat, useFormatters } from '../../hooks';
+import type { NewPayment, PaymentMethod } from '../../services/api/generated';
+import { parseTypedNumber } from './amounts';
+
+export const PAYMENT_METHODS = ['cash', 'card', 'transfer'] as const satisfies PaymentMethod[];
+
+interface PaymentSheetProps {
+  isVisible: boolean;
+  onClose(): void;
+  title: string;
+  subtitle?: string;
+  amountHint: string;
+  submitLabel: string;
+  /** The largest amount, and the error for a larger one. */
+  limit: { amount: string; message: string };
+  defaultAmount: string;
+  /** `change` is the cash to hand back. It is only shown, never stored. */
+  onSubmit(payment: NewPayment, change: string | null): Promise<unknown>;
+}
+
+type PaymentValues = Record<'amount' | 'method' | 'tendered', string>;
+type PaymentSchema = z.ZodType<NewPayment & { tendered: string }, PaymentValues>;
+
+/** Returns null unless the method is cash and both amounts are numbers. */
+function calculateChange(values: PaymentValues, minorUnits: number): Big | null {
+  const amount = parseTypedNumber(values.amount, minorUnits);
+  const tendered = parseTypedNumber(values.tendered, minorUnits);
+  return values.method === 'cash' && amount && tendered ? tendered.minus(amount) : null;
+}
+
+export function PaymentSheet({
+  amountHint,
+  limit,
+  defaultAmount,
+  onSubmit,
+  ...sheetProps
+}: PaymentSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { minorUnits } = useCurrencyFormat();
+  const schema: PaymentSchema = z
+    .object({
+      amount: amountSchema(minorUnits, { isPositive: true }).refine(
+        amount => new Big(amount).lte(limit.amount),
+        limit.message,
+      ),
+      method: choiceSchema(PAYMENT_METHODS),
+      tendered: z.string(),
+    })
+    .refine(values => !calculateChange(values, minorUnits)?.lt(0), {
+      path: ['tendered'],
+      error: t('invoices.payment.tenderedShort'),
+    });
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      schema={schema}
+      defaultValues={{ amount: defaultAmount, method: 'cash', tendered: '' }}
+      onSubmit={values => {
+        const change = calculateChange(values, minorUnits)?.toFixed() ?? null;
+        return onSubmit({ amount: values.amount, method: values.method }, change);
+      }}
+    >
+      {form => <PaymentFields form={form} amountHint={amountHint} limitAmount={limit.amount} />}
+    </FormSheet>
+  );
+}
+
+interface PaymentFieldsProps {
+  form: ZodForm<PaymentSchema>;
+  amountHint: string;
+  limitAmount: string;
+}
+
+function PaymentFields({ form, amountHint, limitAmount }: PaymentFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const currencyFormat = useCurrencyFormat();
+  const { formatMoney } = useFormatters();
+  const [amount, method, tendered] = useWatch({
+    control: form.control,
+    name: ['amount', 'method', 'tendered'],
+  });
+  const change = calculateChange({ amount, method, tendered }, currencyFormat.minorUnits);
+
+  /** An amount above the limit is flagged as it is typed. Other errors wait for the submit. */
+  function checkLimit(text: string): void {
+    const exceedsLimit = parseTypedNumber(text, currencyFormat.minorUnits)?.gt(limitAmount);
+    if (exceedsLimit || form.getFieldState('amount').invalid) void form.trigger('amount');
+  }
+
+  return (
+    <>
+      <FormMoneyField
+        {...currencyFormat}
+        form={form}
+        name="amount"
+        label={t('common.labels.amount')}
+        hint={amountHint}
+        isLarge
+        onChangeText={checkLimit}
+      />
+      <FormChoiceField
+        form={form}
+        name="method"
+        label={t('invoices.payment.method')}
+        options={PAYMENT_METHODS.map(value => ({
+          ...PAYMENT_METHOD_APPEARANCES[value],
+          value,
+          label: t(`common.paymentMethods.${value}`),
+        }))}
+      />
+      {method === 'cash' && (
+        <FormMoneyField
+          {...currencyFormat}
+          form={form}
+          name="tendered"
+          label={t('invoices.payment.tendered')}
+          isOptional
+        />
+      )}
+      {change?.gte(0) && (
+        <KeyValueRow
+          emphasis="total"
+          valueTone="green"
+          label={t('invoices.payment.change')}
+          value={formatMoney(change)}
+        />
+      )}
+    </>
+  );
+}
