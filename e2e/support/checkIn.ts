@@ -1,4 +1,6 @@
+import type { Page } from '@playwright/test';
 import type { TestUser } from './api';
+import { getButton, getField, pickPhotos } from './app';
 
 /** Creates Faisal Al Harbi with his Toyota Camry, and returns the vehicle. */
 export async function createVehicle(user: TestUser, vehicleFields = {}, customerFields = {}) {
@@ -21,4 +23,28 @@ export async function checkInVehicle(user: TestUser, fields: Record<string, unkn
     ...fields,
     vehicle_id: fields.vehicle_id ?? (await createVehicle(user)).id,
   });
+}
+
+/** Completes the first step of an open check-in with Maha Saleh and her Kia Sportage. */
+export async function registerVehicle(page: Page) {
+  await getButton(page, 'New customer').click();
+  await getField(page, 'Name').fill('Maha Saleh');
+  await getField(page, 'Plate').fill('907 KLA');
+  await getField(page, 'Make').fill('Kia');
+  await getField(page, 'Model').fill('Sportage');
+  await getButton(page, 'Next').click();
+}
+
+/** Completes the second step of a check-in. */
+export async function fillDetails(page: Page, odometer = '84,200') {
+  await getField(page, 'Odometer').fill(odometer);
+  await getField(page, 'Complaint').fill('Squeals when braking');
+  await getButton(page, 'Next').click();
+}
+
+/** Adds photos from the gallery in the third step of a check-in. */
+export async function addPhotos(page: Page, photoCount: number) {
+  await getButton(page, 'Add photo').click();
+  await pickPhotos(getButton(page, 'Choose from gallery'), photoCount);
+  await getButton(page, `Remove photo ${photoCount}`).waitFor();
 }
