@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 use super::money::{MoneyFigures, load_money_figures};
 use super::orders::{OrderFigures, load_order_figures};
 use crate::http::ApiResult;
+use crate::invoices::parties::load_seller;
 use crate::memberships::enums::MembershipStatus;
 use crate::memberships::models::MembershipFilter;
 use crate::memberships::queries::summarize_memberships;
@@ -62,14 +63,8 @@ async fn is_tax_profile_incomplete(
     if !scope.workshop.is_saudi() {
         return Ok(false);
     }
-    sqlx::query_scalar!(
-        r#"SELECT num_nulls(tax_number, building_number, street, district, city, postal_code) > 0
-               AS "is_incomplete!"
-           FROM workshops WHERE id = $1"#,
-        scope.workshop.id,
-    )
-    .fetch_one(connection)
-    .await
+    let seller = load_seller(connection, scope).await?;
+    Ok(!seller.party.list_missing_tax_fields().is_empty())
 }
 
 async fn find_getting_started(

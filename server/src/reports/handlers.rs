@@ -12,8 +12,9 @@ pub async fn get_report(
     staff: Staff<ACCOUNTANT>,
     ValidQuery(period): ValidQuery<Period>,
 ) -> ApiResult<Json<Report>> {
-    let mut connection = staff.acquire_connection().await?;
-    Ok(Json(build_report(&mut connection, &staff, period).await?))
+    Ok(Json(
+        build_report(&staff.user.state.pool, &staff, period).await?,
+    ))
 }
 
 #[utoipa::path(get, path = "/reports/documents", tag = "reports",

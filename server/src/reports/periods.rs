@@ -1,7 +1,7 @@
 //! Date arithmetic of reports: the period to compare with, and the intervals of a chart.
 
-use jiff::{Span, ToSpan, civil};
-use jiff_sqlx::{Date, Timestamp};
+use jiff::{ToSpan, civil};
+use jiff_sqlx::Date;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
@@ -31,12 +31,6 @@ pub enum ReportInterval {
     Week,
     Month,
     Year,
-}
-
-/// The half-open time ranges of several periods, as parallel arrays for SQL's `unnest`.
-pub struct PeriodBounds {
-    pub starts: Vec<Timestamp>,
-    pub ends: Vec<Timestamp>,
 }
 
 impl Period {
@@ -91,7 +85,7 @@ impl Period {
         while from <= last_date {
             let to = match interval {
                 ReportInterval::Day => from,
-                ReportInterval::Week => from.saturating_add(Span::new().days(6)),
+                ReportInterval::Week => from.saturating_add(6.days()),
                 ReportInterval::Month => from.last_of_month(),
                 ReportInterval::Year => from.last_of_year(),
             };
@@ -103,17 +97,6 @@ impl Period {
 
     fn count_days(self) -> i32 {
         (self.to.to_jiff() - self.from.to_jiff()).get_days() + 1
-    }
-}
-
-impl PeriodBounds {
-    pub fn new(calendar: &Calendar, periods: &[Period]) -> ApiResult<Self> {
-        let ranges = periods.iter().map(|period| {
-            let range = period.get_time_range(calendar)?;
-            Ok((range.start, range.end))
-        });
-        let (starts, ends) = ranges.collect::<ApiResult<_>>()?;
-        Ok(Self { starts, ends })
     }
 }
 

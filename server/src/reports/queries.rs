@@ -1,8 +1,8 @@
 use rust_decimal::Decimal;
-use sqlx::PgConnection;
+use sqlx::PgPool;
 
 use super::models::{PartUsage, ReceivableGroup, TechnicianWork};
-use super::periods::PeriodBounds;
+use super::periods::Period;
 use super::sums::PeriodSums;
 use crate::http::ApiResult;
 
@@ -11,10 +11,15 @@ use crate::workshops::scope::WorkshopScope;
 
 /// Returns one row per period. Each sum reads one range of a covering index.
 pub async fn sum_periods(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
-    bounds: &PeriodBounds,
+    periods: &[Period],
 ) -> ApiResult<Vec<PeriodSums>> {
+    let ranges = periods.iter().map(|period| {
+        let range = period.get_time_range(&scope.workshop.calendar)?;
+        Ok((range.start, range.end))
+    });
+    let (starts, ends): (Vec<_>, Vec<_>) = ranges.collect::<ApiResult<_>>()?;
     let sums = sqlx::query_as!(
         PeriodSums,
         r#"SELECT coalesce(i.revenue, 0) AS "revenue!", coalesce(i.tax, 0) AS "tax!",
@@ -49,18 +54,18 @@ pub async fn sum_periods(
                    AND responded_at >= starts_at AND responded_at < ends_at) e
            ORDER BY position"#,
         scope.workshop.id,
-        &bounds.starts,
-        &bounds.ends,
+        &starts,
+        &ends,
         scope.workshop.currency.minor_units.cast_signed(),
     )
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await?;
     Ok(sums)
 }
 
 /// Rounds the cost of each movement as `sum_periods` does, so that the rows add up to its figure.
 pub async fn list_parts_usage(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
     range: TimeRange,
 ) -> ApiResult<Vec<PartUsage>> {
@@ -89,13 +94,13 @@ pub async fn list_parts_usage(
         qty: row.qty.into(),
         cost: scope.to_money(row.cost),
     })
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await?;
     Ok(parts)
 }
 
 pub async fn list_technician_work(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
     range: TimeRange,
 ) -> ApiResult<Vec<TechnicianWork>> {
@@ -115,13 +120,13 @@ pub async fn list_technician_work(
         range.start,
         range.end,
     )
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await?;
     Ok(technicians)
 }
 
 pub async fn list_receivables(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
 ) -> ApiResult<Vec<ReceivableGroup>> {
     let groups = sqlx::query!(
@@ -141,7 +146,7 @@ pub async fn list_receivables(
         invoice_count: row.invoice_count,
         amount: scope.to_money(row.amount.unwrap_or(Decimal::ZERO)),
     })
-    .fetch_all(connection)
+    .fetch_all(pool)
     .await?;
     Ok(groups)
 }

@@ -1,43 +1,48 @@
+use std::iter::zip;
 use std::ops::Add;
 
-use sqlx::PgConnection;
+use sqlx::PgPool;
 
-use super::models::Report;
-use super::periods::{Period, PeriodBounds};
-use super::queries;
+use super::models::{Report, ReportFigures};
+use super::periods::Period;
+use super::queries::{list_parts_usage, list_receivables, list_technician_work, sum_periods};
 use super::sums::PeriodSums;
 use crate::http::ApiResult;
 use crate::workshops::scope::WorkshopScope;
 
+/// Runs the report's queries concurrently, each on a connection of its own. The caller must hold no
+/// connection of `pool`, or concurrent reports could exhaust it.
 pub async fn build_report(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
     period: Period,
 ) -> ApiResult<Report> {
-    let (calendar, currency) = (&scope.workshop.calendar, &scope.workshop.currency);
-    let range = period.get_time_range(calendar)?;
+    let range = period.get_time_range(&scope.workshop.calendar)?;
     let interval = period.choose_interval();
-    let previous_period = period.get_previous();
+    let interval_periods = period.split(interval);
+    let previous_periods = [period.get_previous()];
 
-    let mut periods = period.split(interval);
-    periods.push(previous_period);
-    let bounds = PeriodBounds::new(calendar, &periods)?;
-    let mut interval_sums = queries::sum_periods(connection, scope, &bounds).await?;
-    let previous_sums = interval_sums.pop().unwrap_or_default();
-    let total_sums = interval_sums
-        .iter()
-        .copied()
-        .fold(PeriodSums::default(), Add::add);
+    let (interval_sums, previous_sums, parts_usage, technicians, receivables) = tokio::try_join!(
+        sum_periods(pool, scope, &interval_periods),
+        sum_periods(pool, scope, &previous_periods),
+        list_parts_usage(pool, scope, range),
+        list_technician_work(pool, scope, range),
+        list_receivables(pool, scope),
+    )?;
 
+    let build_total = |sums: &[PeriodSums], period| -> ReportFigures {
+        let total = sums.iter().copied().fold(PeriodSums::default(), Add::add);
+        total.build_figures(period, &scope.workshop.currency)
+    };
     Ok(Report {
-        figures: total_sums.build_figures(period, currency),
-        previous: previous_sums.build_figures(previous_period, currency),
+        figures: build_total(&interval_sums, period),
+        previous: build_total(&previous_sums, previous_periods[0]),
         interval,
-        series: std::iter::zip(interval_sums, periods)
-            .map(|(sums, period)| sums.build_figures(period, currency))
+        series: zip(interval_sums, interval_periods)
+            .map(|(sums, period)| sums.build_figures(period, &scope.workshop.currency))
             .collect(),
-        parts_usage: queries::list_parts_usage(connection, scope, range).await?,
-        technicians: queries::list_technician_work(connection, scope, range).await?,
-        receivables: queries::list_receivables(connection, scope).await?,
+        parts_usage,
+        technicians,
+        receivables,
     })
 }
