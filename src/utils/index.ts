@@ -3,3 +3,4 @@ export * from './durations';
 export * from './numberInput';
 export * from './numbers';
 export * from './text';
+export * from './totals';
