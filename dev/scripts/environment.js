@@ -14,6 +14,7 @@ const BASE_PORTS = {
   e2ePreview: 8083,
   screenshotServer: 8084,
   screenshotPreview: 8085,
+  benchServer: 8086,
   e2eServer: 18080,
 };
 
@@ -54,8 +55,8 @@ function buildServer() {
 }
 
 /** Returns the path of a binary that `buildServer` has built. */
-function getBinaryPath(name) {
-  return path.resolve(PROJECT_ROOT, process.env.CARGO_TARGET_DIR ?? 'server/target', 'debug', name);
+function getBinaryPath(name, profile = 'debug') {
+  return path.resolve(PROJECT_ROOT, process.env.CARGO_TARGET_DIR ?? 'server/target', profile, name);
 }
 
 /** Resolves when the server at `serverUrl` answers its health check. */
