@@ -1,4 +1,7 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { ChecklistSettingsScreen } from './ChecklistSettingsScreen';
+import { InspectionScreen } from './InspectionScreen';
+import { InspectionsScreen } from './InspectionsScreen';
 
 export type InspectionParamList = {
   Inspections: undefined;
@@ -6,4 +9,8 @@ export type InspectionParamList = {
   ChecklistSettings: undefined;
 };
 
-export const inspectionScreens: ScreenRegistry<InspectionParamList> = {};
+export const inspectionScreens: ScreenRegistry<InspectionParamList> = {
+  Inspections: { component: InspectionsScreen, access: ['technician'] },
+  Inspection: { component: InspectionScreen, access: ['reception', 'technician'] },
+  ChecklistSettings: { component: ChecklistSettingsScreen, access: ['owner'] },
+};

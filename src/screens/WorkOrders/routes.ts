@@ -1,9 +1,17 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import type { ListWorkOrdersApiArg } from '../../services/api/generated';
+import { WorkOrderDetailScreen, type OrderTab } from './WorkOrderDetailScreen';
+import { WorkOrdersScreen } from './WorkOrdersScreen';
 
 export type WorkOrdersParamList = {
-  WorkOrders:
-    { stage?: string; filter?: string; customerId?: string; vehicleId?: string } | undefined;
-  WorkOrderDetail: { workOrderId: string };
+  WorkOrders: Pick<ListWorkOrdersApiArg, 'stage' | 'view' | 'customerId' | 'vehicleId'> | undefined;
+  WorkOrderDetail: { workOrderId: string; tab?: OrderTab };
 };
 
-export const workOrdersScreens: ScreenRegistry<WorkOrdersParamList> = {};
+export const workOrdersScreens: ScreenRegistry<WorkOrdersParamList> = {
+  WorkOrders: { component: WorkOrdersScreen, access: ['reception', 'accountant'] },
+  WorkOrderDetail: {
+    component: WorkOrderDetailScreen,
+    access: ['reception', 'accountant', 'technician'],
+  },
+};

@@ -1,0 +1,56 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, PickerSheet, type Disclosure } from '../../components';
+import { QueryError } from '../../components/data';
+import { useListTechniciansQuery, type Technician } from '../../services/api/generated';
+
+type TechnicianPickerProps = Disclosure['sheetProps'] & {
+  /** The membership id of the current technician. */
+  value?: string | null;
+  /** Receives null for "Unassigned", which is offered while there is a `value`. */
+  onSelect: (technicianId: string | null, technician?: Technician) => void;
+};
+
+const UNASSIGNED = 'unassigned';
+
+export function TechnicianPicker({
+  value,
+  onSelect,
+  ...sheetProps
+}: TechnicianPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useListTechniciansQuery(sheetProps.isVisible ? undefined : skipToken);
+  const technicians = query.data?.items ?? [];
+  const options = technicians.map(({ id, display_name: name, open_task_count: count }) => ({
+    value: id,
+    label: name,
+    description: count > 0 ? t('tasks.openTaskCount', { count }) : t('tasks.noOpenTasks'),
+    leading: <Avatar name={name} />,
+  }));
+  const unassigned = {
+    value: UNASSIGNED,
+    label: t('tasks.unassigned'),
+    icon: 'person-remove-outline',
+    tone: 'gray',
+  } as const;
+
+  return (
+    <PickerSheet
+      {...sheetProps}
+      title={t('tasks.chooseTechnician')}
+      options={value && options.length > 0 ? [...options, unassigned] : options}
+      value={value}
+      isLoading={query.isFetching}
+      empty={
+        query.error ? (
+          <QueryError error={query.error} onRetry={query.refetch} isCompact />
+        ) : undefined
+      }
+      onSelect={id => {
+        const technician = technicians.find(candidate => candidate.id === id);
+        onSelect(technician?.id ?? null, technician);
+      }}
+    />
+  );
+}

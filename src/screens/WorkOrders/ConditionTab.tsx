@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Card,
+  KeyValueRow,
+  PhotoStrip,
+  ProgressSegments,
+  Section,
+  Stack,
+} from '../../components';
+import { useFormatters } from '../../hooks';
+import type { WorkOrderDetail } from '../../services/api/generated';
+import { FULL_FUEL_LEVEL } from '../CheckIn/draft';
+import { InspectionResults } from '../Inspection/InspectionResults';
+import { useOrderPhotos } from '../Inspection/useOrderPhotos';
+import { DamageCard } from './DamageCard';
+
+export function ConditionTab({ order }: { order: WorkOrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { formatOdometer } = useFormatters();
+  const listPhotos = useOrderPhotos(order.id);
+  const photos = listPhotos(order.photos.filter(photo => photo.kind === 'checkin'));
+
+  return (
+    <>
+      <InspectionResults order={order} />
+      <Section title={t('workOrders.condition.damage')}>
+        <DamageCard marks={order.damage_marks} />
+      </Section>
+      {photos.length > 0 && (
+        <Section
+          title={t('workOrders.condition.photos')}
+          detail={t('common.photos.count', { count: photos.length })}
+        >
+          <PhotoStrip photos={photos} size={83} />
+        </Section>
+      )}
+      <Section title={t('workOrders.condition.atCheckIn')}>
+        <Card>
+          <KeyValueRow
+            label={t('workOrders.condition.odometer')}
+            value={formatOdometer(order.odometer)}
+          />
+          <KeyValueRow
+            label={t('workOrders.condition.fuel')}
+            value={`${Math.round((order.fuel_level / FULL_FUEL_LEVEL) * 100)}%`}
+          />
+          <ProgressSegments current={order.fuel_level} total={FULL_FUEL_LEVEL} />
+          {order.vehicle.vin ? (
+            <KeyValueRow label={t('workOrders.condition.vin')} value={order.vehicle.vin} />
+          ) : null}
+          {order.complaint ? (
+            <Stack gap="none">
+              <AppText tone="secondary">{t('workOrders.condition.complaint')}</AppText>
+              <AppText selectable>{order.complaint}</AppText>
+            </Stack>
+          ) : null}
+        </Card>
+      </Section>
+    </>
+  );
+}

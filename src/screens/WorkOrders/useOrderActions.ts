@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { useDisclosure, type Action, type Disclosure, type IconName } from '../../components';
+import { useSubmit } from '../../hooks';
+import { useAppNavigation } from '../../navigation';
+import { useUpdateWorkOrderMutation, type Task } from '../../services/api/generated';
+import { useTaskProgress } from '../Tasks/useTaskProgress';
+import type { Step } from './nextSteps';
+import type { DisplayedOrder } from './orderState';
+import { useReadyMessage } from './useReadyMessage';
+
+export interface OrderActions {
+  /** `task` is the one that `startTask` or `completeTask` acts on. */
+  getAction(step: Step, task?: Task): Action;
+  isTaskSubmitting: boolean;
+  assignTechnician(technicianId: string | null): void;
+  sheets: Record<'addTask' | 'cancel' | 'handover' | 'schedule' | 'technician', Disclosure>;
+}
+
+const STEP_ICONS: Record<Step, IconName> = {
+  inspect: 'search-outline',
+  continueInspection: 'search-outline',
+  writeEstimate: 'document-text-outline',
+  continueEstimate: 'document-text-outline',
+  newEstimate: 'document-text-outline',
+  addExtraWork: 'add',
+  quickJob: 'flash-outline',
+  recordAnswer: 'create-outline',
+  assign: 'person-outline',
+  addTask: 'add',
+  startTask: 'play',
+  completeTask: 'checkmark',
+  invoice: 'receipt-outline',
+  takePayment: 'card-outline',
+  tellCustomer: 'chatbubble-outline',
+  handOver: 'key-outline',
+  cancel: 'close-circle-outline',
+};
+
+/** Binds each step of an order to its screen, sheet or write. */
+export function useOrderActions(order: DisplayedOrder): OrderActions {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const progress = useTaskProgress(order.vehicle);
+  const shareReadyMessage = useReadyMessage();
+  const [updateWorkOrder] = useUpdateWorkOrderMutation();
+  const assignment = useSubmit((technicianId: string | null) =>
+    updateWorkOrder({ id: order.id, workOrderUpdate: { technician_id: technicianId } }).unwrap(),
+  );
+  const sheets = {
+    addTask: useDisclosure(),
+    cancel: useDisclosure(),
+    handover: useDisclosure(),
+    schedule: useDisclosure(),
+    technician: useDisclosure(),
+  };
+
+  const { id: workOrderId, office } = order;
+  const invoiceId = office?.invoice_id;
+  const openInspection = (): void => navigate('Inspection', { workOrderId });
+  const openEstimate = (): void => navigate('EstimateEditor', { workOrderId });
+  const handlers: Record<Step, (task?: Task) => unknown> = {
+    inspect: openInspection,
+    continueInspection: openInspection,
+    writeEstimate: openEstimate,
+    continueEstimate: openEstimate,
+    newEstimate: openEstimate,
+    addExtraWork: openEstimate,
+    quickJob: () => navigate('QuickJob', { workOrderId }),
+    recordAnswer: openEstimate,
+    assign: sheets.technician.open,
+    addTask: sheets.addTask.open,
+    startTask: task => task && progress.submit(task, 'started'),
+    completeTask: task => task && progress.submit(task, 'done'),
+    invoice: () => navigate('InvoicePreview', { workOrderId }),
+    takePayment: () => invoiceId && navigate('InvoiceDetail', { invoiceId, opensPayment: true }),
+    tellCustomer: () => office && shareReadyMessage({ ...order, ...office }),
+    handOver: sheets.handover.open,
+    cancel: sheets.cancel.open,
+  };
+
+  return {
+    getAction: (step, task) => ({
+      icon: STEP_ICONS[step],
+      label: t(`workOrders.steps.${step}`),
+      onPress: () => handlers[step](task),
+    }),
+    isTaskSubmitting: progress.isSubmitting,
+    assignTechnician: assignment.submit,
+    sheets,
+  };
+}
