@@ -24,12 +24,16 @@ function promoteOption<Item extends Option>(
   return [...others.slice(0, 1), ...promoted, ...others.slice(1)];
 }
 
-/** A row that scrolls sideways from edge to edge of a parent with the screen margin. */
+/**
+ * A row that scrolls sideways from edge to edge of a parent with the screen margin. With
+ * `role="button"`, its chips are actions, such as suggestions for a field.
+ */
 export function FilterChips<Value extends string>({
   options,
   value,
   onChange,
-}: SelectionProps<Value, FilterOption<Value>>): ReactElement {
+  role = 'tab',
+}: SelectionProps<Value, FilterOption<Value>> & { role?: 'tab' | 'button' }): ReactElement {
   const styles = useStyles();
   // The last value that was set from outside, such as the filter that a home tile opens.
   const [promotedValue, setPromotedValue] = useState(value);
@@ -39,7 +43,7 @@ export function FilterChips<Value extends string>({
   return (
     <ScrollView
       horizontal
-      role="tablist"
+      role={role === 'tab' ? 'tablist' : 'group'}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
@@ -55,8 +59,8 @@ export function FilterChips<Value extends string>({
         return (
           <PressableScale
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            role={role}
+            aria-selected={role === 'tab' ? isSelected : undefined}
             accessibilityLabel={label}
             haptic="selection"
             onPress={() => {

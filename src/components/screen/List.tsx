@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../constants';
 import { Divider } from '../primitives/Divider';
+import { ListCell } from './ListCell';
 import { ContentBottomPaddingContext } from './screenContexts';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
@@ -60,6 +61,7 @@ export function List<Item>({
     <FlashList
       data={items}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
       ListFooterComponent={
