@@ -20,6 +20,7 @@ export const checkIn: Translation<typeof english> = {
     emptyTitle: 'استلم سيارتك الأولى',
     emptyMessage: 'ابدأ ببيانات العميل والسيارة، وفي المرة القادمة تجدهما ببحث واحد.',
   },
+  changeVehicle: 'تغيير',
   odometer: 'العداد',
   lastOdometer: 'آخر زيارة: {{reading}}',
   lowerOdometer: 'القراءة أقل من المرة السابقة ({{reading}}). تحقّق منها أو تابع.',
@@ -46,6 +47,7 @@ export const checkIn: Translation<typeof english> = {
   promisedTime: 'موعد التسليم',
   priority: 'الأولوية',
   priorities: { normal: 'عادية', high: 'عالية', urgent: 'عاجلة' },
+  technician: 'الفني',
   openTasks: 'المهام المفتوحة: {{number}}',
   damage: {
     title: 'الأضرار',

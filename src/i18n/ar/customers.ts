@@ -8,6 +8,7 @@ export const customers: Translation<typeof english> = {
   added: 'تمت إضافة العميل',
   import: 'استيراد من جدول بيانات',
   choose: 'اختر العميل',
+  detailTitle: 'العميل',
   newTitle: 'عميل جديد',
   editTitle: 'تعديل العميل',
   emptyTitle: 'لا يوجد عملاء بعد',

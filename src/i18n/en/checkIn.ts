@@ -20,6 +20,7 @@ export const checkIn = {
     emptyTitle: 'Check in your first car',
     emptyMessage: 'Start with the customer and the car. Next time, one search finds them.',
   },
+  changeVehicle: 'Change',
   odometer: 'Odometer',
   lastOdometer: 'Last visit: {{reading}}',
   lowerOdometer: 'That is lower than last time ({{reading}}). Check the reading, or carry on.',
@@ -46,6 +47,7 @@ export const checkIn = {
   promisedTime: 'Promised time',
   priority: 'Priority',
   priorities: { normal: 'Normal', high: 'High', urgent: 'Urgent' },
+  technician: 'Technician',
   openTasks: 'Open jobs: {{number}}',
   damage: {
     title: 'Damage',

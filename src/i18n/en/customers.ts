@@ -5,6 +5,7 @@ export const customers = {
   added: 'Customer added',
   import: 'Import from a spreadsheet',
   choose: 'Choose a customer',
+  detailTitle: 'Customer',
   newTitle: 'New customer',
   editTitle: 'Edit customer',
   emptyTitle: 'No customers yet',

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Row, Screen, SelectField, showToast, useDisclosure } from '../../components';
+import { Button, Screen, SelectField, showToast, useDisclosure } from '../../components';
 import { QueryScreen } from '../../components/data';
 import {
   DiscardGuard,
@@ -108,7 +108,7 @@ function AppointmentForm({ appointment, params }: AppointmentFormProps): ReactEl
       }
     >
       <SelectField
-        label={t('common.roles.customer')}
+        label={t('customers.detailTitle')}
         icon="person-outline"
         text={customer?.name ?? appointment?.customer_name}
         error={form.formState.errors.customer_id?.message}
@@ -127,25 +127,21 @@ function AppointmentForm({ appointment, params }: AppointmentFormProps): ReactEl
           }))}
         />
       )}
-      <Row gap="md" align="flex-start">
-        <FormDateTimeField
-          form={form}
-          name="date"
-          mode="date"
-          flex
-          timeZone={timeZone}
-          minimumDate={getToday()}
-          label={t('common.labels.date')}
-        />
-        <FormDateTimeField
-          form={form}
-          name="time"
-          mode="time"
-          flex
-          timeZone={timeZone}
-          label={t('common.labels.time')}
-        />
-      </Row>
+      <FormDateTimeField
+        form={form}
+        name="date"
+        mode="date"
+        timeZone={timeZone}
+        minimumDate={getToday()}
+        label={t('common.labels.date')}
+      />
+      <FormDateTimeField
+        form={form}
+        name="time"
+        mode="time"
+        timeZone={timeZone}
+        label={t('common.labels.time')}
+      />
       <FormTextField
         form={form}
         name="note"

@@ -16,6 +16,8 @@ import { SearchStep } from './SearchStep';
 import { useCheckInDraft } from './useCheckInDraft';
 import { buildCheckInWrite, buildPhotoWrites } from './writes';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 export function CheckInScreen({ route }: RouteProps<'CheckIn'>): ReactElement {
   const { t } = useTranslation();
   const params = route.params ?? {};
@@ -24,7 +26,6 @@ export function CheckInScreen({ route }: RouteProps<'CheckIn'>): ReactElement {
   const { sendOrQueue, queue } = useWriteQueue();
   const { draft, isRestored, startDraft, updateDraft, clearStoredDraft, discardDraft } =
     useCheckInDraft(params.queuedWriteId);
-  const [firstStep, setFirstStep] = useState<CheckInDraft['step']>('search');
   const [openOrderRefusal, setOpenOrderRefusal] = useState<ApiError>();
 
   async function saveCheckIn(completeDraft: CheckInDraft): Promise<void> {
@@ -47,20 +48,15 @@ export function CheckInScreen({ route }: RouteProps<'CheckIn'>): ReactElement {
   });
 
   // The header's button, Android's back button and the iOS swipe all go back one step.
-  const hasPreviousStep =
-    draft !== undefined && draft.step !== 'search' && draft.step !== firstStep;
-  usePreventRemove(hasPreviousStep && !isSubmitting, () => {
+  const previousStep = draft && getPreviousStep(draft);
+  usePreventRemove(Boolean(previousStep) && !isSubmitting, ({ data: { action } }) => {
     setOpenOrderRefusal(undefined);
-    if (draft) updateDraft({ step: getPreviousStep(draft) });
+    if (previousStep && BACK_ACTION_TYPES.includes(action.type))
+      updateDraft({ step: previousStep });
+    else navigation.dispatch(action);
   });
 
-  if (!draft) {
-    const openDraft = (loadedDraft: CheckInDraft): void => {
-      setFirstStep(loadedDraft.step);
-      startDraft(loadedDraft);
-    };
-    return <DraftLoader params={params} onLoaded={openDraft} />;
-  }
+  if (!draft) return <DraftLoader params={params} onLoaded={startDraft} />;
 
   const restartCheckIn = (): void => {
     discardDraft();
@@ -95,7 +91,7 @@ export function CheckInScreen({ route }: RouteProps<'CheckIn'>): ReactElement {
         />
       )}
       <DiscardGuard
-        isDirty={!hasPreviousStep && hasInput(draft) && !isSubmitting}
+        isDirty={!previousStep && hasInput(draft) && !isSubmitting}
         onDiscard={discardDraft}
       />
     </>

@@ -65,6 +65,13 @@ export function DetailsStep(props: StepProps): ReactElement {
       }
     >
       {notice}
+      <Section
+        title={t('customers.vehicle.title')}
+        action={{
+          label: t('checkIn.changeVehicle'),
+          onPress: () => updateDraft({ step: 'search', firstStep: 'search' }),
+        }}
+      />
       <VehicleCard vehicle={getVehicleDetails(draft)} subtitle={getCustomerName(draft)} />
       {openOrder && openOrder.id !== draft.workOrderId && (
         <OpenOrderNotice tone="amber" workOrderId={openOrder.id} number={openOrder.number} />
@@ -96,6 +103,7 @@ export function DetailsStep(props: StepProps): ReactElement {
         placeholder={t('checkIn.complaintPlaceholder')}
       />
       <FilterChips
+        role="button"
         value={null}
         options={COMPLAINT_TOPICS.map(topic => ({
           value: topic,
@@ -137,7 +145,7 @@ export function DetailsStep(props: StepProps): ReactElement {
           name="technician_id"
           isOptional
           icon="construct-outline"
-          label={t('common.roles.technician')}
+          label={t('checkIn.technician')}
           options={technicians.map(technician => ({
             value: technician.id,
             label: technician.display_name,

@@ -12,6 +12,16 @@ import { VehicleRow } from '../Customers/VehicleRow';
 import type { StepProps } from './draft';
 import { StepScreen } from './StepScreen';
 
+/** Moves the customers whose vehicles are all in the workshop already to the end. */
+function sortByAvailability(customers: PickedCustomer[]): PickedCustomer[] {
+  const isInWorkshop = ({ vehicles }: PickedCustomer): boolean =>
+    vehicles.length > 0 && vehicles.every(vehicle => vehicle.open_work_order);
+  return [
+    ...customers.filter(customer => !isInWorkshop(customer)),
+    ...customers.filter(isInWorkshop),
+  ];
+}
+
 /** Finds a returning vehicle by one search, or starts the registration of a new one. */
 export function SearchStep({ draft, updateDraft, notice }: StepProps): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +73,8 @@ export function SearchStep({ draft, updateDraft, notice }: StepProps): ReactElem
       ))}
     </RowGroup>
   );
-  const items = customers.items?.filter(customer => customer.id !== chosenCustomer?.id);
+  const otherCustomers = customers.items?.filter(customer => customer.id !== chosenCustomer?.id);
+  const items = search.q ? otherCustomers : otherCustomers && sortByAvailability(otherCustomers);
 
   return (
     <StepScreen

@@ -26,6 +26,8 @@ export const detailsSchema = z.object({
   technician_id: optional(textSchema()),
 });
 
+type CheckInStep = 'search' | 'registration' | 'details' | 'condition';
+
 export type RegistrationValues = ContactValues & { vehicle: VehicleValues };
 
 export interface DraftPhoto {
@@ -37,7 +39,9 @@ export interface DraftPhoto {
 /** Everything entered so far, as JSON. Its ids are chosen on the device, so saving can be repeated. */
 export interface CheckInDraft {
   workOrderId: string;
-  step: 'search' | 'registration' | 'details' | 'condition';
+  step: CheckInStep;
+  /** Going back from this step leaves the check-in. */
+  firstStep: CheckInStep;
   /** The stored customer to whom `registration` adds a vehicle. Null registers a customer too. */
   customer: PickedCustomer | null;
   /** The stored vehicle. Null registers one. */
@@ -70,9 +74,11 @@ export function createDraft(origin: DraftOrigin, generateUuid: () => string): Ch
   const onlyVehicle = customer?.vehicles.length === 1 ? customer.vehicles[0] : undefined;
   const vehicle = origin.vehicle ?? onlyVehicle ?? null;
   const stepWithoutVehicle = customer?.vehicles.length === 0 ? 'registration' : 'search';
+  const step = vehicle ? 'details' : stepWithoutVehicle;
   return {
     workOrderId: generateUuid(),
-    step: vehicle ? 'details' : stepWithoutVehicle,
+    step,
+    firstStep: step,
     customer,
     vehicle,
     newCustomerId: generateUuid(),
@@ -106,7 +112,8 @@ export function hasInput({
   return texts.some(Boolean) || isComplaintEdited || damageMarks.length + photos.length > 0;
 }
 
-export function getPreviousStep({ step, vehicle }: CheckInDraft): CheckInDraft['step'] {
+export function getPreviousStep({ step, firstStep, vehicle }: CheckInDraft): CheckInStep | null {
+  if (step === firstStep || step === 'search') return null;
   if (step === 'condition') return 'details';
   return step === 'details' && !vehicle ? 'registration' : 'search';
 }

@@ -41,7 +41,7 @@ export function buildCheckInWrite(draft: CheckInDraft, savedAt: string): Write {
       plate: vehicle.plate ?? null,
       customerName: getCustomerName(draft),
       // The photos are writes of their own.
-      draft: { ...draft, step: 'details', photos: [] } satisfies CheckInDraft,
+      draft: { ...draft, step: 'details', firstStep: 'search', photos: [] } satisfies CheckInDraft,
     },
     steps: [
       ...buildRegistrationSteps(draft),

@@ -42,7 +42,7 @@ export function CustomerDetailScreen({ route }: RouteProps<'CustomerDetail'>): R
 
   return (
     <Screen
-      title={t('common.roles.customer')}
+      title={t('customers.detailTitle')}
       subtitle={
         loadedCustomer && t('customers.since', { month: formatMonth(loadedCustomer.created_at) })
       }
