@@ -8,6 +8,7 @@ use super::models::{JoinKind, JoinResult};
 use crate::customers::linking::{LINK_CODE_LENGTH, redeem_link_code};
 use crate::http::{ApiError, ApiResult, OrNotFound, SignedIn};
 use crate::infra::changes::{Change, ChangeSubject};
+use crate::notifications::notify_join_request;
 use crate::workshops::errors::WorkshopErrorCode;
 use crate::workshops::scope::load_workshop_context;
 
@@ -60,22 +61,17 @@ async fn request_membership(
     let Some(workshop) = workshop else {
         return Ok(None);
     };
-    let id = sqlx::query_scalar!(
-        "INSERT INTO memberships AS m (id, workshop_id, user_id, roles, status, created_at)
-         VALUES ($1, $2, $3, '{}', 'pending', $4)
-         ON CONFLICT (workshop_id, user_id) DO UPDATE
-             SET roles = '{}', status = 'pending', created_at = $4 WHERE m.status <> 'active'
-         RETURNING id",
-        Uuid::now_v7(),
-        workshop.id,
-        user.user_id,
-        user.now,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| {
-        ApiError::conflict(WorkshopErrorCode::AlreadyMember, "user is an active member")
-    })?;
+    let id = match insert_request(connection, user, workshop.id).await? {
+        Some(id) => {
+            notify_join_request(connection, id, user.now).await?;
+            id
+        }
+        None => find_pending_request(connection, user, workshop.id)
+            .await?
+            .ok_or_else(|| {
+                ApiError::conflict(WorkshopErrorCode::AlreadyMember, "user is an active member")
+            })?,
+    };
     Ok(Some(JoinResult {
         id,
         kind: JoinKind::Staff,
@@ -83,6 +79,41 @@ async fn request_membership(
         workshop_id: workshop.id,
         workshop_name: workshop.name,
     }))
+}
+
+/// Returns `None` when the user is already pending or active in the workshop.
+async fn insert_request(
+    connection: &mut PgConnection,
+    user: &SignedIn,
+    workshop_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "INSERT INTO memberships AS m (id, workshop_id, user_id, roles, status, created_at)
+         VALUES ($1, $2, $3, '{}', 'pending', $4)
+         ON CONFLICT (workshop_id, user_id) DO UPDATE
+             SET roles = '{}', status = 'pending', created_at = $4 WHERE m.status = 'removed'
+         RETURNING id",
+        Uuid::now_v7(),
+        workshop_id,
+        user.user_id,
+        user.now,
+    )
+    .fetch_optional(connection)
+    .await
+}
+
+async fn find_pending_request(
+    connection: &mut PgConnection,
+    user: &SignedIn,
+    workshop_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT id FROM memberships WHERE workshop_id = $1 AND user_id = $2 AND status = 'pending'",
+        workshop_id,
+        user.user_id,
+    )
+    .fetch_optional(connection)
+    .await
 }
 
 pub async fn withdraw_request(

@@ -1,0 +1,3 @@
+mod creation;
+mod currency_change;
+mod settings;
