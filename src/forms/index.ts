@@ -1,3 +1,4 @@
+export * from './AddressFields';
 export * from './DiscardGuard';
 export * from './fieldErrors';
 export * from './FormTextField';

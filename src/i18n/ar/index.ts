@@ -16,6 +16,7 @@ import { invoices } from './invoices';
 import { onboarding } from './onboarding';
 import { parts } from './parts';
 import { portal } from './portal';
+import { regions } from './regions';
 import { reports } from './reports';
 import { search } from './search';
 import { settings } from './settings';
@@ -42,6 +43,7 @@ export const arabic: Translation<typeof english> = {
   onboarding,
   parts,
   portal,
+  regions,
   reports,
   search,
   settings,

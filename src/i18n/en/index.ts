@@ -14,6 +14,7 @@ import { invoices } from './invoices';
 import { onboarding } from './onboarding';
 import { parts } from './parts';
 import { portal } from './portal';
+import { regions } from './regions';
 import { reports } from './reports';
 import { search } from './search';
 import { settings } from './settings';
@@ -40,6 +41,7 @@ export const english = {
   onboarding,
   parts,
   portal,
+  regions,
   reports,
   search,
   settings,

@@ -1,1 +1,45 @@
-export const onboarding = {};
+export const onboarding = {
+  welcome: {
+    title: 'Welcome to Miftah',
+    subtitle: 'How would you like to start?',
+    createDescription: "You run a workshop. It's free, and takes a minute.",
+    joinDescription: 'You work at a workshop, or your car is at one.',
+  },
+  create: {
+    title: 'Create workshop',
+    subtitle: 'You can edit these in Settings later',
+    submit: 'Create workshop',
+    logoFailed: "The logo didn't upload. Add it in Workshop details.",
+  },
+  created: {
+    title: 'Your workshop is ready',
+    message: 'Invite your team now, or later from Team.',
+    open: 'Open my workshop',
+  },
+  join: {
+    title: 'Join with code',
+    heading: 'Enter your code',
+    message: 'The workshop gives it to you.',
+    code: 'Code',
+    invalidLength: 'A code has 8 characters for staff, or 6 for customers.',
+    submit: 'Join',
+    staffTitle: 'Staff: 8 characters',
+    staffDescription: 'The owner approves you and chooses your role.',
+    customerTitle: 'Customers: 6 characters',
+    customerDescription: 'Follow your cars, estimates and invoices.',
+    success: {
+      staff: 'Request sent to {{name, isolate}}',
+      customer: 'Linked to {{name, isolate}}',
+    },
+  },
+  pending: {
+    title: 'Almost in',
+    subtitle: 'Your request is with the owner.',
+    status: 'Pending approval',
+    explanation: 'Your home screen opens by itself as soon as the owner chooses your role.',
+    withdraw: 'Withdraw request',
+    withdrawTitle: 'Withdraw your request to {{name, isolate}}?',
+    withdrawMessage: 'You can ask again with the workshop code.',
+    confirmWithdrawal: 'Withdraw',
+  },
+};

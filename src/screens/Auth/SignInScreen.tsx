@@ -3,19 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { BrandScreen, Button, Notice } from '../../components';
+import { spacing } from '../../constants';
 import { emailSchema, FormTextField, useZodForm } from '../../forms';
 import { useSessionActions, useSubmit } from '../../hooks';
-import { getLanguage } from '../../i18n';
-import { useAppNavigation, useCanOpen } from '../../navigation';
+import { useAppNavigation } from '../../navigation';
 import { useSignInMutation } from '../../services/api/generated';
+import { AuthFooter } from './AuthFooter';
+import { ProviderButtons } from './ProviderButtons';
+import { useLanguageToggle } from './useLanguageChange';
 
 const signInSchema = z.object({ email: emailSchema(), password: z.string().min(1) });
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const canOpen = useCanOpen();
-  const { startSession, chooseLanguage } = useSessionActions();
+  const languageToggle = useLanguageToggle();
+  const { startSession } = useSessionActions();
   const [requestTokens] = useSignInMutation();
   const form = useZodForm(signInSchema, { email: '', password: '' });
 
@@ -30,11 +33,7 @@ export function SignInScreen(): ReactElement {
     <BrandScreen
       title={t('common.appName')}
       subtitle={t('auth.tagline')}
-      cornerAction={{
-        icon: 'language-outline',
-        label: t('shell.otherLanguage'),
-        onPress: () => chooseLanguage(getLanguage() === 'ar' ? 'en' : 'ar'),
-      }}
+      cornerAction={languageToggle}
     >
       <FormTextField
         form={form}
@@ -51,26 +50,24 @@ export function SignInScreen(): ReactElement {
         label={t('auth.password')}
         onSubmit={signIn}
       />
-      {canOpen('ResetPassword') && (
-        <Button
-          variant="text"
-          isCompact
-          label={t('auth.forgotPassword')}
-          onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
-          style={styles.forgotPassword}
-        />
-      )}
+      <Button
+        variant="text"
+        isCompact
+        label={t('auth.forgotPassword')}
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+        style={styles.forgotPassword}
+      />
       {errorMessage && <Notice tone="red" message={errorMessage} />}
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={signIn} />
-      {canOpen('Register') && (
-        <Button
-          variant="text"
-          label={t('auth.startFree')}
-          onPress={() => navigation.navigate('Register')}
-        />
-      )}
+      <ProviderButtons />
+      <AuthFooter
+        prompt={t('auth.newHere')}
+        action={{ label: t('auth.startFree'), onPress: () => navigation.navigate('Register') }}
+      />
     </BrandScreen>
   );
 }
 
-const styles = StyleSheet.create({ forgotPassword: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+});

@@ -1,8 +1,13 @@
 import type { ScreenRegistry } from '../../navigation/types';
+import { TeamMemberScreen } from './TeamMemberScreen';
+import { TeamScreen } from './TeamScreen';
 
 export type TeamParamList = {
-  Team: undefined;
+  Team: { status?: 'pending' } | undefined;
   TeamMember: { membershipId: string };
 };
 
-export const teamScreens: ScreenRegistry<TeamParamList> = {};
+export const teamScreens: ScreenRegistry<TeamParamList> = {
+  Team: { component: TeamScreen, access: ['owner'] },
+  TeamMember: { component: TeamMemberScreen, access: ['owner'] },
+};

@@ -1,0 +1,32 @@
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSubmit } from '../../hooks';
+import { useAppNavigation } from '../../navigation';
+import { useUpdateWorkshopMutation, type WorkshopInput } from '../../services/api/generated';
+
+interface WorkshopUpdate {
+  /** Validates and saves the form, then leaves the screen. */
+  saveForm(): void;
+  isSaving: boolean;
+  hasUnsavedChanges: boolean;
+}
+
+export function useWorkshopUpdate<Values extends FieldValues, Output extends WorkshopInput>(
+  form: UseFormReturn<Values, unknown, Output>,
+): WorkshopUpdate {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [updateWorkshop] = useUpdateWorkshopMutation();
+  const { submit, isSubmitting } = useSubmit(
+    async (workshopInput: Output) => {
+      await updateWorkshop({ workshopInput }).unwrap();
+      navigation.goBack();
+    },
+    { form, successMessage: t('common.states.saved') },
+  );
+  return {
+    saveForm: form.handleSubmit(submit),
+    isSaving: isSubmitting,
+    hasUnsavedChanges: form.formState.isDirty && !isSubmitting,
+  };
+}
