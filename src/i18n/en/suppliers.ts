@@ -36,7 +36,8 @@ export const suppliers = {
     emptyFilterTitle: 'No orders with this status',
     emptyMessage: 'Draft an order, share it with the supplier, and receive it into stock.',
     orderLowStock: 'Order everything that is low',
-    suggested: 'Quantities cover open requests and bring stock to twice its minimum.',
+    suggested:
+      'These quantities bring stock to twice its minimum, after open requests and what is already on order.',
     nothingToOrder: 'Nothing needs ordering: every part is above its minimum or already on order.',
     parts: 'Parts',
     lineCount_one: '{{count}} part',

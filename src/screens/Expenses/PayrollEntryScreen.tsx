@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Button, Notice, Row, Screen, useDisclosure } from '../../components';
+import {
+  ActionSheet,
+  Button,
+  Notice,
+  Row,
+  Screen,
+  useDisclosure,
+  type Action,
+} from '../../components';
 import { ConfirmWriteSheet, QueryScreen } from '../../components/data';
 import { useFormatters, useHasRole } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
@@ -11,6 +19,7 @@ import {
   useReopenPayrollEntryMutation,
   type PayrollEntry,
 } from '../../services/api/generated';
+import { useServerDocument } from '../Invoices/useServerDocument';
 import { AdjustPaySheet } from './AdjustPaySheet';
 import { useMonthFormatter } from './MonthStepper';
 import { PayslipCard } from './PayslipCard';
@@ -37,6 +46,7 @@ function EntryDetail({
   const isOwner = useHasRole()('owner');
   const { formatMoney } = useFormatters();
   const formatMonth = useMonthFormatter();
+  const { shareDocument, printDocument, isPreparing } = useServerDocument();
   const menu = useDisclosure();
   const adjustSheet = useDisclosure();
   const paySheet = useDisclosure();
@@ -48,7 +58,20 @@ function EntryDetail({
   const { id, display_name: name } = entry;
   const isPaid = Boolean(entry.paid_at);
 
-  const footer = isPaid ? undefined : (
+  const payslip = {
+    url: `/payroll/${id}/document`,
+    name: `Payslip-${entry.month}.pdf`,
+    cacheKey: `payslip-${id}`,
+  };
+  const shareAction: Action = {
+    icon: 'share-outline',
+    label: t('expenses.payroll.sharePayslip'),
+    onPress: () => shareDocument(payslip),
+  };
+
+  const footer = isPaid ? (
+    <Button {...shareAction} isLoading={isPreparing} />
+  ) : (
     <Row>
       <Button
         flex
@@ -88,6 +111,12 @@ function EntryDetail({
         {...menu.sheetProps}
         title={name}
         actions={[
+          !isPaid && shareAction,
+          {
+            icon: 'print-outline',
+            label: t('common.actions.print'),
+            onPress: () => printDocument(payslip),
+          },
           isPaid &&
             isOwner && {
               icon: 'lock-open-outline',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Notice, Row, useDisclosure } from '../../components';
@@ -15,7 +15,7 @@ import { formatPartQuantity } from './quantities';
 
 const rejectionSchema = z.object({ reason: optional(noteSchema()) });
 
-/** The storekeeper's answers to an open request. A refusal, such as a shortage, stays above them. */
+/** The storekeeper's answers to an open request. A refusal shows until the part is restocked. */
 export function IssueActions({ request }: { request: PartRequest }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -23,14 +23,19 @@ export function IssueActions({ request }: { request: PartRequest }): ReactElemen
   const [issuePartRequest] = useIssuePartRequestMutation();
   const [rejectPartRequest] = useRejectPartRequestMutation();
   const { id } = request;
+  const [onHandAtRefusal, setOnHandAtRefusal] = useState(request.on_hand);
   const issue = useSubmit(() => issuePartRequest({ id }).unwrap(), {
     successMessage: t('parts.requests.issued'),
     errorDisplay: 'inline',
+    onError: () => setOnHandAtRefusal(request.on_hand),
   });
+  const isRestocked = Number(request.on_hand) > Number(onHandAtRefusal);
 
   return (
     <>
-      {issue.errorMessage ? <Notice tone="red" message={issue.errorMessage} /> : null}
+      {issue.errorMessage && !isRestocked ? (
+        <Notice tone="red" message={issue.errorMessage} />
+      ) : null}
       <Row>
         <Button
           flex
@@ -45,10 +50,7 @@ export function IssueActions({ request }: { request: PartRequest }): ReactElemen
             isCompact
             variant="tinted"
             label={t('parts.order')}
-            onPress={() => {
-              issue.clearError();
-              navigation.navigate('SupplierOrderForm', { partId: request.part_id });
-            }}
+            onPress={() => navigation.navigate('SupplierOrderForm', { partId: request.part_id })}
           />
         )}
         <Button

@@ -48,7 +48,12 @@ export function PartRequestCard({
       t('parts.stock.onOrder', { qty: formatQuantity(request.on_order, part.unit) }),
   );
   const summary = (
-    <Summary title={title} subtitle={details} trailing={<RequestStatusChip request={request} />} />
+    <>
+      <Summary title={title} trailing={<RequestStatusChip request={request} />} />
+      <AppText variant="caption" tone="secondary">
+        {details}
+      </AppText>
+    </>
   );
   const openPart = (): void => navigation.navigate('PartDetail', { partId: part.id });
   const pressHandler = onPress ?? (canOpen('PartDetail') ? openPart : undefined);
@@ -57,7 +62,7 @@ export function PartRequestCard({
   return (
     <Card key={request.id}>
       <Row>
-        <Stack flex>
+        <Stack flex gap="none">
           {pressHandler ? (
             <PressableScale accessibilityLabel={`${title}, ${details}`} onPress={pressHandler}>
               {summary}

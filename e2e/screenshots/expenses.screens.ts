@@ -1,0 +1,33 @@
+import { capture, getButton, getField, openScreen, test } from './support';
+
+test('supplier bills', async ({ openApp, getSeededUser, t }) => {
+  const accountant = await getSeededUser('accountant');
+  const page = await openApp(accountant);
+  await page.getByRole('tab', { name: t('shell.tabs.bills') }).click();
+  await capture(page, 'supplier-bills');
+
+  const { items } = await accountant.get('/supplier-bills?status=unpaid');
+  await openScreen(page, 'SupplierBillForm', { supplierBillId: items[0].id });
+  await capture(page, 'supplier-bill-form');
+});
+
+test('payroll', async ({ openApp, getSeededUser, t }) => {
+  const accountant = await getSeededUser('accountant');
+  const page = await openApp(accountant);
+  await openScreen(page, 'Payroll');
+  await capture(page, 'payroll');
+
+  const { items } = await accountant.get('/payroll?unpaid=true');
+  await openScreen(page, 'PayrollEntry', { payrollEntryId: items[0].id });
+  await capture(page, 'payroll-entry');
+
+  await getButton(page, t('expenses.payroll.adjust')).click();
+  await getField(page, t('expenses.payroll.additions')).fill('250');
+  await capture(page, 'payroll-adjust-sheet');
+});
+
+test('payroll of a new workshop', async ({ openApp, workshop }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'Payroll');
+  await capture(page, 'payroll-empty');
+});
