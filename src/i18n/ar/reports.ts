@@ -1,4 +1,84 @@
 import type { reports as english } from '../en/reports';
 import type { Translation } from '../types';
 
-export const reports: Translation<typeof english> = {};
+export const reports: Translation<typeof english> = {
+  title: 'التقارير',
+  range: '{{from}} – {{to}}',
+  presets: {
+    last30Days: 'آخر 30 يومًا',
+    last7Days: 'آخر 7 أيام',
+    today: 'اليوم',
+    thisMonth: 'هذا الشهر',
+    lastMonth: 'الشهر الماضي',
+    lastQuarter: 'الربع الماضي',
+    thisYear: 'هذه السنة',
+    lastYear: 'السنة الماضية',
+    custom: 'فترة مخصصة',
+  },
+  customRange: {
+    title: 'اختر الفترة',
+    from: 'من',
+    to: 'إلى',
+    apply: 'عرض التقرير',
+    reversed: 'اختر تاريخًا لا يسبق بداية الفترة.',
+  },
+  metrics: {
+    revenue: 'الإيرادات',
+    collections: 'التحصيل',
+    tax_collected: 'الضريبة المحصلة',
+    parts_cost: 'القطع المستخدمة',
+  },
+  descriptions: {
+    revenue: 'قبل الضريبة، بعد خصم الإشعارات الدائنة',
+    collections: 'بعد خصم العكس والاسترداد',
+    tax_collected: 'حسب تاريخ كل مستند',
+    parts_cost: 'بسعر التكلفة، بعد خصم المرتجع',
+  },
+  comparison: {
+    up: 'زيادة {{percent}}',
+    down: 'انخفاض {{percent}}',
+    unchanged: 'دون تغيير',
+    previous: 'مقابل {{value}} في الفترة السابقة',
+    period: 'مقارنة بالفترة {{range}}',
+  },
+  performance: {
+    title: 'الأداء',
+    averageInvoice: 'متوسط الفاتورة',
+    approvalRate: 'نسبة البنود المعتمدة',
+    partsMargin: 'هامش ربح القطع',
+  },
+  technicians: {
+    title: 'الفنيون',
+    jobs_zero: 'لا أعمال',
+    jobs_one: 'عمل واحد',
+    jobs_two: 'عملان',
+    jobs_few: '{{count}} أعمال',
+    jobs_many: '{{count}} عملًا',
+    jobs_other: '{{count}} عمل',
+    hours: '{{hours}} س',
+    empty: 'لم تُنجز أعمال في هذه الفترة',
+  },
+  receivables: {
+    title: 'المستحقات حسب العمر',
+    asOfToday: 'حتى اليوم',
+    current: 'لم تتأخر بعد',
+    between: 'متأخرة من {{min}} إلى {{max}} يومًا',
+    over: 'متأخرة أكثر من {{days}} يومًا',
+    invoices_zero: 'لا فواتير',
+    invoices_one: 'فاتورة واحدة',
+    invoices_two: 'فاتورتان',
+    invoices_few: '{{count}} فواتير',
+    invoices_many: '{{count}} فاتورة',
+    invoices_other: '{{count}} فاتورة',
+    empty: 'كل الفواتير مسددة',
+  },
+  documents: {
+    emptyTitle: 'لا مستندات في هذه الفترة',
+    emptyMessage: 'ارجع واختر فترة أخرى.',
+  },
+  documentKinds: { final: 'فاتورة', prepayment: 'عربون', credit_note: 'إشعار دائن' },
+  parts: {
+    used: 'المستخدم: {{quantity}}',
+    emptyTitle: 'لم تُصرف قطع في هذه الفترة',
+  },
+};

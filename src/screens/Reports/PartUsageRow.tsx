@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components';
+import { useFormatters } from '../../hooks';
+import { getLocalizedName } from '../../i18n';
+import { useAppNavigation, useCanOpen } from '../../navigation';
+import type { PartUsage } from '../../services/api/generated';
+import { formatNumber, joinDetails } from '../../utils';
+
+export function PartUsageRow({ usage }: { usage: PartUsage }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useCanOpen();
+  const { formatAmount } = useFormatters();
+  const openPart = (): void => navigation.navigate('PartDetail', { partId: usage.part_id });
+  return (
+    <ListRow
+      title={getLocalizedName(usage)}
+      subtitle={joinDetails(
+        usage.sku,
+        t('reports.parts.used', { quantity: formatNumber(usage.qty) }),
+      )}
+      value={formatAmount(usage.cost)}
+      onPress={canOpen('PartDetail') ? openPart : undefined}
+    />
+  );
+}
