@@ -1,0 +1,17 @@
+import type { SearchResults } from '../../services/api/generated';
+
+export const SEARCH_GROUPS = ['work_orders', 'vehicles', 'customers', 'invoices', 'parts'] as const;
+
+export type SearchGroup = (typeof SEARCH_GROUPS)[number];
+
+export type SearchMatch = {
+  [Group in SearchGroup]: { group: Group; record: SearchResults[Group][number] };
+}[SearchGroup];
+
+export function listMatches(results: SearchResults, group: SearchGroup): SearchMatch[] {
+  return results[group].map(record => ({ group, record }) as SearchMatch);
+}
+
+export function getMatchId(match: SearchMatch): string {
+  return match.group === 'vehicles' ? match.record.vehicle.id : match.record.id;
+}
