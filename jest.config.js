@@ -32,6 +32,8 @@ function createProject(platform, testMatch) {
 
 // Every test runs as iOS. A file named *.platform.test.ts(x) runs as Android too.
 module.exports = {
+  // A file's first test also loads React Native's lazy modules, which is slow on a cold cache.
+  testTimeout: 60_000,
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),
     createProject('android', ['**/*.platform.test.ts?(x)']),
