@@ -48,7 +48,6 @@ export const checkIn: Translation<typeof english> = {
   priority: 'الأولوية',
   priorities: { normal: 'عادية', high: 'عالية', urgent: 'عاجلة' },
   technician: 'الفني',
-  openTasks: 'المهام المفتوحة: {{number}}',
   damage: {
     title: 'الأضرار',
     hint: 'اضغط على موضع الضرر',

@@ -48,7 +48,6 @@ export const checkIn = {
   priority: 'Priority',
   priorities: { normal: 'Normal', high: 'High', urgent: 'Urgent' },
   technician: 'Technician',
-  openTasks: 'Open jobs: {{number}}',
   damage: {
     title: 'Damage',
     hint: 'Tap the car to mark',

@@ -149,7 +149,7 @@ export function DetailsStep(props: StepProps): ReactElement {
           options={technicians.map(technician => ({
             value: technician.id,
             label: technician.display_name,
-            description: t('checkIn.openTasks', { number: technician.open_task_count }),
+            description: t('tasks.openTaskCount', { count: technician.open_task_count }),
           }))}
         />
       )}

@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  Card,
-  RowGroup,
-  Screen,
-  Section,
-  useDisclosure,
-  type HeaderAction,
-} from '../../components';
+import { Button, Screen, useDisclosure, type HeaderAction } from '../../components';
 import { QueryView } from '../../components/data';
 import { useFormatters, useHasRole } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
-import { useGetCustomerQuery, type Customer } from '../../services/api/generated';
+import { useGetCustomerQuery } from '../../services/api/generated';
 import { CustomerAccountSection } from './CustomerAccountSection';
-import { CustomerAppointments } from './CustomerActivity';
+import {
+  CustomerAppointments,
+  CustomerInvoices,
+  CustomerOrders,
+  CustomerVehicles,
+} from './customerSections';
 import { CustomerMenu } from './CustomerMenu';
 import { CustomerProfileCard } from './CustomerProfileCard';
-import { VehicleRow } from './VehicleRow';
 
 export function CustomerDetailScreen({ route }: RouteProps<'CustomerDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -64,46 +59,13 @@ export function CustomerDetailScreen({ route }: RouteProps<'CustomerDetail'>): R
             <CustomerProfileCard customer={customer} />
             <CustomerVehicles customer={customer} canEdit={canEdit} />
             {canEdit && <CustomerAppointments customerId={customerId} />}
+            <CustomerOrders customerId={customerId} />
+            {hasRole('accountant') && <CustomerInvoices customerId={customerId} />}
             {canEdit && <CustomerAccountSection customer={customer} />}
             <CustomerMenu {...menu.sheetProps} customer={customer} />
           </>
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function CustomerVehicles({
-  customer,
-  canEdit,
-}: {
-  customer: Customer;
-  canEdit: boolean;
-}): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const addAction = {
-    label: t('customers.vehicle.add'),
-    onPress: () => navigation.navigate('VehicleForm', { customerId: customer.id }),
-  };
-
-  return (
-    <Section title={t('customers.vehicles')} action={canEdit ? addAction : undefined}>
-      {customer.vehicles.length > 0 ? (
-        <RowGroup>
-          {customer.vehicles.map(vehicle => (
-            <VehicleRow
-              key={vehicle.id}
-              vehicle={vehicle}
-              onPress={() => navigation.navigate('VehicleDetail', { vehicleId: vehicle.id })}
-            />
-          ))}
-        </RowGroup>
-      ) : (
-        <Card>
-          <EmptyState icon="car-outline" title={t('customers.noVehicles')} isCompact />
-        </Card>
-      )}
-    </Section>
   );
 }
