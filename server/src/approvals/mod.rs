@@ -4,6 +4,7 @@ pub mod formatting;
 mod handlers;
 mod linking;
 mod models;
+mod page;
 mod queries;
 mod service;
 
@@ -17,4 +18,5 @@ pub fn build_routes() -> ApiRouter {
         .routes(routes!(handlers::mark_approval_viewed))
         .routes(routes!(handlers::link_approval))
         .routes(routes!(handlers::respond_to_estimate))
+        .merge(page::build_routes())
 }

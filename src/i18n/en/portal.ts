@@ -1,1 +1,54 @@
-export const portal = {};
+export const portal = {
+  callWorkshop: 'Call the workshop',
+  stages: {
+    checked_in: 'Checked in',
+    inspecting: 'Being inspected',
+    awaiting_approval: 'Awaiting your approval',
+    in_progress: 'Being worked on',
+    ready: 'Ready to collect',
+    delivered: 'Collected',
+    cancelled: 'Cancelled',
+  },
+  home: {
+    title: 'My cars',
+    lastVisit: 'Last visit {{date}}',
+    noVisits: 'No visits yet',
+    emptyTitle: 'No cars yet',
+    emptyMessage: 'Your car appears here when the workshop checks it in.',
+    unconfirmedTitle: 'See all your cars and invoices',
+    unconfirmedMessage:
+      'A link opens one order only. Ask the workshop to confirm your account, or to give you a link code.',
+    enterCode: 'Enter code',
+    workshops: 'My workshops',
+    addWorkshop: 'Add with a code',
+  },
+  pendingEstimate: {
+    title: 'An estimate needs your answer',
+    validUntil: 'valid until {{date}}',
+    review: 'Review estimate',
+  },
+  orders: {
+    title: 'Orders',
+    history: 'Service history',
+    emptyTitle: 'No orders yet',
+    emptyMessage: 'Each visit to the workshop appears here, with its inspection and invoice.',
+  },
+  order: {
+    title: 'Order',
+    numberedTitle: 'Order #{{number}}',
+    promised: 'Promised {{time}}',
+    checkedIn: 'Checked in {{time}}',
+    approvedWork: 'Work you approved',
+    inspection: 'Inspection results',
+    checkIn: 'At check-in',
+    passedItems_one: '{{count}} item is OK',
+    passedItems_other: '{{count}} items are OK',
+  },
+  invoices: {
+    title: 'Invoices',
+    receipts: 'Receipts',
+    sharePdf: 'Share PDF',
+    emptyTitle: 'No invoices yet',
+    emptyMessage: 'Your invoices appear here as soon as the workshop issues them.',
+  },
+};

@@ -1,0 +1,23 @@
+import type { Estimate, EstimateOverview } from '../../services/api/generated';
+
+/** True for a draft, and for a sent estimate without an answer, even if its link timed out. */
+export function isOpenEstimate(estimate: Estimate): boolean {
+  return estimate.status !== 'responded' && !estimate.expiry_reason;
+}
+
+export function findOpenEstimate(overview: EstimateOverview): Estimate | undefined {
+  return overview.items.find(isOpenEstimate);
+}
+
+export function canAddEstimate({ stage, has_invoice }: EstimateOverview): boolean {
+  return !has_invoice && stage !== 'delivered' && stage !== 'cancelled';
+}
+
+export function hasApprovedLine(estimate: Estimate): boolean {
+  return estimate.lines.some(line => line.decision === 'approved');
+}
+
+/** Tells whether the customer approved work before `version`, which makes that version extra work. */
+export function isSupplementary(overview: EstimateOverview, version = Infinity): boolean {
+  return overview.items.some(estimate => estimate.version < version && hasApprovedLine(estimate));
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { AppText, ListRow, Stack, StatusChip } from '../../components';
+import { useFormatters } from '../../hooks';
+import { useAppNavigation } from '../../navigation';
+import type { PortalInvoice } from '../../services/api/generated';
+import { formatVehicleTitle, joinDetails } from '../../utils';
+import { getDocumentChipProps } from '../Invoices/appearances';
+
+export function PortalInvoiceRow({ invoice }: { invoice: PortalInvoice }): ReactElement {
+  const navigation = useAppNavigation();
+  const { formatMoney, formatDate } = useFormatters(invoice.workshop);
+  const vehicleTitle = formatVehicleTitle(invoice.vehicle);
+  const total = formatMoney(invoice.total);
+  return (
+    <ListRow
+      title={invoice.number}
+      subtitle={joinDetails(formatDate(invoice.issued_at), vehicleTitle)}
+      accessibilityLabel={[invoice.number, vehicleTitle, total].join(', ')}
+      trailing={
+        <Stack gap="xs" align="flex-end">
+          <AppText variant="bodyStrong">{total}</AppText>
+          <StatusChip {...getDocumentChipProps(invoice)} />
+        </Stack>
+      }
+      onPress={() => navigation.navigate('CustomerInvoiceDetail', { invoiceId: invoice.id })}
+    />
+  );
+}
