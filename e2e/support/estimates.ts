@@ -51,8 +51,8 @@ export async function createUrgentFinding(user: TestUser, workOrderId: string) {
 
 /** Links `account` to the customer of the order, with a link code. */
 export async function linkCustomerAccount(staff: TestUser, workOrderId: string, account: TestUser) {
-  const { customer } = await staff.get(`/work-orders/${workOrderId}`);
-  const { code } = await staff.post(`/customers/${customer.id}/link-code`);
+  const order = await staff.get(`/work-orders/${workOrderId}`);
+  const { code } = await staff.post(`/customers/${order.customer_id}/link-code`);
   await account.post('/memberships', { code });
 }
 
