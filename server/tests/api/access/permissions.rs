@@ -25,7 +25,9 @@ const PERMISSIONS: &[(Permission, &str)] = &[
         "get_me create_workshop join_workshop withdraw_join_request link_approval
          search_own_records update_profile change_password send_verification_code verify_email
          get_sign_in_methods add_identity preview_account_deletion delete_account
-         list_notifications mark_notifications_read",
+         list_notifications mark_notifications_read get_portal_home list_portal_orders
+         get_portal_order list_portal_invoices get_portal_invoice get_portal_invoice_document
+         get_portal_receipt_document",
     ),
     (
         Permission::Staff(STAFF_ROLES),
