@@ -57,7 +57,7 @@ it('renders only the edited line and the totals while typing in 200 lines', asyn
 
   expect([...mockRenderedLineIndexes]).toEqual([57]);
   expect(screen.getByTestId('estimate-total')).toHaveTextContent(/23,115\.00/);
-}, 120_000);
+});
 
 it('totals a price typed in Arabic digits', async () => {
   await renderEditor([]);

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, SelectField, Stack, useDisclosure } from '../../../components';
@@ -11,6 +11,7 @@ import type { Part } from '../../../services/api/generated';
 import { PartPicker } from '../../Parts/PartPicker';
 import type { LinesFormValues, LineValues } from './lineForm';
 import { hasArabicText } from './lineText';
+import { useLineValues } from './useLineValues';
 
 interface LineFieldsProps {
   index: number;
@@ -25,7 +26,7 @@ export function LineFields({ index, onDone, onRemove }: LineFieldsProps): ReactE
   const partPicker = useDisclosure();
   const form = useFormContext<LinesFormValues>();
   const path = `lines.${index}` as const;
-  const line = useWatch({ control: form.control, name: path });
+  const line = useLineValues(index);
   const isSaudi = workshop.country === 'SA';
   const [hasArabicField] = useState(
     isSaudi || getLanguage() === 'ar' || line.description_ar !== '',

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components';
 import { useFormatters, useWorkshop } from '../../../hooks';
 import { formatNumber, calculateLineTotal } from '../../../utils';
-import { parsePricedLine, type LinesFormValues } from './lineForm';
+import { parsePricedLine } from './lineForm';
 import { describeLine, getLineTitle, hasArabicText, LINE_KIND_APPEARANCES } from './lineText';
+import { useLineValues } from './useLineValues';
 
 interface LineRowProps {
   index: number;
@@ -17,8 +17,7 @@ export function LineRow({ index, onPress }: LineRowProps): ReactElement {
   const { t } = useTranslation();
   const workshop = useWorkshop();
   const formatters = useFormatters();
-  const { control } = useFormContext<LinesFormValues>();
-  const line = useWatch({ control, name: `lines.${index}` });
+  const line = useLineValues(index);
   const pricedLine = parsePricedLine(line, workshop.minor_units);
   const title = getLineTitle(line).trim();
   const isArabicMissing = workshop.country === 'SA' && title !== '' && !hasArabicText(line);
