@@ -2,7 +2,14 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Card, CardSkeleton, Notice, SkeletonGroup, type Disclosure } from '../../components';
+import {
+  Card,
+  CardSkeleton,
+  Notice,
+  Sheet,
+  SkeletonGroup,
+  type Disclosure,
+} from '../../components';
 import { FormSheet, QueryView } from '../../components/data';
 import { FormTextField, noteSchema, optional } from '../../forms';
 import { useHasRole } from '../../hooks';
@@ -29,50 +36,53 @@ export function HandoverSheet({
   const [handOver] = useHandOverWorkOrderMutation();
   const office = query.data?.office;
   const needsOverride = office !== undefined && !isClearedForHandover(office);
-  const canOverride = needsOverride && isOwner;
 
+  const summary = (
+    <QueryView
+      query={{ ...query, currentData: query.data }}
+      isCompact
+      skeleton={
+        <SkeletonGroup>
+          <CardSkeleton />
+        </SkeletonGroup>
+      }
+    >
+      {order => <HandoverSummary order={order} />}
+    </QueryView>
+  );
+  if (needsOverride && !isOwner) {
+    return (
+      <Sheet {...sheetProps} title={t('workOrders.handover.title')}>
+        {summary}
+        <Notice tone="amber" message={t('workOrders.handover.ownerOnlyNotice')} />
+      </Sheet>
+    );
+  }
   return (
     <FormSheet
       {...sheetProps}
       title={t('workOrders.handover.title')}
-      schema={canOverride ? overrideSchema : handoverSchema}
+      schema={needsOverride ? overrideSchema : handoverSchema}
       defaultValues={{ override_reason: '' }}
       submitLabel={t(
-        canOverride ? 'workOrders.handover.confirmUnpaid' : 'workOrders.handover.confirm',
+        needsOverride ? 'workOrders.handover.confirmUnpaid' : 'workOrders.handover.confirm',
       )}
       successMessage={t('workOrders.handover.done')}
       onSubmit={handover => handOver({ id: workOrderId, handover }).unwrap()}
     >
       {form => (
         <>
-          <QueryView
-            query={{ ...query, currentData: query.data }}
-            isCompact
-            skeleton={
-              <SkeletonGroup>
-                <CardSkeleton />
-              </SkeletonGroup>
-            }
-          >
-            {order => <HandoverSummary order={order} />}
-          </QueryView>
+          {summary}
           {needsOverride && (
-            <Notice
-              tone="amber"
-              message={t(
-                isOwner
-                  ? 'workOrders.handover.overrideNotice'
-                  : 'workOrders.handover.ownerOnlyNotice',
-              )}
-            />
-          )}
-          {canOverride && (
-            <FormTextField
-              form={form}
-              name="override_reason"
-              kind="multiline"
-              label={t('common.labels.reason')}
-            />
+            <>
+              <Notice tone="amber" message={t('workOrders.handover.overrideNotice')} />
+              <FormTextField
+                form={form}
+                name="override_reason"
+                kind="multiline"
+                label={t('common.labels.reason')}
+              />
+            </>
           )}
         </>
       )}

@@ -5,6 +5,7 @@ import { QueryScreen } from '../../components/data';
 import { useFormatters, useHasRole, useMembership } from '../../hooks';
 import type { RouteProps } from '../../navigation';
 import { useGetWorkOrderQuery, type WorkOrderDetail } from '../../services/api/generated';
+import { OrderEstimates } from '../Estimates/OrderEstimates';
 import { OrderBilling } from '../Invoices/OrderBilling';
 import { AddTaskSheet } from '../Tasks/AddTaskSheet';
 import { TechnicianPicker } from '../Tasks/TechnicianPicker';
@@ -98,6 +99,7 @@ function OrderScreen({ serverOrder, initialTab, onRefresh }: OrderScreenProps): 
       {tab === 'condition' && <ConditionTab order={order} />}
       {tab === 'money' && office && (
         <>
+          <OrderEstimates workOrderId={id} />
           <OrderBilling workOrderId={id} />
         </>
       )}

@@ -66,7 +66,7 @@ export function useOrderActions(order: DisplayedOrder): OrderActions {
     newEstimate: openEstimate,
     addExtraWork: openEstimate,
     quickJob: () => navigate('QuickJob', { workOrderId }),
-    recordAnswer: openEstimate,
+    recordAnswer: () => navigate('RecordResponse', { workOrderId }),
     assign: sheets.technician.open,
     addTask: sheets.addTask.open,
     startTask: task => task && progress.submit(task, 'started'),
