@@ -9,8 +9,11 @@ use uuid::Uuid;
 
 use super::enums::{InvoiceKind, InvoiceStatus};
 use super::errors::InvoiceErrorCode;
+use super::models::Discount;
 use super::rules::{calculate_percentage, calculate_prepayment_limit, is_overdue, sum_prepayments};
 use super::snapshot::{AppliedPrepayment, InvoiceLine};
+use crate::http::error::FieldError;
+use crate::http::error_codes::FieldErrorCode;
 use crate::http::{ApiResult, OrNotFound};
 use crate::money::{Money, Totals, calculate_totals};
 use crate::work_orders::enums::Stage;
@@ -60,7 +63,7 @@ pub async fn load_order_billing(
     work_order_id: Uuid,
 ) -> ApiResult<OrderBilling> {
     let state = load_billing_state(connection, scope, work_order_id).await?;
-    let approved = state.calculate_totals(scope, Decimal::ZERO)?;
+    let approved = state.calculate_totals(scope, Discount::default())?;
     let prepaid = sum_prepayments(&state.prepayments);
     let uncovered_amount = scope.to_money(approved.total - prepaid);
     let prepayment_limit = if state.is_cancelled || state.final_invoice.is_some() {
@@ -79,14 +82,32 @@ pub async fn load_order_billing(
 }
 
 impl BillingState {
-    pub fn calculate_totals(&self, scope: &WorkshopScope, discount: Decimal) -> ApiResult<Totals> {
-        let lines = self.lines.iter().map(Into::into);
-        Ok(calculate_totals(
-            &scope.workshop.currency,
-            lines,
-            self.tax_rate,
-            discount,
-        )?)
+    pub fn calculate_totals(&self, scope: &WorkshopScope, discount: Discount) -> ApiResult<Totals> {
+        let currency = &scope.workshop.currency;
+        let apply_discount = |amount| {
+            calculate_totals(
+                currency,
+                self.lines.iter().map(Into::into),
+                self.tax_rate,
+                amount,
+            )
+        };
+        let amount = match (discount.discount_amount, discount.discount_percent) {
+            (None, None) => Decimal::ZERO,
+            (Some(amount), None) => {
+                currency.check_decimal_places("discount_amount", amount)?;
+                amount
+            }
+            (None, Some(percent)) => {
+                calculate_percentage(currency, apply_discount(Decimal::ZERO)?.subtotal, percent)
+            }
+            (Some(_), Some(_)) => {
+                return Err(
+                    FieldError::new("discount_percent", FieldErrorCode::InvalidValue).into(),
+                );
+            }
+        };
+        Ok(apply_discount(amount)?)
     }
 
     pub fn find_invoice_blocker(&self) -> Option<InvoiceErrorCode> {

@@ -6,11 +6,9 @@ use super::billing::{BillingState, load_billing_state};
 use super::enums::InvoiceKind;
 use super::errors::InvoiceErrorCode;
 use super::issuing::{Charges, draft_invoice, issue_document};
-use super::models::NewInvoice;
+use super::models::{Discount, NewInvoice};
 use super::record::update_has_invoice;
-use super::rules::{calculate_percentage, sum_prepayments};
-use crate::http::error::FieldError;
-use crate::http::error_codes::FieldErrorCode;
+use super::rules::sum_prepayments;
 use crate::http::{ApiError, ApiResult};
 use crate::work_orders::enums::WorkOrderEventKind;
 use crate::work_orders::events::{EventDetails, record_event};
@@ -30,7 +28,11 @@ pub async fn issue_final_invoice(
         let message = format!("work order {} cannot be invoiced: {code:?}", order.number);
         return Err(ApiError::conflict(code, message));
     }
-    let totals = state.calculate_totals(scope, resolve_discount(scope, &state, request)?)?;
+    let discount = Discount {
+        discount_amount: request.discount_amount,
+        discount_percent: request.discount_percent,
+    };
+    let totals = state.calculate_totals(scope, discount)?;
     check_total(scope, &state, totals.total, request.expected_total)?;
 
     let charges = Charges {
@@ -55,28 +57,6 @@ pub async fn issue_final_invoice(
     )
     .await?;
     Ok(invoice.id)
-}
-
-fn resolve_discount(
-    scope: &WorkshopScope,
-    state: &BillingState,
-    request: &NewInvoice,
-) -> ApiResult<Decimal> {
-    let currency = &scope.workshop.currency;
-    match (request.discount_amount, request.discount_percent) {
-        (None, None) => Ok(Decimal::ZERO),
-        (Some(amount), None) => {
-            currency.check_decimal_places("discount_amount", amount)?;
-            Ok(amount)
-        }
-        (None, Some(percent)) => {
-            let subtotal = state.calculate_totals(scope, Decimal::ZERO)?.subtotal;
-            Ok(calculate_percentage(currency, subtotal, percent))
-        }
-        (Some(_), Some(_)) => {
-            Err(FieldError::new("discount_percent", FieldErrorCode::InvalidValue).into())
-        }
-    }
 }
 
 fn check_total(

@@ -7,7 +7,9 @@ use super::billing::{OrderBilling, load_order_billing};
 use super::detail::{load_invoice, load_invoice_xml};
 use super::document::render_invoice_document;
 use super::final_invoice::issue_final_invoice;
-use super::models::{Invoice, InvoiceFilter, InvoicePage, InvoiceVoidRequest, NewInvoice};
+use super::models::{
+    Discount, Invoice, InvoiceFilter, InvoicePage, InvoiceVoidRequest, NewInvoice,
+};
 use super::prepayment::issue_prepayment_invoice;
 use super::preview::{InvoicePreview, load_invoice_preview};
 use super::record::lock_invoice;
@@ -33,15 +35,16 @@ pub async fn get_order_billing(
 }
 
 #[utoipa::path(get, path = "/work-orders/{id}/invoice-preview", tag = "invoices",
-    params(("id" = Uuid, Path)),
+    params(("id" = Uuid, Path), Discount),
     responses((status = 200, description = "What the final invoice would bill", body = InvoicePreview)))]
 pub async fn get_invoice_preview(
     staff: Staff<ACCOUNTANT>,
     ValidPath(id): ValidPath<Uuid>,
+    ValidQuery(discount): ValidQuery<Discount>,
 ) -> ApiResult<Json<InvoicePreview>> {
     let mut connection = staff.acquire_connection().await?;
     Ok(Json(
-        load_invoice_preview(&mut connection, &staff, id).await?,
+        load_invoice_preview(&mut connection, &staff, id, discount).await?,
     ))
 }
 

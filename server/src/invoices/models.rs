@@ -26,6 +26,16 @@ pub struct NewInvoice {
     pub expected_total: Option<Decimal>,
 }
 
+/// A discount before tax: an amount, a percentage of the subtotal, or neither.
+#[derive(Clone, Copy, Default, Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct Discount {
+    #[validate(custom(function = "validate_amount"))]
+    pub discount_amount: Option<Decimal>,
+    #[validate(custom(function = "validate_percentage"))]
+    pub discount_percent: Option<Decimal>,
+}
+
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct InvoiceVoidRequest {
     #[validate(custom(function = "validate_reason"))]

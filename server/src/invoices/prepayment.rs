@@ -6,6 +6,7 @@ use super::billing::{BillingState, load_billing_state};
 use super::enums::InvoiceKind;
 use super::errors::InvoiceErrorCode;
 use super::issuing::{Charges, draft_invoice, issue_document};
+use super::models::Discount;
 use super::record::require_unlocked_prepayments;
 use super::rules::{calculate_included_tax, calculate_prepayment_limit, is_prepayment_taxable};
 use super::snapshot::InvoiceLine;
@@ -29,7 +30,7 @@ pub async fn issue_prepayment_invoice(
     let order = lock_work_order(connection, scope, work_order_id).await?;
     require_unlocked_prepayments(&order)?;
     let state = load_billing_state(connection, scope, order.id).await?;
-    let approved = state.calculate_totals(scope, Decimal::ZERO)?;
+    let approved = state.calculate_totals(scope, Discount::default())?;
     check_prepayment(scope, &state, &approved, payment.amount)?;
 
     let taxable = is_prepayment_taxable(&approved, state.tax_rate);

@@ -1,6 +1,5 @@
 //! What a final invoice would bill, and what staff should check before issuing it.
 
-use rust_decimal::Decimal;
 use serde::Serialize;
 use sqlx::PgConnection;
 use sqlx::types::Json;
@@ -9,14 +8,14 @@ use uuid::Uuid;
 
 use super::billing::load_billing_state;
 use super::errors::InvoiceErrorCode;
+use super::models::Discount;
 use super::rules::sum_prepayments;
-use super::snapshot::{AppliedPrepayment, InvoiceLine};
+use super::snapshot::InvoiceLine;
 use crate::http::ApiResult;
 use crate::money::{Money, Quantity};
 use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
-/// The amounts are before any discount.
 #[derive(Serialize, ToSchema)]
 pub struct InvoicePreview {
     pub work_order_number: i32,
@@ -28,10 +27,12 @@ pub struct InvoicePreview {
     pub tax_name: String,
     pub tax_rate: Quantity,
     pub subtotal: Money,
+    pub discount: Money,
     pub tax: Money,
     pub total: Money,
     pub prepaid: Money,
-    pub prepayments: Vec<AppliedPrepayment>,
+    /// The total less the prepayments. The invoice is refused while this is negative.
+    pub amount_due: Money,
     pub warnings: InvoiceWarnings,
     /// Why the invoice cannot be issued now.
     pub blocker: Option<InvoiceErrorCode>,
@@ -61,9 +62,11 @@ pub async fn load_invoice_preview(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     work_order_id: Uuid,
+    discount: Discount,
 ) -> ApiResult<InvoicePreview> {
     let state = load_billing_state(connection, scope, work_order_id).await?;
-    let totals = state.calculate_totals(scope, Decimal::ZERO)?;
+    let totals = state.calculate_totals(scope, discount)?;
+    let prepaid = sum_prepayments(&state.prepayments);
     let order = sqlx::query!(
         r#"SELECT o.number, o.customer_id, c.name, c.payment_terms_days,
                build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
@@ -93,14 +96,15 @@ pub async fn load_invoice_preview(
         tax_name: scope.workshop.tax_name.clone(),
         tax_rate: state.tax_rate.into(),
         subtotal: scope.to_money(totals.subtotal),
+        discount: scope.to_money(totals.discount),
         tax: scope.to_money(totals.tax),
         total: scope.to_money(totals.total),
-        prepaid: scope.to_money(sum_prepayments(&state.prepayments)),
+        prepaid: scope.to_money(prepaid),
+        amount_due: scope.to_money(totals.total - prepaid),
         warnings,
         blocker: state.find_invoice_blocker(),
         final_invoice_id: state.final_invoice.map(|invoice| invoice.id),
         lines: state.lines,
-        prepayments: state.prepayments,
     })
 }
 

@@ -1,6 +1,10 @@
 import type { ScreenRegistry } from '../../navigation/types';
 import type { PaymentMethod } from '../../services/api/generated';
+import { CustomerStatementScreen } from './CustomerStatementScreen';
 import { InvoiceDetailScreen } from './InvoiceDetailScreen';
+import { InvoicePreviewScreen } from './InvoicePreviewScreen';
+import { InvoicesScreen } from './InvoicesScreen';
+import { PaymentsScreen } from './PaymentsScreen';
 
 export type InvoiceListFilter = 'unpaid' | 'overdue' | 'paid' | 'void';
 
@@ -23,5 +27,9 @@ export type InvoicesParamList = {
 };
 
 export const invoicesScreens: ScreenRegistry<InvoicesParamList> = {
+  Invoices: { component: InvoicesScreen, access: ['accountant'] },
+  InvoicePreview: { component: InvoicePreviewScreen, access: ['accountant'] },
   InvoiceDetail: { component: InvoiceDetailScreen, access: ['accountant'] },
+  Payments: { component: PaymentsScreen, access: ['accountant'] },
+  CustomerStatement: { component: CustomerStatementScreen, access: ['accountant'] },
 };
