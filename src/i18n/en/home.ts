@@ -30,7 +30,7 @@ export const home = {
     noReadyTitle: 'No cars are ready yet',
     noReadyMessage: 'A car appears here when its last job is done.',
     appointments: "Today's appointments",
-    noAppointmentsTitle: 'Nobody else is expected today',
+    noAppointmentsTitle: 'No more appointments today',
     book: 'Book an appointment',
   },
   storekeeper: {

@@ -72,7 +72,7 @@ export function GettingStartedSection({
             icon={icon}
             tone={isDone ? 'green' : 'accent'}
             title={t(`home.gettingStarted.${name}`)}
-            subtitle={t(`home.gettingStarted.${name}Hint`)}
+            subtitle={isDone ? null : t(`home.gettingStarted.${name}Hint`)}
             trailing={
               isDone && (
                 <StatusChip tone="green" icon="checkmark" label={t('common.actions.done')} />

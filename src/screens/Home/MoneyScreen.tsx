@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, Screen } from '../../components';
-import { QueryView } from '../../components/data';
+import { ListRow, RowGroup } from '../../components';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { AccountantHome } from '../../services/api/generated';
-import { CollectionsCard } from './CollectionsCard';
-import { HomeSkeleton } from './HomeSkeleton';
-import { PaymentMethodsHeader } from './moneyHeaders';
-import { useHomeQuery } from './useHomeQuery';
+import { CollectionsScreen } from './CollectionsScreen';
 
 function MoneyLinks({ home }: { home: AccountantHome }): ReactElement {
   const { t } = useTranslation();
@@ -67,22 +63,9 @@ function MoneyLinks({ home }: { home: AccountantHome }): ReactElement {
 /** The owner's way into everything that the accountant's tabs hold. */
 export function MoneyScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useHomeQuery('accountant');
-  const title = t('home.money.title');
   return (
-    <Screen
-      title={title}
-      header={<PaymentMethodsHeader title={title} home={query.currentData} />}
-      onRefresh={query.refetch}
-    >
-      <QueryView query={query} skeleton={<HomeSkeleton shape="chart" />}>
-        {home => (
-          <>
-            <CollectionsCard collections={home.recent_collections} />
-            <MoneyLinks home={home} />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    <CollectionsScreen title={t('home.money.title')}>
+      {home => <MoneyLinks home={home} />}
+    </CollectionsScreen>
   );
 }

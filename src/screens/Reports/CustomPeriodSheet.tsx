@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Row, Sheet } from '../../components';
+import { Button, Sheet } from '../../components';
 import { FormDateTimeField, textSchema, useZodForm } from '../../forms';
 import { useFormatters } from '../../hooks';
 import { i18n } from '../../i18n';
@@ -42,19 +42,16 @@ export function CustomPeriodSheet({
       title={t('reports.customRange.title')}
       footer={<Button label={t('reports.customRange.apply')} onPress={applyPeriod} />}
     >
-      <Row align="flex-start">
-        {(['from', 'to'] as const).map(name => (
-          <FormDateTimeField
-            key={name}
-            flex
-            form={form}
-            name={name}
-            mode="date"
-            timeZone={timeZone}
-            label={t(`reports.customRange.${name}`)}
-          />
-        ))}
-      </Row>
+      {(['from', 'to'] as const).map(name => (
+        <FormDateTimeField
+          key={name}
+          form={form}
+          name={name}
+          mode="date"
+          timeZone={timeZone}
+          label={t(`reports.customRange.${name}`)}
+        />
+      ))}
     </Sheet>
   );
 }

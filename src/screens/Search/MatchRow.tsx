@@ -35,7 +35,8 @@ function describeMatch({ group, record }: SearchMatch, isRecent?: boolean): Summ
         subtitle: joinDetails(
           `#${record.number}`,
           !isRecent && i18n.t(`common.stages.${record.stage}`),
-          formatShortDate(record.created_at, record.time_zone),
+          (isRecent || ['delivered', 'cancelled'].includes(record.stage)) &&
+            formatShortDate(record.created_at, record.time_zone),
         ),
       };
     case 'vehicles':
