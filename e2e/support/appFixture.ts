@@ -9,6 +9,8 @@ export interface OpenAppOptions {
   language?: 'en' | 'ar';
   /** The link that launches the app, for example `/approvals/<token>`. */
   path?: string;
+  /** Replaces the server's address, for example with a proxy's. */
+  apiUrl?: string;
   /** Runs before the app loads, for example to intercept requests. */
   prepare?(page: Page): Promise<unknown>;
 }
@@ -35,8 +37,8 @@ export const appTest = base.extend<AppFixtures, { serverUrl: string }>({
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
-    await use(async (user, { language, path = '/', prepare } = {}) => {
-      const localStorage = [{ name: SERVER_URL_KEY, value: serverUrl }];
+    await use(async (user, { language, path = '/', apiUrl = serverUrl, prepare } = {}) => {
+      const localStorage = [{ name: SERVER_URL_KEY, value: apiUrl }];
       if (user) localStorage.push({ name: TOKENS_KEY, value: JSON.stringify(await user.signIn()) });
       const context = await browser.newContext({
         locale: language ?? locale,
