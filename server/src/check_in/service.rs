@@ -7,10 +7,12 @@ use crate::appointments::mark_arrived;
 use crate::customers::errors::CustomerErrorCode;
 use crate::customers::queries::record_visit;
 use crate::http::{ApiError, ApiResult, OrNotFound};
+use crate::memberships::enums::Role;
 use crate::vehicles::models::VehicleOpenOrder;
 use crate::vehicles::queries::{load_vehicle, lock_vehicle};
 use crate::work_orders::enums::{Stage, WorkOrderEventKind};
 use crate::work_orders::events::{EventDetails, record_event};
+use crate::work_orders::require_technician;
 use crate::workshops::counters::allocate_number;
 use crate::workshops::enums::CounterKind;
 use crate::workshops::scope::WorkshopScope;
@@ -86,24 +88,23 @@ async fn choose_technician(
     scope: &WorkshopScope,
     chosen_id: Option<Uuid>,
 ) -> ApiResult<Option<Uuid>> {
-    let member_ids = sqlx::query_scalar!(
-        "SELECT id FROM memberships
-         WHERE workshop_id = $1 AND status = 'active' AND CASE
-             WHEN $2::uuid IS NOT NULL THEN id = $2 AND roles && '{technician,owner}'
-             ELSE 'technician' = ANY(roles) OR NOT EXISTS (
-                 SELECT FROM memberships other
-                 WHERE other.workshop_id = $1 AND other.status = 'active' AND other.id <> memberships.id)
-         END",
+    if let Some(id) = chosen_id {
+        require_technician(connection, scope, id).await?;
+        return Ok(chosen_id);
+    }
+    let mut members = sqlx::query!(
+        "SELECT id, roles FROM memberships WHERE workshop_id = $1 AND status = 'active'",
         scope.workshop.id,
-        chosen_id,
     )
     .fetch_all(connection)
     .await?;
-    match member_ids[..] {
-        [id] => Ok(Some(id)),
-        _ if chosen_id.is_some() => Err(ApiError::not_found("technician")),
-        _ => Ok(None),
+    if members.len() > 1 {
+        members.retain(|member| member.roles.contains(&Role::Technician));
     }
+    Ok(match &members[..] {
+        [only_member] => Some(only_member.id),
+        _ => None,
+    })
 }
 
 async fn record_check_in_events(

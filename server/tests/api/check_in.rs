@@ -187,3 +187,15 @@ async fn check_in_assigns_chosen_technician(pool: PgPool) {
 
     assert_eq!(order["technician_id"], chosen_id);
 }
+
+#[sqlx::test]
+async fn check_in_refuses_member_who_is_no_technician(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let accountant_id = workshop.add_member("accountant").await.membership_id;
+    let vehicle = create_test_vehicle(&workshop.owner).await;
+    let body = build_check_in(&vehicle, json!({ "technician_id": accountant_id }));
+
+    let response = workshop.owner.post("/work-orders", body).await;
+
+    response.expect_error(409, "not_a_technician");
+}
