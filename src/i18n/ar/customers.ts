@@ -47,11 +47,6 @@ export const customers: Translation<typeof english> = {
     hint: 'الرقم الضريبي والعنوان في الفواتير',
     taxNumber: 'الرقم الضريبي',
     saudiTaxNumberHint: '15 رقمًا، يبدأ وينتهي بالرقم 3',
-    buildingNumber: 'رقم المبنى',
-    street: 'الشارع',
-    district: 'الحي',
-    city: 'المدينة',
-    postalCode: 'الرمز البريدي',
   },
   deletion: {
     action: 'حذف العميل',

@@ -40,11 +40,6 @@ export const customers = {
     hint: 'Tax number and address on invoices',
     taxNumber: 'Tax number',
     saudiTaxNumberHint: '15 digits, starting and ending with 3',
-    buildingNumber: 'Building number',
-    street: 'Street',
-    district: 'District',
-    city: 'City',
-    postalCode: 'Postal code',
   },
   deletion: {
     action: 'Delete customer',

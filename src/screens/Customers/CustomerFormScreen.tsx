@@ -4,7 +4,13 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, RowGroup, Screen, SwitchRow } from '../../components';
 import { QueryScreen } from '../../components/data';
-import { DiscardGuard, FormChoiceField, FormTextField, useZodForm } from '../../forms';
+import {
+  AddressFields,
+  DiscardGuard,
+  FormChoiceField,
+  FormTextField,
+  useZodForm,
+} from '../../forms';
 import { useHasRole, useSubmit, useWorkshop } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import {
@@ -12,15 +18,10 @@ import {
   useGetCustomerQuery,
   useUpdateCustomerMutation,
   type Customer,
+  type NewCustomer,
 } from '../../services/api/generated';
-import { BuyerFields } from './BuyerFields';
 import { ContactFields } from './ContactFields';
-import {
-  buildCustomerSchema,
-  hasBuyerDetails,
-  toCustomerValues,
-  type CustomerOutput,
-} from './customerForm';
+import { buildCustomerSchema, hasBuyerDetails, toCustomerValues } from './customerForm';
 import { VehicleFields } from './VehicleFields';
 
 interface CustomerFormProps {
@@ -47,15 +48,16 @@ function CustomerForm({ customer, searchText }: CustomerFormProps): ReactElement
   const isOwner = useHasRole()('owner');
   const [createCustomer] = useCreateCustomerMutation();
   const [updateCustomer] = useUpdateCustomerMutation();
-  const defaultValues = toCustomerValues(customer, useWorkshop().locale, searchText);
+  const workshop = useWorkshop();
+  const isSaudi = workshop.country === 'SA';
+  const defaultValues = toCustomerValues(customer, workshop.locale, searchText);
   const [hasVehicle, setHasVehicle] = useState(defaultValues.vehicle.plate !== '');
   const [isBusiness, setIsBusiness] = useState(customer !== undefined && hasBuyerDetails(customer));
-  const form = useZodForm(buildCustomerSchema(hasVehicle), defaultValues);
+  const form = useZodForm(buildCustomerSchema({ hasVehicle, isBusiness, isSaudi }), defaultValues);
 
-  async function saveCustomer({ vehicle, ...values }: CustomerOutput): Promise<void> {
+  async function saveCustomer({ vehicle, ...values }: NewCustomer): Promise<void> {
     const fields = {
       ...values,
-      ...(!isBusiness && { tax_number: null, address: {} }),
       payment_terms_days: isOwner ? (values.payment_terms_days ?? 0) : undefined,
     };
     if (customer) await updateCustomer({ id: customer.id, customerUpdate: fields }).unwrap();
@@ -111,7 +113,19 @@ function CustomerForm({ customer, searchText }: CustomerFormProps): ReactElement
             onChange={setIsBusiness}
           />
         </RowGroup>
-        {isBusiness && <BuyerFields />}
+        {isBusiness && (
+          <>
+            <FormTextField
+              form={form}
+              name="tax_number"
+              kind={isSaudi ? 'integer' : 'code'}
+              label={t('customers.buyer.taxNumber')}
+              hint={isSaudi ? t('customers.buyer.saudiTaxNumberHint') : undefined}
+              next="address.street"
+            />
+            <AddressFields isSaudi={isSaudi} />
+          </>
+        )}
         {isOwner && (
           <FormTextField
             form={form}

@@ -1,33 +1,55 @@
 import { z } from 'zod';
-import { choiceSchema, integerSchema, optional, textSchema } from '../../forms';
-import type { Customer, Locale, VehicleDetails } from '../../services/api/generated';
+import {
+  addressSchema,
+  choiceSchema,
+  identifierSchema,
+  integerSchema,
+  optional,
+  toAddressValues,
+  type AddressValues,
+} from '../../forms';
+import type { Customer, Locale, NewCustomer } from '../../services/api/generated';
 import { parseSearchText } from './customerSearch';
-import { contactSchema, toVehicleValues, vehicleSchema, type VehicleValues } from './schemas';
+import {
+  contactSchema,
+  toVehicleValues,
+  vehicleSchema,
+  type ContactValues,
+  type VehicleValues,
+} from './schemas';
+
+export type CustomerValues = ContactValues & {
+  locale: string;
+  vehicle: VehicleValues;
+  tax_number: string;
+  address: AddressValues;
+  payment_terms_days: string;
+};
+
+interface SchemaOptions {
+  hasVehicle: boolean;
+  isBusiness: boolean;
+  isSaudi: boolean;
+}
 
 const MAX_PAYMENT_TERMS_DAYS = 365;
+const SAUDI_TAX_NUMBER_DIGIT_COUNT = 15;
 
-const customerSchema = contactSchema.extend({
-  locale: choiceSchema(['ar', 'en']),
-  tax_number: optional(textSchema()),
-  address: z.object({
-    building_number: optional(textSchema()),
-    street: optional(textSchema()),
-    district: optional(textSchema()),
-    city: optional(textSchema()),
-    postal_code: optional(textSchema()),
-  }),
-  payment_terms_days: optional(integerSchema({ max: MAX_PAYMENT_TERMS_DAYS })),
-});
-
-export type CustomerValues = z.input<typeof customerSchema> & { vehicle: VehicleValues };
-export type CustomerOutput = z.output<typeof customerSchema> & { vehicle: VehicleDetails | null };
-
-/** Without `hasVehicle`, the vehicle's fields keep their text and are not validated. */
-export function buildCustomerSchema(
-  hasVehicle: boolean,
-): z.ZodType<CustomerOutput, CustomerValues> {
-  const ignoredVehicle = z.custom<VehicleValues>().transform(() => null);
-  return customerSchema.extend({ vehicle: hasVehicle ? vehicleSchema : ignoredVehicle });
+/** The fields of a section that is switched off keep their text, but are neither checked nor saved. */
+export function buildCustomerSchema({
+  hasVehicle,
+  isBusiness,
+  isSaudi,
+}: SchemaOptions): z.ZodType<NewCustomer, CustomerValues> {
+  return contactSchema.extend({
+    locale: choiceSchema(['ar', 'en']),
+    vehicle: hasVehicle ? vehicleSchema : z.custom<VehicleValues>().transform(() => null),
+    tax_number: isBusiness
+      ? identifierSchema(isSaudi, SAUDI_TAX_NUMBER_DIGIT_COUNT)
+      : z.string().transform(() => null),
+    address: isBusiness ? addressSchema(isSaudi) : z.custom<AddressValues>().transform(() => ({})),
+    payment_terms_days: optional(integerSchema({ max: MAX_PAYMENT_TERMS_DAYS })),
+  });
 }
 
 export function toCustomerValues(
@@ -36,7 +58,6 @@ export function toCustomerValues(
   searchText = '',
 ): CustomerValues {
   const { contact, plate } = parseSearchText(searchText);
-  const address = customer?.address;
   return {
     name: customer?.name ?? contact.name,
     phone: customer?.phone ?? contact.phone,
@@ -44,13 +65,7 @@ export function toCustomerValues(
     locale: customer?.locale ?? defaultLocale,
     vehicle: { ...toVehicleValues(), plate },
     tax_number: customer?.tax_number ?? '',
-    address: {
-      building_number: address?.building_number ?? '',
-      street: address?.street ?? '',
-      district: address?.district ?? '',
-      city: address?.city ?? '',
-      postal_code: address?.postal_code ?? '',
-    },
+    address: toAddressValues(customer?.address),
     payment_terms_days: customer?.payment_terms_days ? String(customer.payment_terms_days) : '',
   };
 }
