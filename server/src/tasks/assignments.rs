@@ -65,8 +65,8 @@ pub struct TechnicianHome {
     pub assignments: Vec<Assignment>,
 }
 
-/// Priority, promised time, order number and id.
-type SortKey = (i32, Option<Timestamp>, i32, Uuid);
+/// Priority, promised time, order number, id, and whether the job is done.
+type SortKey = (i32, Option<Timestamp>, i32, Uuid, bool);
 
 pub async fn build_technician_home(
     connection: &mut PgConnection,
@@ -83,7 +83,8 @@ pub async fn build_technician_home(
     })
 }
 
-/// Sorts by priority descending, then promised time with nulls last, then order number.
+/// Lists open jobs before done ones, each by priority descending, then promised time with nulls
+/// last, then order number.
 pub async fn list_assignments(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
@@ -124,9 +125,9 @@ async fn fetch_page(
                WHERE ($4::task_status IS NULL OR a.status = $4)
                    AND ($5::assignment_kind IS NULL OR a.kind = $5)
                    AND ($6::int IS NULL
-                       OR (-o.priority, coalesce(o.promised_at, 'infinity'), o.number, a.id)
-                           > (-$6, coalesce($7::timestamptz, 'infinity'), $8, $9))
-               ORDER BY o.priority DESC, o.promised_at, o.number, a.id LIMIT $10
+                       OR (a.status = 'done', -o.priority, coalesce(o.promised_at, 'infinity'),
+                           o.number, a.id) > ($10, -$6, coalesce($7::timestamptz, 'infinity'), $8, $9))
+               ORDER BY a.status = 'done', o.priority DESC, o.promised_at, o.number, a.id LIMIT $11
            ) a
            LEFT JOIN tasks t ON t.id = a.id
            CROSS JOIN LATERAL (
@@ -134,7 +135,7 @@ async fn fetch_page(
                    count(*) FILTER (WHERE status = 'issued') AS issued_count
                FROM part_requests WHERE workshop_id = $1 AND work_order_id = a.work_order_id
            ) parts
-           ORDER BY a.priority DESC, a.promised_at, a.number, a.id"#,
+           ORDER BY a.status = 'done', a.priority DESC, a.promised_at, a.number, a.id"#,
         scope.workshop.id,
         technician_id,
         scope.get_today_range()?.start,
@@ -144,6 +145,7 @@ async fn fetch_page(
         after.and_then(|key| key.1),
         after.map(|key| key.2),
         after.map(|key| key.3),
+        after.map(|key| key.4),
         page.get_fetch_limit(),
     )
     .map(|row| Assignment {
@@ -172,6 +174,7 @@ async fn fetch_page(
             item.promised_at,
             item.work_order_number,
             item.id,
+            item.status == TaskStatus::Done,
         )
     });
     Ok((items, next_cursor))

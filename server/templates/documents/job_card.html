@@ -5,8 +5,8 @@
 .typed-text { white-space: pre-line; }
 .outlines { display: flex; flex-wrap: wrap; gap: 1mm 4mm; break-inside: avoid; }
 .outlines > * { width: calc((100% - 8mm) / 3); }
-.outlines svg { display: block; }
-.outlines figcaption { margin-top: -2mm; font-size: 8pt; text-align: center; color: #5b6474; }
+.outlines figure > svg { display: block; height: 27mm; margin: 0 auto; }
+.outlines figcaption { margin-top: -1mm; font-size: 8pt; text-align: center; color: #5b6474; }
 .fuel { align-self: center; padding: 4mm; border-radius: 2.5mm; background: #f5f6f8; }
 .fuel-bars { display: flex; gap: 1mm; margin-top: 2mm; }
 .fuel-bars i { flex: 1; height: 5mm; border-radius: 1mm; background: #d0d5dd; }
@@ -18,7 +18,7 @@
 .checklist tr { break-inside: avoid; }
 .checklist td { padding: 1.5mm 2mm; border-bottom: 0.25mm solid #e4e7ec; }
 .checklist td:first-child { width: 8mm; }
-.checklist td:last-child { text-align: end; }
+.checklist td:last-child { text-align: end; white-space: nowrap; }
 .checkbox { display: block; width: 4mm; height: 4mm; border: 0.3mm solid #475467; border-radius: 1mm; }
 .checkbox.checked { background: #475467; box-shadow: inset 0 0 0 0.6mm #fff; }
 .urgent { color: #b42318; font-weight: 600; }
@@ -55,8 +55,7 @@
 
 {% if !order.complaint.is_empty() %}
 <section class="note">
-  <p class="muted">{{ layout.build_label("Complaint", "شكوى العميل") }}</p>
-  <p class="name typed-text"><bdi>{{ order.complaint }}</bdi></p>
+  <p class="identifier">{{ layout.build_label("Complaint", "شكوى العميل") }} <b class="typed-text"><bdi>{{ order.complaint }}</bdi></b></p>
 </section>
 {% endif %}
 
@@ -85,7 +84,7 @@
   {% for mark in order.damage_marks %}
   <li>
     <b class="mark-number">{{ loop.index }}</b> <b>{{ self.build_damage_label(mark) }}</b>
-    {% if let Some(note) = mark.note %}<bdi class="muted">{{ note }}</bdi>{% endif %}
+    {% if let Some(note) = mark.note %}· <bdi>{{ note }}</bdi>{% endif %}
   </li>
   {% else %}
   <li class="muted">{{ layout.build_label("No damage recorded", "لم تُسجَّل أضرار") }}</li>
@@ -98,7 +97,7 @@
   {% for item in order.inspection_items %}
   <tr>
     <td class="muted">{{ loop.index }}</td>
-    <td>{{ layout.build_name_label(item.name, item.name_ar) }}{% if let Some(note) = item.note %}<p class="muted"><bdi>{{ note }}</bdi></p>{% endif %}</td>
+    <td>{{ layout.build_name_label(item.name, item.name_ar) }}{% if let Some(note) = item.note %} · <bdi>{{ note }}</bdi>{% endif %}</td>
     {% if item.rating == InspectionRating::Urgent %}
     <td class="urgent">{{ layout.build_label("Urgent", "عاجل") }}</td>
     {% else %}

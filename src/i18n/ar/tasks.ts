@@ -5,6 +5,7 @@ export const tasks: Translation<typeof english> = {
   title: 'المهام',
   homeTitle: 'مهام اليوم',
   listTitle: 'مهامي',
+  inspectVehicle: 'فحص {{vehicle, isolate}}',
   inspectionTitle: 'فحص السيارة',
   filters: {
     todo: 'للتنفيذ',

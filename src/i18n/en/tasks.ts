@@ -2,6 +2,7 @@ export const tasks = {
   title: 'Tasks',
   homeTitle: "Today's jobs",
   listTitle: 'My jobs',
+  inspectVehicle: 'Inspect {{vehicle, isolate}}',
   inspectionTitle: 'Inspect the car',
   filters: {
     todo: 'To do',

@@ -41,20 +41,26 @@ interface CardContentProps extends AssignmentCardProps {
 export function AssignmentCard({ assignment }: AssignmentCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDateTime } = useFormatters();
+  const { formatDateTime, formatTime, getToday, toLocalDate } = useFormatters();
   const { promised_at: promisedAt, status } = assignment;
+  const vehicleTitle = formatVehicleTitle(assignment.vehicle);
+  const isTask = assignment.kind === 'task';
+  const formatPromisedTime =
+    promisedAt && toLocalDate(promisedAt) === getToday() ? formatTime : formatDateTime;
   const Content = status === 'started' ? StartedContent : CompactContent;
   return (
     <Card testID="assignment-card">
       <Content
         key={assignment.id}
         assignment={assignment}
-        title={getTaskTitle(assignment)}
+        title={
+          isTask ? getTaskTitle(assignment) : t('tasks.inspectVehicle', { vehicle: vehicleTitle })
+        }
         subtitle={joinDetails(
-          formatVehicleTitle(assignment.vehicle),
+          isTask ? vehicleTitle : assignment.complaint,
           status !== 'done' &&
             promisedAt &&
-            t('workOrders.promised', { time: formatDateTime(promisedAt) }),
+            t('workOrders.promised', { time: formatPromisedTime(promisedAt) }),
         )}
         onOpen={() =>
           navigation.navigate('WorkOrderDetail', { workOrderId: assignment.work_order_id })
@@ -134,7 +140,7 @@ function StartedContent({ assignment, title, subtitle, onOpen }: CardContentProp
         <Stack flex>
           <PressableScale accessibilityLabel={`${title}, ${subtitle}`} onPress={onOpen}>
             <AppText variant="title">{title}</AppText>
-            <AppText variant="caption" tone="secondary">
+            <AppText variant="caption" tone="secondary" numberOfLines={3}>
               {subtitle}
             </AppText>
           </PressableScale>

@@ -1,6 +1,6 @@
 import type { Appearance } from '../../components';
 import { getLocalizedName, i18n } from '../../i18n';
-import type { Task, TaskStatus } from '../../services/api/generated';
+import type { Assignment, Task, TaskStatus } from '../../services/api/generated';
 import type { QueuedWrite } from '../../services/queue';
 import { formatDuration, formatRelativeTime } from '../../utils';
 
@@ -50,13 +50,8 @@ export function isTaskOpen({ status }: Pick<Task, 'status'>): boolean {
   return status === 'todo' || status === 'started';
 }
 
-/** An assignment without a description is an inspection. */
-export function getTaskTitle(
-  task: Partial<Record<'description' | 'description_ar', string | null>>,
-): string {
-  return task.description
-    ? getLocalizedName({ name: task.description, name_ar: task.description_ar })
-    : i18n.t('tasks.inspectionTitle');
+export function getTaskTitle(task: Pick<Assignment, 'description' | 'description_ar'>): string {
+  return getLocalizedName({ name: task.description ?? '', name_ar: task.description_ar });
 }
 
 /** `Started 42 min ago`, `Paused after 20 min`, `Took 25 min` */

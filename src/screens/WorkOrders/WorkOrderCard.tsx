@@ -41,7 +41,7 @@ function useBadges(order: WorkOrderSummary): ReactElement[] {
   const { t } = useTranslation();
   const { stage } = order;
   const badges: ReactElement[] = [];
-  if (stage === 'ready' || (stage === 'delivered' && order.payment_state !== 'paid')) {
+  if (stage === 'delivered' && order.payment_state !== 'paid') {
     badges.push(<PaymentChip key="payment" payment={order} />);
   }
   if (!isOrderOpen(order)) return badges;
@@ -74,10 +74,14 @@ export function WorkOrderCard({ order }: OrderProps): ReactElement {
       <OrderSummary order={order} />
       <Row wrap justify="space-between">
         <StageChip stage={order.stage} />
-        <OrderTiming
-          order={order}
-          fallback={t('workOrders.arrived', { time: formatRelativeTime(order.created_at) })}
-        />
+        {order.stage === 'ready' ? (
+          <PaymentChip payment={order} />
+        ) : (
+          <OrderTiming
+            order={order}
+            fallback={t('workOrders.arrived', { time: formatRelativeTime(order.created_at) })}
+          />
+        )}
       </Row>
       {badges.length > 0 && (
         <Row wrap gap="xs">

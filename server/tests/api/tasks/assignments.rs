@@ -104,3 +104,12 @@ async fn assignments_hold_none_of_a_colleagues_jobs(pool: PgPool) {
 
     assert!(list_values(&technician, "", "id").await.is_empty());
 }
+
+#[sqlx::test]
+async fn open_jobs_come_before_done_ones(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    create_ready_order(&owner).await;
+    create_order_in_progress(&owner).await;
+
+    assert_eq!(list_values(&owner, "", "status").await, ["todo", "done"]);
+}

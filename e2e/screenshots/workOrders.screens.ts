@@ -1,0 +1,87 @@
+import type { TestUser } from '../support/api';
+import { createSentEstimate } from '../support/estimates';
+import { capture, getButton, openScreen, openTab, test } from './support';
+
+async function findOrderId(user: TestUser, query: string) {
+  return (await user.get(`/work-orders?${query}`)).items[0].id;
+}
+
+test('cars', async ({ openApp, getSeededUser, t }) => {
+  const page = await openApp(await getSeededUser('reception'));
+  await openTab(page, t('shell.tabs.cars'));
+  await capture(page, 'cars');
+
+  await openScreen(page, 'WorkOrders', { stage: 'ready' });
+  await capture(page, 'cars-ready');
+});
+
+test('work order', async ({ openApp, getSeededUser, t }) => {
+  const owner = await getSeededUser('owner');
+  const page = await openApp(owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: await findOrderId(owner, 'view=late') });
+  await capture(page, 'work-order');
+
+  for (const tab of ['condition', 'money', 'history'] as const) {
+    await openTab(page, t(`workOrders.tabs.${tab}`));
+    await page.mouse.wheel(0, 200);
+    await capture(page, `work-order-${tab}`);
+  }
+  await openTab(page, t('workOrders.tabs.condition'));
+  await page
+    .getByText(t('workOrders.condition.atCheckIn'), { exact: true })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'work-order-damage');
+
+  await getButton(page, t('common.actions.more')).click();
+  await capture(page, 'work-order-menu');
+  await getButton(page, t('workOrders.steps.cancel')).click();
+  await getButton(page, t('workOrders.printJobCard')).waitFor({ state: 'hidden' });
+  await page.getByRole('textbox').waitFor();
+  await capture(page, 'work-order-cancel');
+});
+
+test('new work order', async ({ openApp, getSeededUser }) => {
+  const owner = await getSeededUser('owner');
+  const page = await openApp(owner);
+  await openScreen(page, 'WorkOrderDetail', {
+    workOrderId: await findOrderId(owner, 'stage=checked_in'),
+  });
+  await capture(page, 'work-order-checked-in');
+});
+
+test('handover', async ({ openApp, getSeededUser, t }) => {
+  const owner = await getSeededUser('owner');
+  const page = await openApp(owner);
+  await openScreen(page, 'WorkOrderDetail', {
+    workOrderId: await findOrderId(owner, 'view=ready_to_invoice'),
+  });
+  await getButton(page, t('common.actions.more')).click();
+  await getButton(page.getByRole('dialog'), t('workOrders.steps.handOver')).click();
+  await getButton(page, t('workOrders.handover.confirmUnpaid')).waitFor();
+  await capture(page, 'handover');
+});
+
+test('cars of a new workshop', async ({ openApp, workshop }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'WorkOrders');
+  await capture(page, 'cars-empty');
+});
+
+test('declined estimate', async ({ openApp, workshop }) => {
+  const { workOrderId, respond } = await createSentEstimate(workshop.owner);
+  await respond([]);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId });
+  await capture(page, 'work-order-declined');
+});
+
+test('job card', async ({ page, getSeededUser }, testInfo) => {
+  const owner = await getSeededUser('owner');
+  const html = await owner.get(`/work-orders/${await findOrderId(owner, 'view=late')}/job-card`);
+  await page.setViewportSize({ width: 794, height: 1123 });
+  await page.setContent(html);
+  await page.screenshot({
+    path: `build/screenshots/${testInfo.project.name}/document-job-card.png`,
+    fullPage: true,
+  });
+});
