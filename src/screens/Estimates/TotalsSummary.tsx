@@ -14,6 +14,7 @@ interface TotalsSummaryProps {
   subtotalLabel?: string;
   /** Sets the total in body size, for a card. */
   isCompact?: boolean;
+  isTotalOnly?: boolean;
 }
 
 export function TotalsSummary({
@@ -22,17 +23,20 @@ export function TotalsSummary({
   taxRate,
   subtotalLabel,
   isCompact,
+  isTotalOnly,
 }: TotalsSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useFormatters(workshop);
   const taxName = workshop.tax_name === 'VAT' ? t('estimates.totals.vat') : workshop.tax_name;
   return (
     <Stack gap="xs">
-      <KeyValueRow
-        label={subtotalLabel ?? t('common.labels.subtotal')}
-        value={formatAmount(totals.subtotal)}
-      />
-      {Number(taxRate) > 0 && (
+      {!isTotalOnly && (
+        <KeyValueRow
+          label={subtotalLabel ?? t('common.labels.subtotal')}
+          value={formatAmount(totals.subtotal)}
+        />
+      )}
+      {!isTotalOnly && Number(taxRate) > 0 && (
         <KeyValueRow
           label={t('estimates.totals.tax', { name: taxName, rate: formatPercent(taxRate) })}
           value={formatAmount(totals.tax)}
