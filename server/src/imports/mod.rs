@@ -1,7 +1,30 @@
-pub mod errors;
+//! Imports customers with their vehicles, and parts with their stock, from CSV and XLSX files.
 
+mod customers;
+pub mod errors;
+pub mod fields;
+mod handlers;
+mod models;
+mod numbers;
+mod parts;
+mod record;
+mod spreadsheet;
+mod table;
+
+use axum::extract::DefaultBodyLimit;
+use utoipa_axum::routes;
+
+use crate::http::upload::MULTIPART_OVERHEAD_BYTES;
 use crate::router::ApiRouter;
+
+const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
+const INSERT_BATCH_SIZE: usize = 5000;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
+        .routes(routes!(handlers::import_customers))
+        .routes(routes!(handlers::import_parts))
+        .layer(DefaultBodyLimit::max(
+            MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
+        ))
 }

@@ -36,3 +36,11 @@ pub fn violates_constraint(error: &sqlx::Error, constraint_name: &str) -> bool {
         .and_then(|error| error.constraint())
         == Some(constraint_name)
 }
+
+/// Builds one array parameter of a bulk statement that reads its rows with `unnest`.
+pub fn collect_column<'a, Row, Value>(
+    rows: &'a [Row],
+    get_value: impl Fn(&'a Row) -> Value,
+) -> Vec<Value> {
+    rows.iter().map(get_value).collect()
+}

@@ -10,6 +10,7 @@ use super::enums::StockMovementKind;
 use super::errors::StoreErrorCode;
 use super::models::{StockAdjustment, StockAdjustmentMode};
 use crate::http::{ApiError, ApiResult, OrNotFound};
+use crate::infra::database::collect_column;
 use crate::workshops::scope::WorkshopScope;
 
 pub struct NewStockMovement<'a> {
@@ -132,10 +133,6 @@ pub async fn adjust_stock(
         ..NewStockMovement::new(part_id, StockMovementKind::Adjust, qty)
     };
     record_stock_movements(connection, scope, &[movement]).await
-}
-
-fn collect_column<Row, Value>(rows: &[Row], get_value: impl Fn(&Row) -> Value) -> Vec<Value> {
-    rows.iter().map(get_value).collect()
 }
 
 /// Returns the part's `on_hand` after each of `movements`.

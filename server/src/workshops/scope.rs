@@ -14,6 +14,7 @@ use crate::media::signing::{MediaSigner, MediaUrls};
 use crate::money::{Currency, Money};
 use crate::state::AppState;
 
+#[derive(Clone)]
 pub struct WorkshopContext {
     pub id: Uuid,
     pub name: String,

@@ -35,14 +35,15 @@ const PERMISSIONS: &[(Permission, &str)] = &[
     ),
     (
         Permission::Staff(&[]),
-        "get_home update_workshop get_currency_lock regenerate_workshop_code close_workshop
+        "export_archive get_home update_workshop get_currency_lock regenerate_workshop_code close_workshop
          list_memberships get_membership update_membership reopen_payroll_entry
          create_service_package update_service_package delete_service_package
          create_checklist_item update_checklist_item delete_checklist_item",
     ),
     (
         Permission::Staff(&["reception"]),
-        "create_customer update_customer delete_customer create_link_code confirm_customer_account
+        "import_customers export_customers
+         create_customer update_customer delete_customer create_link_code confirm_customer_account
          unlink_customer_account create_vehicle update_vehicle delete_vehicle transfer_vehicle
          list_appointments list_appointment_days create_appointment get_appointment
          update_appointment cancel_appointment create_work_order update_work_order
@@ -57,7 +58,8 @@ const PERMISSIONS: &[(Permission, &str)] = &[
     ),
     (
         Permission::Staff(&["storekeeper"]),
-        "create_part update_part archive_part restore_part adjust_part_stock list_stock_movements
+        "import_parts export_parts
+         create_part update_part archive_part restore_part adjust_part_stock list_stock_movements
          list_part_requests issue_part_request reject_part_request return_part_request
          update_supplier archive_supplier restore_supplier create_supplier_order
          update_supplier_order submit_supplier_order receive_supplier_order close_supplier_order
@@ -65,7 +67,8 @@ const PERMISSIONS: &[(Permission, &str)] = &[
     ),
     (
         Permission::Staff(&["accountant"]),
-        "update_tax_profile get_invoice_preview issue_invoice record_prepayment list_invoices
+        "export_invoices export_payments export_report
+         update_tax_profile get_invoice_preview issue_invoice record_prepayment list_invoices
          get_invoice get_invoice_document get_invoice_xml void_invoice record_payment
          record_customer_payment reverse_payment list_payments get_receipt_document
          get_customer_statement get_customer_statement_document get_report list_report_documents
@@ -96,6 +99,7 @@ const PERMISSIONS: &[(Permission, &str)] = &[
         Permission::Staff(&["technician", "storekeeper"]),
         "create_part_request cancel_part_request",
     ),
+    (Permission::Staff(&["reception", "storekeeper"]), "export_import_template"),
     (
         Permission::Staff(&["storekeeper", "accountant"]),
         "list_suppliers create_supplier get_supplier list_supplier_orders get_supplier_order",

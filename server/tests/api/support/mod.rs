@@ -6,6 +6,7 @@ pub mod check_in;
 pub mod estimates;
 pub mod invoices;
 pub mod media;
+pub mod spreadsheets;
 pub mod store;
 pub mod work_orders;
 mod workshop;

@@ -1,0 +1,3 @@
+mod customers;
+mod file_formats;
+mod parts;
