@@ -121,19 +121,6 @@ export const invoices: Translation<typeof english> = {
     title: 'أضف بياناتك الضريبية',
     subtitle: 'يجب أن تظهر في الفاتورة السعودية، وتُدخلها مرة واحدة فقط.',
     submit: 'حفظ ومتابعة',
-    fields: {
-      tax_number: 'الرقم الضريبي',
-      building_number: 'رقم المبنى',
-      street: 'الشارع',
-      district: 'الحي',
-      city: 'المدينة',
-      postal_code: 'الرمز البريدي',
-    },
-    hints: {
-      tax_number: '15 رقمًا، أولها وآخرها 3',
-      building_number: '4 أرقام',
-      postal_code: '5 أرقام',
-    },
   },
   payment: {
     record: 'تسجيل دفعة',

@@ -102,19 +102,6 @@ export const invoices = {
     title: 'Add your tax details',
     subtitle: 'A Saudi invoice must show these. You only enter them once.',
     submit: 'Save and continue',
-    fields: {
-      tax_number: 'VAT number',
-      building_number: 'Building number',
-      street: 'Street',
-      district: 'District',
-      city: 'City',
-      postal_code: 'Postal code',
-    },
-    hints: {
-      tax_number: '15 digits, starting and ending with 3',
-      building_number: '4 digits',
-      postal_code: '5 digits',
-    },
   },
   payment: {
     record: 'Record payment',

@@ -46,7 +46,7 @@ export function InvoiceCard({ invoice, formatters }: InvoiceCardProps): ReactEle
       : t('invoices.bill.due', { date: formatShortDate(invoice.due_date) });
 
   return (
-    <Card>
+    <Card testID="invoice-card">
       <Row justify="space-between" wrap>
         <HeroAmount
           {...getHeadline()}

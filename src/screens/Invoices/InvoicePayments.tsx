@@ -33,13 +33,16 @@ export function InvoicePayments({ invoice, paymentSheet }: InvoicePaymentsProps)
   const receipt = receiptSheet.record;
   const reversedPayment = reversalSheet.record;
 
+  const isListed = (payment: Payment): boolean =>
+    invoice.payments.some(({ id }) => id === payment.id);
   // Right after a payment the invoice may not be refetched yet, but its receipt knows the balance.
-  const isInvoiceStale = receipt && !invoice.payments.some(({ id }) => id === receipt.payment.id);
-  const balance = (isInvoiceStale && receipt.remaining) || invoice.balance;
+  const balance = (receipt && !isListed(receipt.payment) && receipt.remaining) || invoice.balance;
 
   async function savePayment(newPayment: NewPayment, change: string | null): Promise<void> {
     const payment = await recordPayment({ id: invoice.id, newPayment }).unwrap();
-    const remaining = new Big(balance).minus(payment.amount).toFixed(invoice.minor_units);
+    // A retry after a timeout can return a payment that the balance already reflects.
+    const deduction = isListed(payment) ? 0 : payment.amount;
+    const remaining = new Big(balance).minus(deduction).toFixed(invoice.minor_units);
     receiptSheet.open({ payment, isNew: true, change, remaining });
   }
 

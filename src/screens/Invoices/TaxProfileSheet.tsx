@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '../../components/data';
-import { FormTextField, textSchema, type FieldSchema } from '../../forms';
-import { useUpdateTaxProfileMutation } from '../../services/api/generated';
+import { FormTextField, textSchema, toAddressValues, type FieldSchema } from '../../forms';
+import { useUpdateTaxProfileMutation, type Address } from '../../services/api/generated';
 
 interface TaxProfileSheetProps {
   isVisible: boolean;
@@ -13,19 +13,12 @@ interface TaxProfileSheetProps {
   onSaved(): void;
 }
 
-const FIELDS = [
-  { path: 'tax_number', key: 'tax_number', isNumeric: true },
-  { path: 'address.building_number', key: 'building_number', isNumeric: true },
-  { path: 'address.street', key: 'street', isNumeric: false },
-  { path: 'address.district', key: 'district', isNumeric: false },
-  { path: 'address.city', key: 'city', isNumeric: false },
-  { path: 'address.postal_code', key: 'postal_code', isNumeric: true },
-] as const;
-
-const EMPTY_VALUES = {
-  tax_number: '',
-  address: { building_number: '', street: '', district: '', city: '', postal_code: '' },
-};
+interface TaxField {
+  name: 'tax_number' | `address.${keyof Address}`;
+  label: string;
+  /** The format of a field that holds digits. */
+  digitsHint?: string;
+}
 
 /** Asks for only the tax details that are missing. The server checks their formats. */
 export function TaxProfileSheet({
@@ -35,10 +28,28 @@ export function TaxProfileSheet({
 }: TaxProfileSheetProps): ReactElement {
   const { t } = useTranslation();
   const [updateTaxProfile] = useUpdateTaxProfileMutation();
-  const fields = FIELDS.filter(field => missingFields.includes(field.path));
 
-  const buildFieldSchema = (path: string): FieldSchema<string | undefined> =>
-    missingFields.includes(path) ? textSchema() : z.string().transform(() => undefined);
+  const describeAddressField = (key: keyof Address, digitCount?: number): TaxField => ({
+    name: `address.${key}`,
+    label: t(`settings.address.${key}`),
+    digitsHint: digitCount ? t('settings.address.digitCount', { count: digitCount }) : undefined,
+  });
+  const allFields: TaxField[] = [
+    {
+      name: 'tax_number',
+      label: t('settings.tax.saudiTaxNumber'),
+      digitsHint: t('settings.tax.saudiTaxNumberFormat'),
+    },
+    describeAddressField('building_number', 4),
+    describeAddressField('street'),
+    describeAddressField('district'),
+    describeAddressField('city'),
+    describeAddressField('postal_code', 5),
+  ];
+  const fields = allFields.filter(field => missingFields.includes(field.name));
+
+  const buildFieldSchema = (name: TaxField['name']): FieldSchema<string | undefined> =>
+    missingFields.includes(name) ? textSchema() : z.string().transform(() => undefined);
   const schema = z.object({
     tax_number: buildFieldSchema('tax_number'),
     address: z.object({
@@ -57,19 +68,19 @@ export function TaxProfileSheet({
       subtitle={t('invoices.taxProfile.subtitle')}
       submitLabel={t('invoices.taxProfile.submit')}
       schema={schema}
-      defaultValues={EMPTY_VALUES}
+      defaultValues={{ tax_number: '', address: toAddressValues(undefined) }}
       onSubmit={taxProfileUpdate => updateTaxProfile({ taxProfileUpdate }).unwrap().then(onSaved)}
     >
       {(form, submit) =>
-        fields.map((field, index) => (
+        fields.map(({ name, label, digitsHint }, index) => (
           <FormTextField
-            key={field.path}
+            key={name}
             form={form}
-            name={field.path}
-            kind={field.isNumeric ? 'integer' : 'name'}
-            label={t(`invoices.taxProfile.fields.${field.key}`)}
-            hint={field.isNumeric ? t(`invoices.taxProfile.hints.${field.key}`) : undefined}
-            next={fields[index + 1]?.path}
+            name={name}
+            kind={digitsHint ? 'integer' : 'name'}
+            label={label}
+            hint={digitsHint}
+            next={fields[index + 1]?.name}
             onSubmit={submit}
           />
         ))
