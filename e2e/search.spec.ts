@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, getVisibleText, test } from './support';
 import { checkInVehicle, createVehicle } from './support/checkIn';
+import { linkCustomerAccount } from './support/estimates';
 import { createPaidInvoice } from './support/insights';
 
 async function searchFromHome(page: Page, text: string) {
@@ -73,9 +74,8 @@ test('lets a customer open their own order from a plate', async ({
   registerUser,
 }) => {
   const order = await checkInVehicle(workshop.owner);
-  const { code } = await workshop.owner.post(`/customers/${order.customer_id}/link-code`);
   const customer = await registerUser('Faisal Al Harbi');
-  await customer.post('/memberships', { code });
+  await linkCustomerAccount(workshop.owner, order.id, customer);
   const page = await openApp(customer);
   await searchFromHome(page, '4821');
 

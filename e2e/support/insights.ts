@@ -1,24 +1,12 @@
 import type { TestUser } from './api';
 import { checkInVehicle } from './checkIn';
+import { buildLabourLine, sendEstimate } from './estimates';
 
 /** Creates a ready order for Faisal's Camry, approved at 200.00 plus tax. */
 export async function createReadyOrder(owner: TestUser) {
   const order = await checkInVehicle(owner);
-  const path = `/work-orders/${order.id}`;
-  const line = {
-    kind: 'labour',
-    description: 'Brakes',
-    qty: '1',
-    unit_price: '200',
-    taxable: true,
-  };
-  const estimate = await owner.post(`${path}/estimates`, { lines: [line] });
-  const { token } = await owner.post(`${path}/estimates/${estimate.id}/send`);
-  await owner.post(`/estimates/${token}/respond`, {
-    signer_name: 'Faisal',
-    approved_line_ids: [estimate.lines[0].id],
-  });
-  const { tasks } = await owner.get(path);
+  await (await sendEstimate(owner, order.id, [buildLabourLine('Brakes', '200')])).respond();
+  const { tasks } = await owner.get(`/work-orders/${order.id}`);
   await owner.post(`/tasks/${tasks[0].id}/complete`);
   return order;
 }

@@ -9,7 +9,9 @@ export function useOpenMatch(): (match: SearchMatch) => void {
     work_orders: workOrderId =>
       navigate(isCustomer ? 'CustomerOrderDetail' : 'WorkOrderDetail', { workOrderId }),
     vehicles: vehicleId =>
-      isCustomer ? navigate('CustomerOrders') : navigate('VehicleDetail', { vehicleId }),
+      isCustomer
+        ? navigate('CustomerOrders', { vehicleId })
+        : navigate('VehicleDetail', { vehicleId }),
     customers: customerId => navigate('CustomerDetail', { customerId }),
     invoices: invoiceId =>
       navigate(isCustomer ? 'CustomerInvoiceDetail' : 'InvoiceDetail', { invoiceId }),
