@@ -80,7 +80,8 @@ const PERMISSIONS: &[(Permission, &str)] = &[
     (
         Permission::Staff(&["reception", "accountant"]),
         "list_customers get_customer get_vehicle list_vehicle_visits list_work_orders
-         get_stage_counts list_estimates get_estimate_signature get_order_billing",
+         get_stage_counts get_job_card_document
+         list_estimates get_estimate_signature get_order_billing",
     ),
     (
         Permission::Staff(&["reception", "technician"]),
