@@ -78,7 +78,6 @@ export function AppointmentsScreen({ route }: RouteProps<'Appointments'>): React
             title={t('appointments.emptyTitle')}
             message={t('appointments.emptyMessage')}
             action={bookAction}
-            isCompact
           />
         }
         renderItem={renderRow}

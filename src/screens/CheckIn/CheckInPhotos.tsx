@@ -62,7 +62,7 @@ export function CheckInPhotos({ draft, updateDraft }: StepProps): ReactElement {
         isAdding={isPicking}
         onAdd={remainingCount > 0 ? sourceSheet.open : undefined}
         onRemove={isPicking ? undefined : removePhoto}
-        size={76}
+        size={72}
       />
       <PhotoSourceSheet {...sourceSheet.sheetProps} onSelect={addPhotos} />
     </Section>
