@@ -13,6 +13,7 @@ export function buildMembership(roles: Role[], workshopFields = {}) {
     tax_rate: '15',
     time_zone: 'Asia/Riyadh',
     odometer_unit: 'km',
+    locale: 'en',
     ...workshopFields,
   };
   return {
