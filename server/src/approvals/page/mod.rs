@@ -26,8 +26,16 @@ use crate::state::AppState;
 
 #[derive(Deserialize, Validate)]
 struct PageOptions {
-    /// The default is the customer's language.
-    lang: Option<Locale>,
+    lang: Option<String>,
+}
+
+impl PageOptions {
+    /// Returns `None` for an absent or unknown language, which selects the customer's.
+    fn parse_locale(&self) -> Option<Locale> {
+        let is_requested =
+            |locale: &Locale| self.lang.as_deref() == Some(locale.get_language_tag());
+        [Locale::En, Locale::Ar].into_iter().find(is_requested)
+    }
 }
 
 /// These routes serve browsers, so the OpenAPI file leaves them out.
@@ -42,7 +50,7 @@ async fn show_page(
     ValidPath(token): ValidPath<String>,
     ValidQuery(options): ValidQuery<PageOptions>,
 ) -> ApiResult<Response> {
-    load_page(&state, &token, options.lang, &FormFields::new())
+    load_page(&state, &token, options.parse_locale(), &FormFields::new())
         .await?
         .into_http_response()
 }
@@ -53,7 +61,7 @@ async fn submit_page(
     ValidQuery(options): ValidQuery<PageOptions>,
     Form(fields): Form<FormFields>,
 ) -> ApiResult<Response> {
-    let page = load_page(&state, &token, options.lang, &fields).await?;
+    let page = load_page(&state, &token, options.parse_locale(), &fields).await?;
     let PageContent::Open(
         ApprovalForm {
             response: Some(response),

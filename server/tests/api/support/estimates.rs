@@ -3,7 +3,10 @@
 use serde_json::{Value, json};
 
 use super::check_in::create_test_order;
-use super::{ApiClient, get_id};
+use super::media::upload_test_image;
+use super::store::{create_part, load_part};
+use super::work_orders::load_order;
+use super::{ApiClient, TestWorkshop, get_id};
 
 pub struct SentEstimate {
     pub order: Value,
@@ -26,6 +29,12 @@ pub fn build_part_line(part: &Value, qty: &str, unit_price: &str) -> Value {
         "kind": "part", "part_id": part["id"], "description": part["name"], "qty": qty,
         "unit_price": unit_price, "taxable": true,
     })
+}
+
+/// Creates a part with 5 in stock, and builds a line for 2 of it at 50.00 each.
+pub async fn create_stock_line(client: &ApiClient) -> Value {
+    let part_id = create_part(client, json!({ "on_hand": "5" })).await;
+    build_part_line(&load_part(client, &part_id).await, "2", "50")
 }
 
 pub fn build_estimates_path(order: &Value) -> String {
@@ -112,4 +121,44 @@ impl SentEstimate {
             .await
             .expect_ok()
     }
+}
+
+pub async fn load_estimate_overview(client: &ApiClient, order: &Value) -> Value {
+    client.get(build_estimates_path(order)).await.expect_ok()
+}
+
+/// Rates a finding of `order` urgent and attaches one photo. Returns the inspection item.
+pub async fn create_urgent_finding(client: &ApiClient, order: &Value) -> Value {
+    let order_path = format!("/work-orders/{}", get_id(order));
+    let ratings =
+        json!({ "items": [{ "name": "Front pads", "rating": "urgent", "note": "2 mm left" }] });
+    let inspection = client
+        .post(format!("{order_path}/inspection-items"), ratings)
+        .await
+        .expect_ok();
+    let item = inspection["items"][0].clone();
+    let media = upload_test_image(client).await;
+    let photo = json!({ "media_id": media["id"], "inspection_item_id": item["id"] });
+    client
+        .post(format!("{order_path}/photos"), photo)
+        .await
+        .expect_ok();
+    item
+}
+
+/// Links `user` to the customer with a link code that `staff` shares.
+pub async fn redeem_link_code(staff: &ApiClient, customer_id: &Value, user: &ApiClient) {
+    let path = format!("/customers/{}/link-code", customer_id.as_str().unwrap());
+    let link_code = staff.post(path, json!({})).await.expect_ok();
+    user.post("/memberships", json!({ "code": link_code["code"] }))
+        .await
+        .expect_ok();
+}
+
+/// Registers an account and links it to the customer of `order`.
+pub async fn link_customer_account(workshop: &TestWorkshop, order: &Value) -> ApiClient {
+    let user = workshop.app.create_user("Faisal").await;
+    let detail = load_order(&workshop.owner, order).await;
+    redeem_link_code(&workshop.owner, &detail["customer_id"], &user).await;
+    user
 }

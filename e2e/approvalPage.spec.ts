@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support';
+import { buildLabourLine, createSentEstimate } from './support/estimates';
+
+function approveLine(page: Page, description: string) {
+  return page.getByRole('group', { name: description }).getByLabel('Approve').check();
+}
+
+async function confirmAnswer(page: Page) {
+  await page.getByLabel('Your name').fill('Faisal Al Harbi');
+  await page.getByRole('button', { name: 'Sign and confirm' }).click();
+  await expect(page.getByText('The workshop has your answer')).toBeVisible();
+}
+
+test('the running total matches the total that the server records', async ({
+  page,
+  workshop,
+  serverUrl,
+}) => {
+  const lines = [
+    ...['A', 'B', 'C'].map(name => buildLabourLine(name, '10.10')),
+    buildLabourLine('Permit', '1000', { taxable: false }),
+  ];
+  const { path } = await createSentEstimate(workshop.owner, lines);
+  await page.goto(serverUrl + path);
+
+  await page.getByRole('button', { name: 'Approve all' }).click();
+  await expect(page.locator('#total')).toHaveText('1,034.85');
+  await confirmAnswer(page);
+
+  await expect(page.locator('#total')).toHaveText('1,034.85');
+});
+
+test('opening the page marks the link as viewed', async ({ page, workshop, serverUrl }) => {
+  const { path, workOrderId } = await createSentEstimate(workshop.owner);
+
+  await page.goto(serverUrl + path);
+
+  const loadViewedTime = async () =>
+    (await workshop.owner.get(`/work-orders/${workOrderId}/estimates`)).items[0].viewed_at;
+  await expect.poll(loadViewedTime).not.toBeNull();
+});
+
+test('the page switches to Arabic, right to left', async ({ page, workshop, serverUrl }) => {
+  const { path } = await createSentEstimate(workshop.owner);
+  await page.goto(serverUrl + path);
+
+  await page.getByRole('link', { name: 'العربية' }).click();
+
+  await expect(page.getByText('تغيير فحمات الفرامل')).toHaveCSS('direction', 'rtl');
+  await expect(page.getByRole('button', { name: 'التوقيع والتأكيد' })).toBeVisible();
+});
+
+test.describe('without JavaScript', () => {
+  test.use({ javaScriptEnabled: false });
+
+  test('a customer sees the total and answers', async ({ page, workshop, serverUrl }) => {
+    const { path, workOrderId } = await createSentEstimate(workshop.owner);
+    await page.goto(serverUrl + path);
+
+    await approveLine(page, 'Replace brake pads');
+    await page.locator('noscript button').click();
+    await expect(page.locator('#total')).toHaveText('230.00');
+    await confirmAnswer(page);
+
+    expect((await workshop.owner.get(`/work-orders/${workOrderId}`)).stage).toBe('in_progress');
+  });
+});

@@ -1,0 +1,3 @@
+mod linking;
+mod links;
+mod page;

@@ -1,0 +1,6 @@
+mod corrections;
+mod drafts;
+mod quick_jobs;
+mod responses;
+mod sending;
+mod totals;
