@@ -24,8 +24,12 @@ function MainScreen(props: object): ReactElement {
 
   useEffect(() => {
     if (!token || !canOpenApproval) return;
-    navigation.push('Approval', { token });
-    dispatch(approvalTokenChanged(null));
+    // At launch this effect runs before the navigator's own, which would discard the pushed route.
+    const timer = setTimeout(() => {
+      navigation.push('Approval', { token });
+      dispatch(approvalTokenChanged(null));
+    });
+    return () => clearTimeout(timer);
   }, [token, canOpenApproval, navigation, dispatch]);
 
   return <MainTabs {...props} />;
