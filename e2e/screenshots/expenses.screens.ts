@@ -31,3 +31,11 @@ test('payroll of a new workshop', async ({ openApp, workshop }) => {
   await openScreen(page, 'Payroll');
   await capture(page, 'payroll-empty');
 });
+
+test('payslip document', async ({ getSeededUser, page }) => {
+  const accountant = await getSeededUser('accountant');
+  const { items } = await accountant.get('/payroll');
+  await page.setViewportSize({ width: 794, height: 1123 });
+  await page.setContent(await accountant.get(`/payroll/${items[0].id}/document`));
+  await capture(page, 'document-payslip');
+});

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, PressableScale, Row, StatusChip, Summary } from '../../components';
+import { sizes } from '../../constants';
 import { useFormatters, useSubmit } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import {
@@ -97,6 +99,7 @@ export function SupplierBillCard({ bill }: { bill: SupplierBill }): ReactElement
         <PressableScale
           accessibilityLabel={[bill.supplier_name, subtitle, amount].join(', ')}
           onPress={() => navigation.navigate('SupplierBillForm', { supplierBillId: bill.id })}
+          style={styles.target}
         >
           {summary}
         </PressableScale>
@@ -108,3 +111,7 @@ export function SupplierBillCard({ bill }: { bill: SupplierBill }): ReactElement
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, Card, PressableScale, Row, Stack, Summary } from '../../components';
+import { sizes } from '../../constants';
 import { useHasRole } from '../../hooks';
 import { useAppNavigation, useCanOpen } from '../../navigation';
 import type { PartRequest } from '../../services/api/generated';
@@ -64,7 +66,11 @@ export function PartRequestCard({
       <Row>
         <Stack flex gap="none">
           {pressHandler ? (
-            <PressableScale accessibilityLabel={`${title}, ${details}`} onPress={pressHandler}>
+            <PressableScale
+              accessibilityLabel={`${title}, ${details}`}
+              onPress={pressHandler}
+              style={styles.target}
+            >
               {summary}
             </PressableScale>
           ) : (
@@ -82,3 +88,7 @@ export function PartRequestCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});
