@@ -88,6 +88,13 @@ describe('approval link', () => {
     expect(getCurrentRoute()).toMatchObject({ name: 'Approval', params: { token: 'token-1' } });
   });
 
+  it('opens from a cold start while signed in', async () => {
+    const device = createFakeDeviceServices();
+    jest.mocked(device.links.getInitialUrl).mockResolvedValue(APPROVAL_URL);
+    const { getCurrentRoute } = await renderApp({ device });
+    expect(getCurrentRoute()).toMatchObject({ name: 'Approval', params: { token: 'token-1' } });
+  });
+
   it('opens in the running app', async () => {
     const { device, getCurrentRoute } = await renderScreen('Uploads');
     act(() => device.emitUrl(APPROVAL_URL));

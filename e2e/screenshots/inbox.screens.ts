@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createVehicle } from '../support/checkIn';
 import { checkInNewCustomer, finishCheckIn, goOffline } from '../support/offline';
 import {
@@ -10,6 +11,12 @@ import {
   setOnline,
   test,
 } from './support';
+
+async function waitForToastToPass(page: Page, message: string) {
+  const toast = page.getByRole('alert').filter({ hasText: message });
+  await expect(toast).toBeInViewport();
+  await expect(toast).not.toBeInViewport();
+}
 
 test('notifications and the role switcher', async ({ openApp, getSeededUser, t }) => {
   const page = await openApp(await getSeededUser('owner'));
@@ -30,7 +37,7 @@ test('empty inbox and a toast', async ({ openApp, workshop, registerUser }) => {
   await capture(page, 'notifications-empty');
 
   await applicant.post('/memberships', { code: workshop.code });
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeInViewport();
   await capture(page, 'notification-toast');
 });
 
@@ -42,8 +49,9 @@ test('offline and uploads', async ({ openApp, workshop, t }) => {
   await expect(getField(page, t('checkIn.odometer'))).toBeVisible();
   await goOffline(page, t);
   await finishCheckIn(page, 2, t);
+  await waitForToastToPass(page, t('checkIn.outcomes.queued'));
   await checkInNewCustomer(page, 0, t);
-  await expect(page.getByRole('alert')).not.toBeInViewport();
+  await waitForToastToPass(page, t('checkIn.outcomes.queued'));
   await capture(page, 'offline-cars');
   await openTab(page, t('shell.tabs.home'));
   await capture(page, 'offline-home');
@@ -55,9 +63,7 @@ test('offline and uploads', async ({ openApp, workshop, t }) => {
   await workshop.owner.delete(`/customers/${vehicle.customer_id}`);
   await setOnline(page, true);
   await expect(getButton(page, t('inbox.uploads.fix'))).toBeVisible();
-  await expect(
-    page.getByRole('alert').filter({ hasText: t('inbox.uploads.refusedToast') }),
-  ).not.toBeInViewport();
+  await waitForToastToPass(page, t('inbox.uploads.refusedToast'));
   await capture(page, 'uploads-refused');
   await getButton(page, t('common.actions.discard')).click();
   await capture(page, 'uploads-discard');

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListRow, RowGroup, Section, Sheet, type IconName } from '../components';
+import { ListRow, RowGroup, Section, Sheet, type IconName } from '../components';
 import { useAccount, useMembership, useMode, useSessionActions } from '../hooks';
 import { useAppSelector } from '../redux/hooks';
 import { selectActiveMemberships, type ModeChoice } from '../redux/sessionSlice';
@@ -54,7 +54,6 @@ export function RoleSwitcherSheet({ isVisible, onClose }: RoleSwitcherSheetProps
         title={t(`common.roles.${choice.mode}`)}
         isSelected={isCurrent}
         hasChevron={false}
-        trailing={isCurrent && <Icon name="checkmark-circle" tone="accent" size={24} />}
         onPress={() => {
           pendingChoice.current = choice;
           onClose();

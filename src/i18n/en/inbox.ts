@@ -10,7 +10,7 @@ export const inbox = {
     kinds: {
       job_assigned: 'New job for you',
       estimate_sent: 'An estimate needs your answer',
-      estimate_answered: 'The customer answered the estimate',
+      estimate_answered: 'Estimate answered',
       part_requested: 'Requested: {{name, isolate}}',
       part_issued: 'Issued: {{name, isolate}}',
       part_rejected: 'Request rejected: {{name, isolate}}',

@@ -13,10 +13,10 @@ import {
 } from '../../components';
 import { radii } from '../../constants';
 import { useDeviceServices } from '../../device';
-import { useFormatters, useTranslateError } from '../../hooks';
+import { useTranslateError } from '../../hooks';
 import { i18n } from '../../i18n';
 import type { QueuedWrite, WriteSummary } from '../../services/queue';
-import { joinDetails } from '../../utils';
+import { formatRelativeTime, joinDetails } from '../../utils';
 
 export type UploadStatus = 'uploading' | 'waiting' | 'refused';
 
@@ -55,7 +55,6 @@ export function UploadCard({
 }: UploadCardProps): ReactElement {
   const { t } = useTranslation();
   const { files } = useDeviceServices();
-  const { formatDateTime } = useFormatters();
   const translateError = useTranslateError();
   const { summary, refusal } = write;
   const thumbnail = summary.kind === 'photo' && (
@@ -73,7 +72,7 @@ export function UploadCard({
         tone="accent"
         leading={thumbnail || undefined}
         title={formatWriteTitle(summary)}
-        subtitle={joinDetails(summary.vehicleName, formatDateTime(write.createdAt))}
+        subtitle={joinDetails(summary.vehicleName, formatRelativeTime(write.createdAt))}
         trailing={
           <StatusChip label={t(`inbox.uploads.statuses.${status}`)} {...STATUS_CHIPS[status]} />
         }
