@@ -6,13 +6,16 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.flatMap(part => (part ? [isolateText(part)] : [])).join(' · ');
 }
 
-/** `Toyota Camry 2021` */
+/** `Toyota Camry 2021`. An imported vehicle may have nothing but its plate or VIN. */
 export function formatVehicleTitle(vehicle: {
   make?: string | null;
   model?: string | null;
   year?: number | null;
+  plate?: string | null;
+  vin?: string | null;
 }): string {
-  return [vehicle.make, vehicle.model, vehicle.year].filter(Boolean).join(' ');
+  const title = [vehicle.make, vehicle.model, vehicle.year].filter(Boolean).join(' ');
+  return title || (vehicle.plate ?? vehicle.vin ?? '');
 }
 
 /** Folds case, digits, diacritics, punctuation and Arabic letter variants for local filtering. */

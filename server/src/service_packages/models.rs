@@ -14,7 +14,7 @@ pub struct ServicePackageInput {
     pub name: String,
     #[validate(custom(function = "validate_line"))]
     pub name_ar: Option<String>,
-    /// A package does not keep a line's `inspection_item_id`.
+    /// A package belongs to no order, so its lines have no `inspection_item_id`.
     #[validate(nested)]
     pub lines: Vec<NewEstimateLine>,
 }

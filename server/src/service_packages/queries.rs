@@ -154,6 +154,9 @@ async fn insert_package_lines(
     package_id: Uuid,
     lines: &[NewEstimateLine],
 ) -> ApiResult<()> {
+    if lines.iter().any(|line| line.inspection_item_id.is_some()) {
+        return Err(ApiError::not_found("inspection item"));
+    }
     check_lines(connection, scope, lines).await?;
     let columns = LineColumns::new(lines);
     sqlx::query!(

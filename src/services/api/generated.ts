@@ -79,6 +79,26 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    signInWithApple: build.mutation<
+      SignInWithAppleApiResponse,
+      SignInWithAppleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/apple`,
+        method: "POST",
+        body: queryArg.providerSignIn,
+      }),
+    }),
+    signInWithGoogle: build.mutation<
+      SignInWithGoogleApiResponse,
+      SignInWithGoogleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/google`,
+        method: "POST",
+        body: queryArg.providerSignIn,
+      }),
+    }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: (queryArg) => ({
         url: `/auth/login`,
@@ -92,6 +112,42 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
         body: queryArg.refreshTokenBody,
       }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: "POST",
+        body: queryArg.passwordReset,
+      }),
+    }),
+    sendPasswordResetCode: build.mutation<
+      SendPasswordResetCodeApiResponse,
+      SendPasswordResetCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/code`,
+        method: "POST",
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
+    sendProviderEmailCode: build.mutation<
+      SendProviderEmailCodeApiResponse,
+      SendProviderEmailCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/provider-email-code`,
+        method: "POST",
+        body: queryArg.providerEmailCodeRequest,
+      }),
+    }),
+    listIdentityProviders: build.query<
+      ListIdentityProvidersApiResponse,
+      ListIdentityProvidersApiArg
+    >({
+      query: () => ({ url: `/auth/providers` }),
     }),
     refreshSession: build.mutation<
       RefreshSessionApiResponse,
@@ -285,6 +341,81 @@ const injectedRtkApi = api.injectEndpoints({
         method: "POST",
       }),
     }),
+    exportArchive: build.query<ExportArchiveApiResponse, ExportArchiveApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/archive`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
+    exportCustomers: build.query<
+      ExportCustomersApiResponse,
+      ExportCustomersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/customers`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
+    exportImportTemplate: build.query<
+      ExportImportTemplateApiResponse,
+      ExportImportTemplateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/import-template`,
+        params: {
+          locale: queryArg.locale,
+          kind: queryArg.kind,
+        },
+      }),
+    }),
+    exportInvoices: build.query<
+      ExportInvoicesApiResponse,
+      ExportInvoicesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/invoices`,
+        params: {
+          locale: queryArg.locale,
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportParts: build.query<ExportPartsApiResponse, ExportPartsApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/parts`,
+        params: {
+          locale: queryArg.locale,
+        },
+      }),
+    }),
+    exportPayments: build.query<
+      ExportPaymentsApiResponse,
+      ExportPaymentsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/exports/payments`,
+        params: {
+          locale: queryArg.locale,
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
+    exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+      query: (queryArg) => ({
+        url: `/exports/report`,
+        params: {
+          locale: queryArg.locale,
+          from: queryArg["from"],
+          to: queryArg.to,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -293,6 +424,33 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/home`,
         params: {
           role: queryArg.role,
+        },
+      }),
+    }),
+    importCustomers: build.mutation<
+      ImportCustomersApiResponse,
+      ImportCustomersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/customers`,
+        method: "POST",
+        body: queryArg.importUpload,
+        params: {
+          dry_run: queryArg.dryRun,
+          columns: queryArg.columns,
+          headerless: queryArg.headerless,
+        },
+      }),
+    }),
+    importParts: build.mutation<ImportPartsApiResponse, ImportPartsApiArg>({
+      query: (queryArg) => ({
+        url: `/imports/parts`,
+        method: "POST",
+        body: queryArg.importUpload,
+        params: {
+          dry_run: queryArg.dryRun,
+          columns: queryArg.columns,
+          headerless: queryArg.headerless,
         },
       }),
     }),
@@ -351,6 +509,68 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
+    }),
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.profileUpdate,
+      }),
+    }),
+    previewAccountDeletion: build.query<
+      PreviewAccountDeletionApiResponse,
+      PreviewAccountDeletionApiArg
+    >({
+      query: () => ({ url: `/me/deletion` }),
+    }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/deletion`,
+        method: "POST",
+        body: queryArg.accountDeletion,
+      }),
+    }),
+    verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/me/email-verification`,
+        method: "POST",
+        body: queryArg.emailVerification,
+      }),
+    }),
+    sendVerificationCode: build.mutation<
+      SendVerificationCodeApiResponse,
+      SendVerificationCodeApiArg
+    >({
+      query: () => ({ url: `/me/email-verification/code`, method: "POST" }),
+    }),
+    addIdentity: build.mutation<AddIdentityApiResponse, AddIdentityApiArg>({
+      query: (queryArg) => ({
+        url: `/me/identities`,
+        method: "POST",
+        body: queryArg.newIdentity,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/password`,
+        method: "PUT",
+        body: queryArg.passwordChange,
+      }),
+    }),
+    getSignInMethods: build.query<
+      GetSignInMethodsApiResponse,
+      GetSignInMethodsApiArg
+    >({
+      query: () => ({ url: `/me/sign-in-methods` }),
     }),
     uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
       query: (queryArg) => ({
@@ -659,6 +879,14 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.payrollEntryUpdate,
       }),
     }),
+    getPayslipDocument: build.query<
+      GetPayslipDocumentApiResponse,
+      GetPayslipDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/payroll/${encodeURIComponent(String(queryArg.id))}/document`,
+      }),
+    }),
     payPayrollEntry: build.mutation<
       PayPayrollEntryApiResponse,
       PayPayrollEntryApiArg
@@ -675,6 +903,66 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/payroll/${encodeURIComponent(String(queryArg.id))}/reopen`,
         method: "POST",
+      }),
+    }),
+    getPortalHome: build.query<GetPortalHomeApiResponse, GetPortalHomeApiArg>({
+      query: () => ({ url: `/portal/home` }),
+    }),
+    listPortalInvoices: build.query<
+      ListPortalInvoicesApiResponse,
+      ListPortalInvoicesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/portal/invoices`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getPortalInvoice: build.query<
+      GetPortalInvoiceApiResponse,
+      GetPortalInvoiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/portal/invoices/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    getPortalInvoiceDocument: build.query<
+      GetPortalInvoiceDocumentApiResponse,
+      GetPortalInvoiceDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/portal/invoices/${encodeURIComponent(String(queryArg.id))}/document`,
+      }),
+    }),
+    listPortalOrders: build.query<
+      ListPortalOrdersApiResponse,
+      ListPortalOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/portal/orders`,
+        params: {
+          vehicle_id: queryArg.vehicleId,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getPortalOrder: build.query<
+      GetPortalOrderApiResponse,
+      GetPortalOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/portal/orders/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    getPortalReceiptDocument: build.query<
+      GetPortalReceiptDocumentApiResponse,
+      GetPortalReceiptDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/portal/payments/${encodeURIComponent(String(queryArg.id))}/document`,
       }),
     }),
     searchOwnRecords: build.query<
@@ -1269,6 +1557,10 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/invoice-preview`,
+        params: {
+          discount_amount: queryArg.discountAmount,
+          discount_percent: queryArg.discountPercent,
+        },
       }),
     }),
     issueInvoice: build.mutation<IssueInvoiceApiResponse, IssueInvoiceApiArg>({
@@ -1276,6 +1568,14 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/invoices`,
         method: "POST",
         body: queryArg.newInvoice,
+      }),
+    }),
+    getJobCardDocument: build.query<
+      GetJobCardDocumentApiResponse,
+      GetJobCardDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/work-orders/${encodeURIComponent(String(queryArg.id))}/job-card`,
       }),
     }),
     addWorkOrderNote: build.mutation<
@@ -1434,6 +1734,16 @@ export type ListAssignmentsApiArg = {
   /** The page size, from 1 to 200. The default is 50. */
   limit?: number;
 };
+export type SignInWithAppleApiResponse =
+  /** status 200 A new session */ TokenPair;
+export type SignInWithAppleApiArg = {
+  providerSignIn: ProviderSignIn;
+};
+export type SignInWithGoogleApiResponse =
+  /** status 200 A new session */ TokenPair;
+export type SignInWithGoogleApiArg = {
+  providerSignIn: ProviderSignIn;
+};
 export type SignInApiResponse = /** status 200 A new session */ TokenPair;
 export type SignInApiArg = {
   credentials: Credentials;
@@ -1443,6 +1753,24 @@ export type SignOutApiResponse =
 export type SignOutApiArg = {
   refreshTokenBody: RefreshTokenBody;
 };
+export type ResetPasswordApiResponse =
+  /** status 200 A new session; all others are revoked */ TokenPair;
+export type ResetPasswordApiArg = {
+  passwordReset: PasswordReset;
+};
+export type SendPasswordResetCodeApiResponse =
+  /** status 200 A code is queued if the email has an account */ EmptyBody;
+export type SendPasswordResetCodeApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type SendProviderEmailCodeApiResponse =
+  /** status 200 A code for email_confirmation is queued */ EmptyBody;
+export type SendProviderEmailCodeApiArg = {
+  providerEmailCodeRequest: ProviderEmailCodeRequest;
+};
+export type ListIdentityProvidersApiResponse =
+  /** status 200 The configured providers */ ProviderList;
+export type ListIdentityProvidersApiArg = void;
 export type RefreshSessionApiResponse =
   /** status 200 New tokens for the session */ TokenPair;
 export type RefreshSessionApiArg = {
@@ -1570,6 +1898,59 @@ export type MarkApprovalViewedApiResponse =
 export type MarkApprovalViewedApiArg = {
   token: string;
 };
+export type ExportArchiveApiResponse =
+  /** status 200 All records, XML documents and photos */ Blob;
+export type ExportArchiveApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+};
+export type ExportCustomersApiResponse =
+  /** status 200 Customers and vehicles */ Blob;
+export type ExportCustomersApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+};
+export type ExportImportTemplateApiResponse =
+  /** status 200 A sheet with the import's headers */ Blob;
+export type ExportImportTemplateApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+  kind: "customers" | "parts";
+};
+export type ExportInvoicesApiResponse =
+  /** status 200 Invoices and credit notes */ Blob;
+export type ExportInvoicesApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+  /** The first date. Without `from` and `to`, every record is exported. */
+  from?: string;
+  to?: string;
+};
+export type ExportPartsApiResponse =
+  /** status 200 Active parts and their stock */ Blob;
+export type ExportPartsApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+};
+export type ExportPaymentsApiResponse =
+  /** status 200 Payments, reversals and refunds */ Blob;
+export type ExportPaymentsApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+  /** The first date. Without `from` and `to`, every record is exported. */
+  from?: string;
+  to?: string;
+};
+export type ExportReportApiResponse =
+  /** status 200 The period's report */ Blob;
+export type ExportReportApiArg = {
+  /** The language of the headers. The default is the workshop's. */
+  locale?: Locale;
+  /** The first day. */
+  from: string;
+  /** The last day, which is included. */
+  to: string;
+};
 export type GetHealthApiResponse =
   /** status 200 The database answers */ EmptyBody;
 export type GetHealthApiArg = void;
@@ -1578,6 +1959,30 @@ export type GetHomeApiResponse =
 export type GetHomeApiArg = {
   /** One of the caller's roles. An owner holds every role. */
   role: Role;
+};
+export type ImportCustomersApiResponse =
+  /** status 200 What was or would be created */ ImportResult;
+export type ImportCustomersApiArg = {
+  /** Reports the result and stores nothing. */
+  dryRun?: boolean;
+  /** The field of each column in order, separated by commas and empty for an ignored column, as
+    in `name,,phone`. The default is what the headers say. */
+  columns?: string;
+  /** The file has no header row, so its first row is a record. */
+  headerless?: boolean;
+  importUpload: ImportUpload;
+};
+export type ImportPartsApiResponse =
+  /** status 200 What was or would be created */ ImportResult;
+export type ImportPartsApiArg = {
+  /** Reports the result and stores nothing. */
+  dryRun?: boolean;
+  /** The field of each column in order, separated by commas and empty for an ignored column, as
+    in `name,,phone`. The default is what the headers say. */
+  columns?: string;
+  /** The file has no header row, so its first row is a record. */
+  headerless?: boolean;
+  importUpload: ImportUpload;
 };
 export type ListInvoicesApiResponse =
   /** status 200 Invoices and credit notes, newest first */ InvoicePage;
@@ -1631,6 +2036,39 @@ export type GetInvoiceXmlApiArg = {
 export type GetMeApiResponse =
   /** status 200 The user and their memberships */ Me;
 export type GetMeApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 The updated user */ Me;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type PreviewAccountDeletionApiResponse =
+  /** status 200 What a deletion would affect */ DeletionPreview;
+export type PreviewAccountDeletionApiArg = void;
+export type DeleteAccountApiResponse =
+  /** status 200 The account is anonymized */ EmptyBody;
+export type DeleteAccountApiArg = {
+  accountDeletion: AccountDeletion;
+};
+export type VerifyEmailApiResponse =
+  /** status 200 The email is verified */ EmptyBody;
+export type VerifyEmailApiArg = {
+  emailVerification: EmailVerification;
+};
+export type SendVerificationCodeApiResponse =
+  /** status 200 A code is queued */ EmptyBody;
+export type SendVerificationCodeApiArg = void;
+export type AddIdentityApiResponse =
+  /** status 200 The provider now opens this account */ EmptyBody;
+export type AddIdentityApiArg = {
+  newIdentity: NewIdentity;
+};
+export type ChangePasswordApiResponse =
+  /** status 200 Changed; other sessions are revoked */ EmptyBody;
+export type ChangePasswordApiArg = {
+  passwordChange: PasswordChange;
+};
+export type GetSignInMethodsApiResponse =
+  /** status 200 How the user can sign in */ SignInMethods;
+export type GetSignInMethodsApiArg = void;
 export type UploadMediaApiResponse =
   /** status 200 The stored image */ UploadedMedia;
 export type UploadMediaApiArg = {
@@ -1844,6 +2282,11 @@ export type UpdatePayrollEntryApiArg = {
   id: string;
   payrollEntryUpdate: PayrollEntryUpdate;
 };
+export type GetPayslipDocumentApiResponse =
+  /** status 200 The payslip as self-contained HTML */ string;
+export type GetPayslipDocumentApiArg = {
+  id: string;
+};
 export type PayPayrollEntryApiResponse =
   /** status 200 The paid, locked entry */ PayrollEntry;
 export type PayPayrollEntryApiArg = {
@@ -1852,6 +2295,46 @@ export type PayPayrollEntryApiArg = {
 export type ReopenPayrollEntryApiResponse =
   /** status 200 The entry, unpaid again */ PayrollEntry;
 export type ReopenPayrollEntryApiArg = {
+  id: string;
+};
+export type GetPortalHomeApiResponse =
+  /** status 200 The customer's home */ PortalHome;
+export type GetPortalHomeApiArg = void;
+export type ListPortalInvoicesApiResponse =
+  /** status 200 The caller's invoices, newest first */ PortalInvoicePage;
+export type ListPortalInvoicesApiArg = {
+  /** The `next_cursor` of the previous page. */
+  cursor?: string;
+  /** The page size, from 1 to 200. The default is 50. */
+  limit?: number;
+};
+export type GetPortalInvoiceApiResponse =
+  /** status 200 The caller's invoice */ PortalInvoiceDetail;
+export type GetPortalInvoiceApiArg = {
+  id: string;
+};
+export type GetPortalInvoiceDocumentApiResponse =
+  /** status 200 The invoice as a self-contained page */ string;
+export type GetPortalInvoiceDocumentApiArg = {
+  id: string;
+};
+export type ListPortalOrdersApiResponse =
+  /** status 200 The caller's orders, newest first */ PortalOrderPage;
+export type ListPortalOrdersApiArg = {
+  vehicleId?: string;
+  /** The `next_cursor` of the previous page. */
+  cursor?: string;
+  /** The page size, from 1 to 200. The default is 50. */
+  limit?: number;
+};
+export type GetPortalOrderApiResponse =
+  /** status 200 The caller's order */ PortalOrderDetail;
+export type GetPortalOrderApiArg = {
+  id: string;
+};
+export type GetPortalReceiptDocumentApiResponse =
+  /** status 200 The receipt as a self-contained page */ string;
+export type GetPortalReceiptDocumentApiArg = {
   id: string;
 };
 export type SearchOwnRecordsApiResponse =
@@ -2243,12 +2726,19 @@ export type GetInvoicePreviewApiResponse =
   /** status 200 What the final invoice would bill */ InvoicePreview;
 export type GetInvoicePreviewApiArg = {
   id: string;
+  discountAmount?: string;
+  discountPercent?: string;
 };
 export type IssueInvoiceApiResponse =
   /** status 200 The final invoice */ Invoice;
 export type IssueInvoiceApiArg = {
   id: string;
   newInvoice: NewInvoice;
+};
+export type GetJobCardDocumentApiResponse =
+  /** status 200 The job card as self-contained HTML */ string;
+export type GetJobCardDocumentApiArg = {
+  id: string;
 };
 export type AddWorkOrderNoteApiResponse =
   /** status 200 The new note */ WorkOrderNote;
@@ -2334,7 +2824,15 @@ export type CommonErrorCode =
   | "rate_limited"
   | "service_unavailable"
   | "internal_error";
-export type AccountErrorCode = "invalid_credentials" | "email_taken";
+export type AccountErrorCode =
+  | "invalid_credentials"
+  | "email_taken"
+  | "wrong_password"
+  | "invalid_email_code"
+  | "invalid_id_token"
+  | "email_confirmation_required"
+  | "email_not_verified"
+  | "identity_taken";
 export type WorkshopErrorCode =
   | "invalid_join_code"
   | "already_member"
@@ -2396,7 +2894,13 @@ export type StoreErrorCode =
   | "supplier_order_partly_received"
   | "receipt_exceeds_outstanding";
 export type ExpenseErrorCode = "supplier_bill_paid" | "payroll_entry_paid";
-export type TransferErrorCode = "unsupported_file";
+export type TransferErrorCode =
+  | "unsupported_file"
+  | "unsupported_encoding"
+  | "empty_file"
+  | "too_many_rows"
+  | "file_expands_too_much"
+  | "missing_columns";
 export type ErrorCode =
   | CommonErrorCode
   | AccountErrorCode
@@ -2501,6 +3005,22 @@ export type TokenPair = {
   access_token: string;
   refresh_token: string;
 };
+export type EmailConfirmation = {
+  code: string;
+  email: string;
+};
+export type Locale = "ar" | "en";
+export type ProviderSignIn = {
+  /** Apple's code from a native iOS sign-in. */
+  authorization_code?: string | null;
+  /** The name of a new account. Apple gives it to the app once, and not in the token. */
+  display_name?: string | null;
+  email_confirmation?: EmailConfirmation | null;
+  id_token: string;
+  locale?: Locale | null;
+  /** The raw nonce, whose hexadecimal SHA-256 is in the token. It works once. */
+  nonce: string;
+};
 export type Credentials = {
   email: string;
   password: string;
@@ -2509,7 +3029,32 @@ export type EmptyBody = object;
 export type RefreshTokenBody = {
   refresh_token: string;
 };
-export type Locale = "ar" | "en";
+export type PasswordReset = {
+  code: string;
+  email: string;
+  password: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type IdentityProvider = "google" | "apple";
+export type ProviderEmailCodeRequest = {
+  email: string;
+  id_token: string;
+  locale?: Locale | null;
+  nonce: string;
+  provider: IdentityProvider;
+};
+export type ConfiguredProvider = {
+  /** Open it in the system browser, with `nonce` (the nonce's SHA-256) and `state` appended. */
+  authorization_url: string;
+  provider: IdentityProvider;
+  /** The browser returns here. The fragment holds `state`, and `id_token` or `error`. */
+  redirect_url: string;
+};
+export type ProviderList = {
+  items: ConfiguredProvider[];
+};
 export type Registration = {
   display_name: string;
   email: string;
@@ -3023,6 +3568,87 @@ export type Home =
     });
 export type Role =
   "owner" | "reception" | "technician" | "storekeeper" | "accountant";
+export type ImportField =
+  | "reference"
+  | "name"
+  | "last_name"
+  | "phone"
+  | "email"
+  | "locale"
+  | "tax_number"
+  | "building_number"
+  | "street"
+  | "district"
+  | "city"
+  | "postal_code"
+  | "payment_terms_days"
+  | "plate"
+  | "vin"
+  | "make"
+  | "model"
+  | "year"
+  | "colour"
+  | "sku"
+  | "name_ar"
+  | "unit"
+  | "on_hand"
+  | "min_level"
+  | "cost"
+  | "price";
+export type ImportColumn = {
+  example: string;
+  field?: ImportField | null;
+  header: string;
+};
+export type ImportExample = {
+  details: string[];
+  title: string;
+};
+export type RowErrorCode =
+  | "required"
+  | "too_long"
+  | "invalid_characters"
+  | "invalid_email"
+  | "invalid_value"
+  | "invalid_number"
+  | "out_of_range"
+  | "too_many_decimals"
+  | "ambiguous_number"
+  | "truncated_number"
+  | "extra_cells"
+  | "duplicate_sku"
+  | "vehicle_has_other_owner"
+  | "owner_only";
+export type RowError = {
+  code: RowErrorCode;
+  field?: ImportField | null;
+  /** The row's number in the file, from 1. */
+  row: number;
+  value: string;
+};
+export type ImportResult = {
+  available_fields: ImportField[];
+  columns: ImportColumn[];
+  /** New customers or parts. */
+  created_count: number;
+  created_vehicle_count: number;
+  /** Rows that are left out because of an error. */
+  error_count: number;
+  /** The first few new records. */
+  examples: ImportExample[];
+  /** Whether the first table row is known to be a header. */
+  is_header_recognized: boolean;
+  /** Required fields that no column holds. While there is one, no row is read. */
+  missing_fields: ImportField[];
+  /** The first 1,000 of them. */
+  row_errors: RowError[];
+  /** Rows whose records the workshop already has. They change nothing. */
+  skipped_count: number;
+};
+export type ImportUpload = {
+  /** A CSV or XLSX file of at most 10 MiB and 50,000 rows. */
+  file: Blob;
+};
 export type InvoiceKind = "final" | "prepayment" | "credit_note";
 export type InvoiceStatus = "unpaid" | "partial" | "paid" | "void";
 export type InvoiceListItem = {
@@ -3163,6 +3789,44 @@ export type Me = {
   is_customer: boolean;
   locale: Locale;
   memberships: OwnMembership[];
+};
+export type ProfileUpdate = {
+  display_name?: string | null;
+  locale?: Locale | null;
+};
+export type OwnedWorkshop = {
+  id: string;
+  name: string;
+};
+export type DeletionPreview = {
+  requires_password: boolean;
+  /** Each has to get another owner, or close with the deletion. */
+  solely_owned_workshops: OwnedWorkshop[];
+};
+export type AccountDeletion = {
+  /** Closes the workshops that have no other owner. Without it they refuse the deletion. */
+  close_workshops?: boolean;
+  /** Required if the account has a password. */
+  password?: string | null;
+};
+export type EmailVerification = {
+  code: string;
+};
+export type NewIdentity = {
+  /** Apple's code from a native iOS sign-in. */
+  authorization_code?: string | null;
+  id_token: string;
+  nonce: string;
+  provider: IdentityProvider;
+};
+export type PasswordChange = {
+  /** Required if the account has a password. */
+  current_password?: string | null;
+  new_password: string;
+};
+export type SignInMethods = {
+  has_password: boolean;
+  providers: IdentityProvider[];
 };
 export type UploadedMedia = MediaUrls & {
   path: string;
@@ -3356,6 +4020,112 @@ export type PayrollEntryUpdate = {
   deductions?: string | null;
   note?: string | null;
 };
+export type PortalOrder = {
+  closed_at?: string | null;
+  complaint: string;
+  created_at: string;
+  id: string;
+  number: number;
+  odometer: number;
+  promised_at?: string | null;
+  stage: Stage;
+  vehicle: VehicleSummary;
+  workshop: PortalWorkshop;
+};
+export type PendingEstimate = {
+  expires_at: string;
+  token: string;
+  total: Money;
+  vehicle: VehicleSummary;
+  workshop: PortalWorkshop;
+};
+export type PortalInvoice = {
+  id: string;
+  is_overdue: boolean;
+  issued_at: string;
+  kind: InvoiceKind;
+  number: string;
+  status: InvoiceStatus;
+  total: Money;
+  vehicle: VehicleSummary;
+  workshop: PortalWorkshop;
+};
+export type PortalVehicle = {
+  /** The vehicle's latest check-in under its present owner. */
+  last_visit_at?: string | null;
+  vehicle: VehicleSummary;
+  workshop: PortalWorkshop;
+};
+export type PortalHome = {
+  /** Whether a workshop shows the caller single orders only, until it confirms the account. */
+  has_unconfirmed_link: boolean;
+  open_orders: PortalOrder[];
+  pending_estimates: PendingEstimate[];
+  recent_invoices: PortalInvoice[];
+  /** The caller's vehicles that are not in `open_orders`. */
+  vehicles: PortalVehicle[];
+  workshops: PortalWorkshop[];
+};
+export type PortalInvoicePage = {
+  items: PortalInvoice[];
+  next_cursor?: string | null;
+};
+export type PortalInvoiceDetail = {
+  invoice: Invoice;
+  workshop: PortalWorkshop;
+};
+export type PortalOrderPage = {
+  items: PortalOrder[];
+  next_cursor?: string | null;
+};
+export type ApprovedLine = {
+  description: string;
+  description_ar?: string | null;
+  id: string;
+  kind: LineKind;
+  line_total: Money;
+  qty: Quantity;
+  taxable: boolean;
+  unit_price: Money;
+};
+export type ApprovedWork = {
+  lines: ApprovedLine[];
+  subtotal: Money;
+  tax: Money;
+  /** The rate of the latest approved estimate. */
+  tax_rate: Quantity;
+  total: Money;
+};
+export type PhotoKind = "checkin" | "inspection";
+export type Photo = {
+  id: string;
+  inspection_item_id?: string | null;
+  kind: PhotoKind;
+  taken_at: string;
+  thumbnail_url: string;
+  /** A signed path, relative to the API's address. */
+  url: string;
+};
+export type InspectionItem = {
+  checklist_item_id?: string | null;
+  id: string;
+  name: string;
+  name_ar?: string | null;
+  note?: string | null;
+  photos: MediaUrls[];
+  position: number;
+  rating: InspectionRating;
+  section?: string | null;
+  section_ar?: string | null;
+};
+export type PortalOrderDetail = {
+  approved_work: ApprovedWork;
+  check_in_photos: Photo[];
+  inspection_items: InspectionItem[];
+  invoices: PortalInvoice[];
+  order: PortalOrder;
+  pending_estimate?: PendingEstimate | null;
+};
 export type CustomerMatch = {
   id: string;
   name: string;
@@ -3511,7 +4281,7 @@ export type NewEstimateLine = {
   unit_price: string;
 };
 export type ServicePackageInput = {
-  /** A package does not keep a line's `inspection_item_id`. */
+  /** A package belongs to no order, so its lines have no `inspection_item_id`. */
   lines: NewEstimateLine[];
   name: string;
   name_ar?: string | null;
@@ -3736,18 +4506,6 @@ export type NewWorkOrder = {
   technician_id?: string | null;
   vehicle_id: string;
 };
-export type InspectionItem = {
-  checklist_item_id?: string | null;
-  id: string;
-  name: string;
-  name_ar?: string | null;
-  note?: string | null;
-  photos: MediaUrls[];
-  position: number;
-  rating: InspectionRating;
-  section?: string | null;
-  section_ar?: string | null;
-};
 export type WorkOrderNote = {
   author_name: string;
   body: string;
@@ -3767,16 +4525,6 @@ export type OfficeView = {
   payment_state: PaymentState;
   /** Accounts that opened this order's approval link, while the customer has no linked account. */
   unconfirmed_accounts: CustomerAccount[];
-};
-export type PhotoKind = "checkin" | "inspection";
-export type Photo = {
-  id: string;
-  inspection_item_id?: string | null;
-  kind: PhotoKind;
-  taken_at: string;
-  thumbnail_url: string;
-  /** A signed path, relative to the API's address. */
-  url: string;
 };
 export type WorkOrderDetail = {
   closed_at?: string | null;
@@ -4046,15 +4794,17 @@ export type InvoiceWarnings = {
   unissued_parts: PartDiscrepancy[];
 };
 export type InvoicePreview = {
+  /** The total less the prepayments. The invoice is refused while this is negative. */
+  amount_due: Money;
   blocker?: InvoiceErrorCode | null;
   customer_id: string;
   customer_name: string;
+  discount: Money;
   /** The final invoice, if one already stands. */
   final_invoice_id?: string | null;
   lines: InvoiceLine[];
   payment_terms_days: number;
   prepaid: Money;
-  prepayments: AppliedPrepayment[];
   subtotal: Money;
   tax: Money;
   tax_name: string;
@@ -4140,8 +4890,15 @@ export const {
   useCancelAppointmentMutation,
   useListAssignmentsQuery,
   useLazyListAssignmentsQuery,
+  useSignInWithAppleMutation,
+  useSignInWithGoogleMutation,
   useSignInMutation,
   useSignOutMutation,
+  useResetPasswordMutation,
+  useSendPasswordResetCodeMutation,
+  useSendProviderEmailCodeMutation,
+  useListIdentityProvidersQuery,
+  useLazyListIdentityProvidersQuery,
   useRefreshSessionMutation,
   useRegisterUserMutation,
   useListChecklistItemsQuery,
@@ -4171,10 +4928,26 @@ export const {
   useLinkApprovalMutation,
   useRespondToEstimateMutation,
   useMarkApprovalViewedMutation,
+  useExportArchiveQuery,
+  useLazyExportArchiveQuery,
+  useExportCustomersQuery,
+  useLazyExportCustomersQuery,
+  useExportImportTemplateQuery,
+  useLazyExportImportTemplateQuery,
+  useExportInvoicesQuery,
+  useLazyExportInvoicesQuery,
+  useExportPartsQuery,
+  useLazyExportPartsQuery,
+  useExportPaymentsQuery,
+  useLazyExportPaymentsQuery,
+  useExportReportQuery,
+  useLazyExportReportQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useGetHomeQuery,
   useLazyGetHomeQuery,
+  useImportCustomersMutation,
+  useImportPartsMutation,
   useListInvoicesQuery,
   useLazyListInvoicesQuery,
   useGetInvoiceQuery,
@@ -4187,6 +4960,16 @@ export const {
   useLazyGetInvoiceXmlQuery,
   useGetMeQuery,
   useLazyGetMeQuery,
+  useUpdateProfileMutation,
+  usePreviewAccountDeletionQuery,
+  useLazyPreviewAccountDeletionQuery,
+  useDeleteAccountMutation,
+  useVerifyEmailMutation,
+  useSendVerificationCodeMutation,
+  useAddIdentityMutation,
+  useChangePasswordMutation,
+  useGetSignInMethodsQuery,
+  useLazyGetSignInMethodsQuery,
   useUploadMediaMutation,
   useDownloadMediaQuery,
   useLazyDownloadMediaQuery,
@@ -4233,8 +5016,24 @@ export const {
   useLazyGetPayrollEntryQuery,
   useDeletePayrollEntryMutation,
   useUpdatePayrollEntryMutation,
+  useGetPayslipDocumentQuery,
+  useLazyGetPayslipDocumentQuery,
   usePayPayrollEntryMutation,
   useReopenPayrollEntryMutation,
+  useGetPortalHomeQuery,
+  useLazyGetPortalHomeQuery,
+  useListPortalInvoicesQuery,
+  useLazyListPortalInvoicesQuery,
+  useGetPortalInvoiceQuery,
+  useLazyGetPortalInvoiceQuery,
+  useGetPortalInvoiceDocumentQuery,
+  useLazyGetPortalInvoiceDocumentQuery,
+  useListPortalOrdersQuery,
+  useLazyListPortalOrdersQuery,
+  useGetPortalOrderQuery,
+  useLazyGetPortalOrderQuery,
+  useGetPortalReceiptDocumentQuery,
+  useLazyGetPortalReceiptDocumentQuery,
   useSearchOwnRecordsQuery,
   useLazySearchOwnRecordsQuery,
   useGetReorderSuggestionQuery,
@@ -4326,6 +5125,8 @@ export const {
   useGetInvoicePreviewQuery,
   useLazyGetInvoicePreviewQuery,
   useIssueInvoiceMutation,
+  useGetJobCardDocumentQuery,
+  useLazyGetJobCardDocumentQuery,
   useAddWorkOrderNoteMutation,
   useAddPhotoMutation,
   useDeletePhotoMutation,

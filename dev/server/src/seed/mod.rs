@@ -16,6 +16,9 @@ use crate::api_client::ApiClient;
 use crate::clocks::FixedClock;
 use schedule::{HISTORY_DAY_COUNT, SeedCalendar};
 
+/// The notifications of this many final steps stay unread.
+const UNREAD_STEP_COUNT: usize = 14;
+
 /// Creates the workshop as it stands at `now`. `client` reads its time from `clock`.
 pub async fn seed_workshop(client: &ApiClient, clock: &FixedClock, now: Timestamp) {
     let calendar = SeedCalendar::new(now);
@@ -25,9 +28,13 @@ pub async fn seed_workshop(client: &ApiClient, clock: &FixedClock, now: Timestam
     let mut visits = schedule::plan_visits(&calendar, &customers);
     let store = store::create_store(&team, &visits).await;
 
-    for (time, visit_index, step) in schedule::list_steps_in_time_order(&visits) {
+    let steps = schedule::list_steps_in_time_order(&visits);
+    for (index, &(time, visit_index, step)) in steps.iter().enumerate() {
         clock.set_time(time);
         visits[visit_index].run_step(step, &team, &store).await;
+        if steps.len() - index == UNREAD_STEP_COUNT {
+            team.mark_notifications_read().await;
+        }
     }
     expenses::create_expenses(&team, &store, &calendar, clock).await;
 

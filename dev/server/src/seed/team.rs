@@ -94,6 +94,25 @@ pub async fn create_team(client: &ApiClient) -> Team {
     }
 }
 
+impl Team {
+    pub async fn mark_notifications_read(&self) {
+        let technicians = self.technicians.iter().map(|member| &member.client);
+        let others = [
+            &self.owner,
+            &self.reception,
+            &self.storekeeper,
+            &self.accountant,
+            &self.customer,
+        ];
+        for client in technicians.chain(others) {
+            client
+                .post("/notifications/read", json!({}))
+                .await
+                .expect_ok();
+        }
+    }
+}
+
 pub async fn request_to_join(client: &ApiClient, team: &Team) {
     join_workshop(client, &team.workshop, APPLICANT).await;
 }
