@@ -1,6 +1,7 @@
 import { expect, getButton, getVisibleText, openTab, test } from './support';
 import { checkInVehicle, createVehicle } from './support/checkIn';
-import { createPaidInvoice, createReadyOrder } from './support/insights';
+import { createPaidInvoice } from './support/insights';
+import { createReadyOrder } from './support/workOrders';
 
 test('shows a new owner the getting-started list until the first check-in', async ({
   workshop,
@@ -104,7 +105,7 @@ test("opens today's cash payments from the accountant's header", async ({ worksh
 
   await getButton(page, 'Cash, 30.00').click();
 
-  await expect(getVisibleText(page, /RCT-000001/)).toBeVisible();
+  await expect(getButton(page, /^Faisal Al Harbi, .*Cash.*, 30\.00$/)).toBeVisible();
 });
 
 test('opens the cars to invoice from "To follow up"', async ({ workshop, openApp }) => {
