@@ -3,6 +3,8 @@ import type { Translation } from '../types';
 
 export const team: Translation<typeof english> = {
   title: 'الفريق',
+  invite: 'دعوة الموظفين',
+  emailNotVerified: 'بريد غير مؤكَّد',
   people: 'الأعضاء',
   requests: 'طلبات الانضمام',
   noRequests: 'لا طلبات بالانتظار',

@@ -1,5 +1,7 @@
 export const team = {
   title: 'Team',
+  invite: 'Invite staff',
+  emailNotVerified: 'Email not verified',
   people: 'People',
   requests: 'Requests to join',
   noRequests: 'No requests waiting',

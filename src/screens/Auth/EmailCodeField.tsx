@@ -19,13 +19,7 @@ export function EmailCodeField<Values extends FieldValues, Output>({
 
   return (
     <Stack gap="xs">
-      <FormTextField
-        {...fieldProps}
-        kind="oneTimeCode"
-        isLarge
-        label={t('auth.code.label')}
-        placeholder="00000000"
-      />
+      <FormTextField {...fieldProps} kind="oneTimeCode" isLarge label={t('auth.code.label')} />
       <Button
         variant="text"
         isCompact

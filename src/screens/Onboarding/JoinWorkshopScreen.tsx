@@ -58,7 +58,6 @@ export function JoinWorkshopScreen(): ReactElement {
         kind="code"
         isLarge
         label={t('onboarding.join.code')}
-        placeholder="ABCD 2345"
         onSubmit={sendCode}
       />
       <RowGroup>

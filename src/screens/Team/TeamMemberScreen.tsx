@@ -2,7 +2,17 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Avatar, Button, Card, EmptyState, Screen, Section, Summary } from '../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  EmptyState,
+  Row,
+  Screen,
+  Section,
+  StatusChip,
+  Summary,
+} from '../../components';
 import { QueryScreen } from '../../components/data';
 import { amountSchema, DiscardGuard, FormMoneyField, optional, useZodForm } from '../../forms';
 import { useCurrencyFormat, useSubmit } from '../../hooks';
@@ -63,6 +73,11 @@ function MemberForm({ member }: { member: Membership }): ReactElement {
           title={member.display_name}
           subtitle={member.email}
         />
+        {isPending && !member.email_verified && (
+          <Row>
+            <StatusChip icon="mail-unread-outline" label={t('team.emailNotVerified')} />
+          </Row>
+        )}
       </Card>
       <Section title={t('team.roles')} detail={t('team.rolesHint')}>
         <RoleSwitches

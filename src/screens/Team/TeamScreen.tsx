@@ -23,7 +23,12 @@ export function TeamScreen({ route }: RouteProps<'Team'>): ReactElement {
     <Section title={t('team.requests')} action={showEveryone} />
   ) : (
     <Stack gap="md">
-      <WorkshopCodeCard workshop={workshop} />
+      <Section
+        title={t('team.invite')}
+        action={{ label: t('team.code.regenerate'), onPress: regeneration.open }}
+      >
+        <WorkshopCodeCard workshop={workshop} />
+      </Section>
       <Section
         title={t('team.people')}
         detail={members.firstPage && formatNumber(members.firstPage.total_count)}
@@ -32,14 +37,7 @@ export function TeamScreen({ route }: RouteProps<'Team'>): ReactElement {
   );
 
   return (
-    <Screen
-      title={t('team.title')}
-      subtitle={workshop.name}
-      actions={[
-        { icon: 'refresh-outline', label: t('team.code.regenerate'), onPress: regeneration.open },
-      ]}
-      isScrollable={false}
-    >
+    <Screen title={t('team.title')} subtitle={workshop.name} isScrollable={false}>
       <PagedList
         query={members}
         variant="rows"
