@@ -78,6 +78,7 @@ test('approval in the app', async ({ openApp, getSeededUser, t }) => {
 });
 
 test('answered and replaced links', async ({
+  page,
   openApp,
   workshop,
   registerUser,
@@ -92,11 +93,11 @@ test('answered and replaced links', async ({
     await listBrakeAndOilLines(workshop),
   );
   await answered.respond([0, 1]);
-  const page = await openApp(await registerUser());
+  const app = await openApp(await registerUser());
 
   for (const [state, { token }] of Object.entries({ answered, replaced })) {
-    await openScreen(page, 'Approval', { token });
-    await capture(page, `approval-${state}`);
+    await openScreen(app, 'Approval', { token });
+    await capture(app, `approval-${state}`);
   }
   for (const [state, { path }] of Object.entries({ answered, replaced })) {
     await page.goto(`${serverUrl}${path}?lang=${locale!.slice(0, 2)}`);

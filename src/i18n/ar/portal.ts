@@ -7,7 +7,7 @@ export const portal: Translation<typeof english> = {
     checked_in: 'تم الاستلام',
     inspecting: 'قيد الفحص',
     awaiting_approval: 'بانتظار موافقتك',
-    in_progress: 'قيد العمل',
+    in_progress: 'قيد الإصلاح',
     ready: 'جاهزة للاستلام',
     delivered: 'تم التسليم',
     cancelled: 'ملغى',
@@ -31,9 +31,9 @@ export const portal: Translation<typeof english> = {
     review: 'مراجعة عرض السعر',
   },
   orders: {
-    title: 'أوامر العمل',
+    title: 'الطلبات',
     history: 'سجل الصيانة',
-    emptyTitle: 'لا توجد أوامر عمل بعد',
+    emptyTitle: 'لا توجد طلبات بعد',
     emptyMessage: 'تظهر هنا كل زيارة للورشة مع فحصها وفاتورتها.',
   },
   order: {
