@@ -82,8 +82,8 @@ function OpenInspection({
     <Screen
       title={t('inspection.title')}
       subtitle={joinDetails(
-        formatVehicleTitle(inspection.vehicle),
         t('inspection.checkedCount', progress),
+        formatVehicleTitle(inspection.vehicle),
       )}
       progress={progress}
       actions={[
