@@ -1,0 +1,9 @@
+mod amounts;
+mod consistency;
+mod documents;
+mod issuing;
+mod lists;
+mod prepayments;
+mod preview;
+mod saudi;
+mod voiding;

@@ -1,0 +1,4 @@
+mod allocation;
+mod concurrency;
+mod receipts;
+mod recording;
