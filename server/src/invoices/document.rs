@@ -87,7 +87,7 @@ impl InvoiceTemplate<'_> {
         self.layout.build_label(&english, arabic)
     }
 
-    fn build_tax_total_label(&self) -> Label {
+    fn build_tax_name_label(&self) -> Label {
         let tax_name = self.snapshot.tax_name.as_str();
         let is_vat = self.snapshot.is_saudi || tax_name == "VAT";
         let arabic_name = if is_vat {
@@ -95,11 +95,7 @@ impl InvoiceTemplate<'_> {
         } else {
             tax_name
         };
-        let rate = self.snapshot.amounts.tax_rate;
-        // The isolate keeps the percent sign after its digits in Arabic text.
-        let arabic = format!("{arabic_name} \u{2066}{rate}%\u{2069}");
-        self.layout
-            .build_label(&format!("{tax_name} {rate}%"), &arabic)
+        self.layout.build_label(tax_name, arabic_name)
     }
 
     fn format_odometer(&self) -> String {

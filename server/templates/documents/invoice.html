@@ -4,7 +4,8 @@
 {% block style %}
 .qr svg { display: block; width: 38mm; height: 38mm; }
 .stamp { padding: 1mm 5mm; border: 0.6mm solid; border-radius: 2.5mm; font-size: 13pt; font-weight: 600; text-align: center; transform: rotate(-6deg); align-self: center; }
-.stamp .secondary { margin: auto; color: inherit; }
+.stamp .label { align-items: center; }
+.stamp .secondary { color: inherit; }
 .stamp.paid { color: #067647; }
 .stamp.void { color: #b42318; }
 {% endblock %}
@@ -98,7 +99,10 @@
     {% if amounts.taxable_amount != snapshot.get_total_before_tax() %}
     {{ parts::total_row(layout.build_label("Taxable amount", "المبلغ الخاضع للضريبة"), amounts.taxable_amount.format_grouped()) }}
     {% endif %}
-    {{ parts::total_row(self.build_tax_total_label(), amounts.tax.format_grouped()) }}
+    <tr>
+      <th>{{ self.build_tax_name_label() }} {{ parts::number("({}%)"|format(amounts.tax_rate)) }}</th>
+      <td>{{ parts::number(amounts.tax.format_grouped()) }}</td>
+    </tr>
     {{ parts::total_row(self.build_tax_label("Total with {}", "الإجمالي شامل الضريبة"), amounts.total.format_grouped(), "strong") }}
     {% else %}
     {{ parts::total_row(layout.build_label("Total", "الإجمالي"), amounts.total.format_grouped(), "strong") }}

@@ -16,17 +16,19 @@ b, h1, h2, th, dd, .name { font-weight: 600; }
 .number { white-space: nowrap; font-variant-numeric: tabular-nums; unicode-bidi: isolate; }
 .secondary { font-size: 0.86em; font-weight: 400; color: #5b6474; }
 .muted { color: #5b6474; }
-h1 .secondary, thead .secondary, .stacked .secondary { display: table; }
+h1 .label, thead .label, .stacked .label { display: inline-flex; flex-direction: column; align-items: flex-start; vertical-align: top; }
+h1 .label { align-items: flex-end; }
 
 header { display: flex; align-items: flex-start; gap: 5mm; padding-bottom: 5mm; border-bottom: 0.8mm solid #c8170e; }
 .logo { max-width: 32mm; max-height: 24mm; border-radius: 2mm; }
 .seller { flex: 1; min-width: 0; font-size: 8.5pt; color: #5b6474; }
 .seller-name { font-size: 15pt; font-weight: 600; line-height: 1.35; color: #101828; }
 .identifier { color: #5b6474; }
-.identifier b { margin-inline-start: 1.5mm; color: #101828; }
+.identifier .label { margin-inline-end: 1.5mm; }
+.identifier b { color: #101828; }
 .heading { text-align: end; }
 h1 { font-size: 17pt; line-height: 1.35; color: #c8170e; }
-h1 .secondary { margin-inline-start: auto; font-size: 10pt; }
+h1 .secondary { font-size: 10pt; }
 .document-number { margin-top: 1.5mm; font-size: 12pt; font-weight: 600; }
 h2 { margin: 6mm 0 2mm; padding-inline-start: 2.5mm; border-inline-start: 1mm solid #c8170e; font-size: 10.5pt; line-height: 1.3; break-after: avoid; }
 
@@ -46,8 +48,8 @@ th, td { text-align: start; }
 h2 + .lines { margin-top: 0; }
 .lines thead th { padding: 2mm; border-bottom: 0.4mm solid #101828; font-size: 8pt; line-height: 1.35; vertical-align: bottom; }
 .lines td { padding: 1.8mm 2mm; border-bottom: 0.25mm solid #e4e7ec; vertical-align: top; line-height: 1.4; }
-.lines .amount { text-align: end; }
-.lines .amount .secondary { margin-inline-start: auto; }
+/* Right in both directions, which lines up the decimal points. */
+.lines .amount { text-align: right; }
 .lines .description { width: 38%; overflow-wrap: anywhere; }
 
 .summary { display: flex; align-items: flex-start; justify-content: space-between; gap: 8mm; margin-top: 5mm; break-inside: avoid; }

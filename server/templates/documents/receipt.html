@@ -18,7 +18,7 @@
 
 <dl class="facts">
   {{ parts::number_fact(layout.build_label("Date and time", "التاريخ والوقت"), local_time.strftime("%Y-%m-%d %H:%M")) }}
-  {{ parts::fact(layout.build_label("Payment method", "طريقة الدفع"), self.build_method_label()) }}
+  <div><dt>{{ layout.build_label("Payment method", "طريقة الدفع") }}</dt><dd>{{ self.build_method_label() }}</dd></div>
   {{ parts::number_fact(layout.build_label("Invoice", "الفاتورة"), invoice.number) }}
   {{ parts::number_fact(layout.build_label("Work order", "أمر العمل"), "#{}"|format(snapshot.work_order_number)) }}
 </dl>
