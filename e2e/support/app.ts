@@ -38,7 +38,10 @@ export async function openScreen<Name extends keyof AreaParamList>(
     name,
     { timeout: 30_000 },
   );
-  await page.evaluate(route => window.miftahNavigation.navigate(route.name, route.params), { name, params });
+  await page.evaluate(route => window.miftahNavigation.navigate(route.name, route.params), {
+    name,
+    params,
+  });
 }
 
 export function setOnline(page: Page, isOnline: boolean) {
@@ -77,4 +80,14 @@ export async function pickPhotos(trigger: Locator, photoCount = 1) {
     buffer: createPhoto(index),
   }));
   await (await chooser).setFiles(files);
+}
+
+/** Counts the taps on `page` from now on, and returns a function that reads the count. */
+export async function startCountingTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener('pointerdown', () => (state.tapCount += 1), true);
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
 }
