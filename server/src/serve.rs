@@ -7,11 +7,13 @@ use axum::Router;
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 
+use crate::infra::allocator::configure_allocator;
 use crate::infra::background_jobs::run_worker;
 use crate::infra::cleanup::start_cleanup_schedule;
 use crate::state::AppState;
 
 pub async fn serve(address: SocketAddr, router: Router, state: AppState) -> anyhow::Result<()> {
+    configure_allocator();
     let listener = TcpListener::bind(address)
         .await
         .with_context(|| format!("cannot listen on {address}"))?;

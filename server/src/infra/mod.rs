@@ -1,5 +1,6 @@
 //! Database, clock, mail, storage and background work.
 
+pub mod allocator;
 pub mod background_jobs;
 pub mod blocking;
 pub mod changes;
