@@ -8,8 +8,8 @@ use utoipa_axum::router::OpenApiRouter;
 use crate::http::extractors::MAX_JSON_BODY_BYTES;
 use crate::http::idempotency::read_idempotency_key;
 use crate::http::middleware::{
-    build_panic_response, build_request_span, enforce_request_timeout, reject_unknown_route,
-    set_default_headers,
+    build_panic_response, build_request_span, enforce_request_timeout, log_response,
+    reject_unknown_route, set_default_headers,
 };
 use crate::state::AppState;
 
@@ -57,6 +57,11 @@ pub fn build_api_routes() -> ApiRouter {
 }
 
 pub fn build_router(state: AppState) -> Router {
+    let trace_layer = TraceLayer::new_for_http()
+        .make_span_with(build_request_span)
+        .on_response(log_response)
+        // `ApiError` logs the cause of a 5xx response.
+        .on_failure(());
     Router::from(build_api_routes())
         .fallback(reject_unknown_route)
         .layer(middleware::from_fn(read_idempotency_key))
@@ -65,7 +70,7 @@ pub fn build_router(state: AppState) -> Router {
         .layer(CatchPanicLayer::custom(build_panic_response))
         .layer(middleware::map_response(set_default_headers))
         .layer(PropagateRequestIdLayer::x_request_id())
-        .layer(TraceLayer::new_for_http().make_span_with(build_request_span))
+        .layer(trace_layer)
         .layer(SetRequestIdLayer::x_request_id(MakeRequestUuid))
         .with_state(state)
 }

@@ -27,6 +27,14 @@ pub fn build_request_span(request: &Request) -> Span {
     tracing::info_span!("request", method = %request.method(), route, request_id)
 }
 
+pub fn log_response(response: &Response, latency: Duration, _: &Span) {
+    tracing::info!(
+        status = response.status().as_u16(),
+        latency_ms = latency.as_micros() as f64 / 1000.0,
+        "request finished"
+    );
+}
+
 pub async fn enforce_request_timeout(request: Request, next: Next) -> ApiResult<Response> {
     tokio::time::timeout(REQUEST_TIMEOUT, next.run(request))
         .await
