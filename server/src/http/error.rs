@@ -12,6 +12,8 @@ use super::error_codes::{CommonErrorCode, ErrorCode, FieldErrorCode};
 pub type ApiResult<T> = Result<T, ApiError>;
 
 const DATA_EXCEPTION_CLASS: &str = "22";
+/// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+const UNAVAILABLE_CLASSES: [&str; 3] = ["08", "53", "57"];
 
 #[derive(Debug, Serialize, ToSchema)]
 pub struct ErrorBody {
@@ -167,7 +169,15 @@ impl From<FieldError> for ApiError {
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
         let sql_state = error.as_database_error().and_then(|error| error.code());
-        if sql_state.is_some_and(|code| code.starts_with(DATA_EXCEPTION_CLASS)) {
+        let is_in_class = |class| {
+            sql_state
+                .as_ref()
+                .is_some_and(|code| code.starts_with(class))
+        };
+        if UNAVAILABLE_CLASSES.into_iter().any(is_in_class) {
+            return Self::unavailable(&error);
+        }
+        if is_in_class(DATA_EXCEPTION_CLASS) {
             return Self::invalid_input("a value is outside the range of its column", Vec::new());
         }
         match error {
@@ -197,5 +207,20 @@ pub trait OrNotFound<T> {
 impl<T> OrNotFound<T> for Option<T> {
     fn or_not_found(self, resource: &str) -> ApiResult<T> {
         self.ok_or_else(|| ApiError::not_found(resource))
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[sqlx::test(migrations = false)]
+    async fn terminated_connection_is_service_unavailable(pool: sqlx::PgPool) {
+        let statement = sqlx::query("SELECT pg_terminate_backend(pg_backend_pid()), pg_sleep(5)");
+        let error = statement.execute(&pool).await.unwrap_err();
+
+        let response = ApiError::from(error).into_response();
+
+        assert_eq!(response.status(), StatusCode::SERVICE_UNAVAILABLE);
     }
 }
