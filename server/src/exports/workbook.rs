@@ -11,6 +11,8 @@ use crate::infra::blocking::BlockingPool;
 use crate::money::{Currency, Money, Quantity};
 
 const COLUMN_WIDTH: f64 = 20.0;
+/// Excel has no earlier dates, so one is written as text.
+const MIN_EXCEL_YEAR: i16 = 1900;
 
 static COMPRESSION_POOL: BlockingPool = BlockingPool::new(1);
 
@@ -100,6 +102,9 @@ impl WorkbookWriter {
                     amount.as_f64(),
                     &self.amount_format,
                 ),
+                Cell::Date(date) if date.to_jiff().year() < MIN_EXCEL_YEAR => {
+                    sheet.write_string(row, column, date.to_jiff().to_string())
+                }
                 Cell::Date(date) => sheet.write_datetime_with_format(
                     row,
                     column,

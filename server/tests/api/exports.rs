@@ -121,6 +121,15 @@ async fn report_export_holds_the_period_revenue(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn report_export_writes_date_before_1900_as_text(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+
+    let rows = export_rows(&owner, "report?from=1900-01-01&to=1900-01-31").await;
+
+    assert_eq!(rows[2][0], Data::String("1899-12-01".into()));
+}
+
+#[sqlx::test]
 async fn archive_holds_each_saudi_xml_document(pool: PgPool) {
     let owner = create_test_workshop(pool).await.owner;
     let invoice = create_test_invoice(&owner).await;
