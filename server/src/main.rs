@@ -15,6 +15,7 @@ async fn main() -> anyhow::Result<()> {
     let log_filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "info".into());
     tracing_subscriber::fmt()
         .json()
+        .with_span_list(false)
         .with_env_filter(log_filter)
         .init();
 
