@@ -13,6 +13,7 @@ import {
 import { TaxFields } from './TaxFields';
 import { buildTaxSchema, toTaxValues } from './taxForm';
 import { useWorkshopUpdate } from './useWorkshopUpdate';
+import { WorkshopLoader } from './WorkshopLoader';
 
 function TaxSettingsForm({ presets }: { presets: CountryPreset[] }): ReactElement {
   const { t } = useTranslation();
@@ -40,9 +41,12 @@ function TaxSettingsForm({ presets }: { presets: CountryPreset[] }): ReactElemen
 export function TaxSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const countries = useListCountriesQuery();
+  const title = t('settings.links.TaxSettings');
   return (
-    <QueryScreen title={t('settings.links.TaxSettings')} query={countries}>
-      {({ items }) => <TaxSettingsForm presets={items} />}
-    </QueryScreen>
+    <WorkshopLoader title={title}>
+      <QueryScreen title={title} query={countries}>
+        {({ items }) => <TaxSettingsForm presets={items} />}
+      </QueryScreen>
+    </WorkshopLoader>
   );
 }

@@ -23,10 +23,11 @@ import { LogoCard } from './LogoCard';
 import { SAUDI_ARABIA } from './regions';
 import { useSaveLogo } from './useSaveLogo';
 import { useWorkshopUpdate } from './useWorkshopUpdate';
+import { WorkshopLoader } from './WorkshopLoader';
 
 const ODOMETER_UNITS = ['km', 'mi'] as const;
 
-export function WorkshopSettingsScreen(): ReactElement {
+function WorkshopSettingsForm(): ReactElement {
   const { t } = useTranslation();
   const workshop = useWorkshop();
   const { resolveUrl } = useServerFiles();
@@ -102,5 +103,14 @@ export function WorkshopSettingsScreen(): ReactElement {
       <CloseWorkshopSheet {...closure.sheetProps} />
       <DiscardGuard isDirty={hasUnsavedChanges} />
     </Screen>
+  );
+}
+
+export function WorkshopSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <WorkshopLoader title={t('settings.links.WorkshopSettings')}>
+      <WorkshopSettingsForm />
+    </WorkshopLoader>
   );
 }
