@@ -17,6 +17,7 @@ export interface Bar {
 interface BarChartProps {
   bars: Bar[];
   selectedKey?: string;
+  /** Unused with more than seven bars, which are too narrow to tap. */
   onPressBar?: (key: string) => void;
   height?: number;
 }
@@ -36,7 +37,8 @@ export function BarChart({
   const minValue = Math.min(0, ...bars.map(bar => bar.value));
   const scale = height / (maxValue - minValue || 1);
   const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
-  const columnStyle = [styles.column, { height }, labelInterval > 1 && styles.denseColumn];
+  const isDense = labelInterval > 1;
+  const columnStyle = [styles.column, { height }, isDense && styles.denseColumn];
 
   const renderBar = ({ key, value, accessibilityLabel }: Bar): ReactElement => {
     const isHighlighted = selectedKey === undefined || key === selectedKey;
@@ -54,7 +56,7 @@ export function BarChart({
         ]}
       />
     );
-    return onPressBar ? (
+    return onPressBar && !isDense ? (
       <PressableScale
         key={key}
         accessibilityLabel={accessibilityLabel}
@@ -73,7 +75,7 @@ export function BarChart({
   };
 
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, !isDense && styles.widened]}>
       <View style={styles.row}>{bars.map(renderBar)}</View>
       <View aria-hidden style={styles.row}>
         {bars.map(
@@ -83,7 +85,7 @@ export function BarChart({
                 key={bar.key}
                 variant="micro"
                 tone="secondary"
-                isCentered={labelInterval === 1}
+                isCentered={!isDense}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.2}
                 style={{ flex: Math.min(labelInterval, bars.length - index) }}
@@ -99,6 +101,8 @@ export function BarChart({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: { gap: spacing.xs },
+  // Fits seven touch targets in a card on a 360-point screen.
+  widened: { marginHorizontal: -5 },
   row: { flexDirection: 'row' },
   column: {
     flex: 1,

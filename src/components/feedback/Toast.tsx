@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,10 +50,18 @@ export function showToast(
 
 /** Mount once, after the navigator, inside the gesture and safe area providers. */
 export function ToastHost(): ReactElement {
-  return <NotifierRoot />;
+  const styles = useStyles();
+  // The library keeps a dismissed toast mounted off screen, where a screen reader would find it.
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <View aria-hidden={!isShown} style={styles.host}>
+      <NotifierRoot onShown={() => setIsShown(true)} onHidden={() => setIsShown(false)} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { sizes } from '../../constants';
 import { useDeviceServices, type HapticFeedback } from '../../device';
 
 export interface PressableScaleProps extends Omit<
@@ -39,6 +40,7 @@ export function PressableScale({
         onPress();
       }}
       style={({ pressed }) => [
+        styles.target,
         style,
         pressed && styles.dimmed,
         pressed && !isMotionReduced && styles.scaled,
@@ -49,6 +51,7 @@ export function PressableScale({
 }
 
 const styles = StyleSheet.create({
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   dimmed: { opacity: 0.8 },
   scaled: { transform: [{ scale: 0.98 }] },
 });

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -42,6 +42,16 @@ export function RootModal({
   });
   if (!isMounted) return null;
 
+  // Screen readers skip the backdrop: every modal has a Close button.
+  const backdrop = (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onClose}
+      style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+    />
+  );
+
   return (
     <Modal
       isVisible={isPresented}
@@ -51,11 +61,10 @@ export function RootModal({
       animationOutTiming={EXIT_DURATION_MS}
       backdropTransitionInTiming={ENTER_DURATION_MS}
       backdropTransitionOutTiming={EXIT_DURATION_MS}
-      backdropColor={colors.backdrop}
+      customBackdrop={backdrop}
       backdropOpacity={0.55}
       deviceHeight={height + SYSTEM_BARS_HEIGHT}
       statusBarTranslucent
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={() => setIsOnScreen(true)}
       onModalHide={() => {
@@ -71,5 +80,6 @@ export function RootModal({
 
 const styles = StyleSheet.create({
   modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1 },
   closing: { pointerEvents: 'none' },
 });
