@@ -1,9 +1,12 @@
 import path from 'node:path';
 import { expect, test, type Page, type Request } from '@playwright/test';
 import { PROJECT_ROOT } from '../../../dev/scripts/environment';
+import { recordCapturedRoute } from './capturedRoutes';
+import { findInaccessibleControls, findOverflowingElements } from './pageChecks';
 
 /** Long enough for a sheet to open, and for a debounced request to start. */
 const SETTLE_DELAY_MS = 450;
+const MIN_TARGET_SIZE = 44;
 
 const pendingRequests = new WeakMap<Page, Set<Request>>();
 
@@ -26,21 +29,6 @@ async function waitUntilIdle(page: Page) {
   await page.evaluate(() => document.fonts.ready);
 }
 
-/** Runs in the page. Returns the texts and controls that cross a side of the window. */
-function findOverflowingElements() {
-  const isInHorizontalScroller = (element: Element | null): boolean =>
-    element !== null &&
-    (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) ||
-      isInHorizontalScroller(element.parentElement));
-  return [...document.querySelectorAll('body [dir="auto"], input, textarea, [role="button"]')]
-    .filter(element => {
-      const { left, right, width } = element.getBoundingClientRect();
-      const isOutside = left < -1 || right > window.innerWidth + 1;
-      return width > 0 && isOutside && !isInHorizontalScroller(element.parentElement);
-    })
-    .map(element => element.textContent || element.getAttribute('aria-label'));
-}
-
 /**
  * Saves the page as `build/screenshots/<project>/<name>.png` once its requests have finished.
  * Pass `isLoading` to capture a state in which a request is held back.
@@ -52,6 +40,9 @@ export async function capture(page: Page, name: string, { isLoading = false } = 
     style: '#device-output { display: none }',
   });
   expect.soft(await page.evaluate(findOverflowingElements), `overflow in ${name}`).toEqual([]);
+  const inaccessibleControls = await page.evaluate(findInaccessibleControls, MIN_TARGET_SIZE);
+  expect.soft(inaccessibleControls, `inaccessible controls in ${name}`).toEqual([]);
   const text = await page.locator('body').innerText();
   expect.soft(text, `unfilled value in ${name}`).not.toMatch(/\{\{|undefined|NaN|Invalid date/);
+  await recordCapturedRoute(page, name);
 }

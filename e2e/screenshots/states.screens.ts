@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { capture, expect, getButton, getVisibleText, openScreen, test } from './support';
+
+const ORDERS_URL = /\/work-orders(\?|\/|$)/;
+
+test('loading', async ({ openApp, workshop }) => {
+  const page = await openApp(workshop.owner, {
+    prepare: newPage => newPage.route(ORDERS_URL, () => {}),
+  });
+  await openScreen(page, 'WorkOrders');
+  await capture(page, 'list-loading', { isLoading: true });
+
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: randomUUID() });
+  await capture(page, 'detail-loading', { isLoading: true });
+});
+
+test('error with Retry', async ({ openApp, workshop, t }) => {
+  const page = await openApp(workshop.owner, {
+    prepare: newPage => newPage.route(ORDERS_URL, route => route.abort()),
+  });
+  await openScreen(page, 'WorkOrders');
+  await expect(getButton(page, t('common.actions.retry'))).toBeVisible();
+  await capture(page, 'list-error');
+});
+
+test('a record that no longer exists', async ({ openApp, workshop }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: randomUUID() });
+  await capture(page, 'detail-not-found');
+});
+
+test('no search results', async ({ openApp, getSeededUser, t }) => {
+  const page = await openApp(await getSeededUser('owner'));
+  await openScreen(page, 'WorkOrders');
+  await page.getByRole('searchbox').filter({ visible: true }).fill('Lamborghini');
+  await expect(getVisibleText(page, t('common.states.noResultsTitle'))).toBeVisible();
+  await capture(page, 'list-no-results');
+});
