@@ -91,6 +91,11 @@ module.exports = {
       env: { node: true, es2022: true },
     },
     {
+      files: ['bench/**'],
+      env: { node: true, es2022: true },
+      globals: { AbortSignal: 'readonly', performance: 'readonly', Response: 'readonly' },
+    },
+    {
       files: ['e2e/**'],
       env: { browser: true, node: true },
       // A Playwright fixture receives a callback named `use` and may destructure nothing.

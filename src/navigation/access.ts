@@ -16,5 +16,5 @@ export function listAccessibleScreens(isSignedIn: boolean, roles: readonly Role[
 
 /** Each area's registry checks its components' params, so the navigators need not. */
 export function getScreenComponent(name: ScreenName): ComponentType {
-  return screens[name]?.component as ComponentType;
+  return screens[name].component as ComponentType;
 }

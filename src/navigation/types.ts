@@ -12,7 +12,7 @@ export type ScreenName = keyof AreaParamList;
 export type ScreenAccess = 'signedOut' | 'signedIn' | readonly Role[];
 
 export type ScreenRegistry<ParamList extends ParamListBase> = {
-  [Name in keyof ParamList]?: {
+  [Name in keyof ParamList]: {
     component: ComponentType<{ route: { params: ParamList[Name] } }>;
     access: ScreenAccess;
   };

@@ -12,6 +12,7 @@ import {
 import { QueryView } from '../../components/data';
 import { useFormatters } from '../../hooks';
 import { useGetReportQuery, type Period } from '../../services/api/generated';
+import { useShareExport } from '../DataTransfer/useShareExport';
 import { CustomPeriodSheet } from './CustomPeriodSheet';
 import { PerformanceSection } from './PerformanceSection';
 import { formatPeriod, PERIOD_PRESETS, type PeriodPreset } from './periods';
@@ -39,6 +40,7 @@ export function ReportsScreen(): ReactElement {
   const isPreset = typeof selection === 'string';
   const period = isPreset ? PERIOD_PRESETS[selection](formatters.getToday()) : selection;
   const query = useGetReportQuery(period);
+  const { shareExport, pendingName } = useShareExport();
 
   return (
     <Screen
@@ -49,6 +51,12 @@ export function ReportsScreen(): ReactElement {
           icon: 'calendar-outline',
           label: t('reports.customRange.title'),
           onPress: customSheet.open,
+        },
+        {
+          icon: 'share-outline',
+          label: t('dataTransfer.export.action'),
+          isDisabled: pendingName !== null,
+          onPress: () => shareExport('report', period),
         },
       ]}
       toolbar={
