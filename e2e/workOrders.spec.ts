@@ -52,6 +52,17 @@ test('finds a closed order by its plate in the other script', async ({ workshop,
   await expect(getOrderCards(page)).toHaveText([/Kia Rio/]);
 });
 
+test('drops the stage counts during a search', async ({ workshop, openApp }) => {
+  await checkInVehicle(workshop.owner);
+  const page = await openApp(workshop.owner);
+  await openTab(page, 'Cars');
+  await expect(page.getByRole('tab', { name: 'All 1' })).toBeVisible();
+
+  await page.getByPlaceholder('Plate, name, phone').fill('Lamborghini');
+
+  await expect(page.getByRole('tab', { name: 'All', exact: true })).toBeVisible();
+});
+
 test('badges a late car that waits for parts', async ({ workshop, openApp }) => {
   const promisedAt = new Date(Date.now() - 3 * 3600_000).toISOString();
   const order = await createOrderInProgress(workshop.owner, { promised_at: promisedAt });

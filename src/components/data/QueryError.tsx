@@ -14,9 +14,16 @@ export function QueryError({ error, onRetry, isCompact }: QueryErrorProps): Reac
   const { t } = useTranslation();
   const translateError = useTranslateError();
   const retry = (): void => void onRetry();
+  const { code } = toApiError(error);
 
-  if (toApiError(error).code !== 'connection_failed') {
-    return <ErrorState message={translateError(error)} onRetry={retry} isCompact={isCompact} />;
+  if (code !== 'connection_failed') {
+    return (
+      <ErrorState
+        message={translateError(error)}
+        onRetry={code === 'not_found' ? undefined : retry}
+        isCompact={isCompact}
+      />
+    );
   }
   return (
     <EmptyState

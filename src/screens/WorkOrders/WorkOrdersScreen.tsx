@@ -31,7 +31,9 @@ export function WorkOrdersScreen({ route }: RouteProps<'WorkOrders'>): ReactElem
   );
 
   const viewCount = filter === view ? (orders.firstPage?.total_count ?? undefined) : undefined;
-  const options = buildFilterOptions(counts.currentData, { value: view, count: viewCount });
+  // The stage counts ignore the search text, so they would disagree with its results.
+  const stageCounts = search.q ? undefined : counts.currentData;
+  const options = buildFilterOptions(stageCounts, { value: view, count: viewCount });
   const checkInAction: Action | undefined =
     canOpen('CheckIn') && !isHistory
       ? { icon: 'add', label: t('checkIn.start'), onPress: () => navigation.navigate('CheckIn') }

@@ -97,7 +97,9 @@ export function LineFields({ index, onDone, onRemove }: LineFieldsProps): ReactE
           hint={isSaudi && !hasArabicText(line) ? t('estimates.lines.arabicHint') : undefined}
         />
       )}
-      <FormSwitchRow form={form} name={`${path}.taxable`} title={t('estimates.lines.taxable')} />
+      {Number(workshop.tax_rate) > 0 && (
+        <FormSwitchRow form={form} name={`${path}.taxable`} title={t('estimates.lines.taxable')} />
+      )}
       <Row>
         <Button
           flex
