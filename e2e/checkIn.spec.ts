@@ -6,6 +6,7 @@ import {
   getVisibleText,
   openScreen,
   setOnline,
+  startCountingTaps,
   test,
   type TestUser,
 } from './support';
@@ -65,9 +66,7 @@ test('a check-in with photos and a dent raises the "Checked in" tile by one', as
 test('checking in a returning car takes at most 6 taps', async ({ workshop, openApp }) => {
   await createReturningVehicle(workshop.owner);
   const page = await openApp(await workshop.addMember('reception'));
-  let tapCount = 0;
-  await page.exposeFunction('countTap', () => (tapCount += 1));
-  await page.evaluate("document.addEventListener('pointerdown', () => countTap(), true)");
+  const getTapCount = await startCountingTaps(page);
 
   await getButton(page, 'Check in a car').first().click();
   await page.getByRole('searchbox').click();
@@ -83,7 +82,7 @@ test('checking in a returning car takes at most 6 taps', async ({ workshop, open
     odometer: 91000,
     complaint: 'Oil change',
   });
-  expect(tapCount).toBeLessThanOrEqual(6);
+  expect(await getTapCount()).toBeLessThanOrEqual(6);
 });
 
 test('adds a second car to a customer during check-in', async ({ workshop, openApp }) => {

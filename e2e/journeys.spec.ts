@@ -15,10 +15,9 @@ import {
 } from './support';
 import { signUp } from './support/accounts';
 import { SAUDI_TAX_PROFILE } from './support/api';
-import { createVehicle } from './support/checkIn';
+import { createVehicle, registerVehicle } from './support/checkIn';
 import { drawSignature, getEstimateTotal } from './support/estimates';
 import {
-  enterNewCustomer,
   getButtonByPrefix,
   handOverVehicle,
   issueInvoice,
@@ -81,7 +80,7 @@ test('a car goes from sign-up to handover, each step taken by its own role', asy
 
   await test.step('reception checks the car in', async () => {
     await getButton(reception, 'Check in a car').click();
-    await enterNewCustomer(reception, english);
+    await registerVehicle(reception, english);
     await finishCheckIn(reception, 1);
   });
 
@@ -179,7 +178,7 @@ async function openGarageAndCheckIn(page: Page, t: TFunction, country: 'GB' | 'K
   await submitNewWorkshop(page, t, country);
   await getButton(page, t('onboarding.created.open')).click();
   await getButtonByPrefix(page, t('home.gettingStarted.checkIn')).click();
-  await enterNewCustomer(page, t);
+  await registerVehicle(page, t);
   await finishCheckIn(page, 0, t);
 }
 

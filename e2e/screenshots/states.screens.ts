@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { capture, expect, getButton, getVisibleText, openScreen, test } from './support';
 
 const ORDERS_URL = /\/work-orders(\?|\/|$)/;
+const TIMEOUT_RESPONSE = { status: 408, json: { code: 'request_timeout' } };
 
 test('loading', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner, {
@@ -16,7 +17,7 @@ test('loading', async ({ openApp, workshop }) => {
 
 test('error with Retry', async ({ openApp, workshop, t }) => {
   const page = await openApp(workshop.owner, {
-    prepare: newPage => newPage.route(ORDERS_URL, route => route.abort()),
+    prepare: newPage => newPage.route(ORDERS_URL, route => route.fulfill(TIMEOUT_RESPONSE)),
   });
   await openScreen(page, 'WorkOrders');
   await expect(getButton(page, t('common.actions.retry'))).toBeVisible();

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { i18n } from '../../src/i18n';
 import type { TestUser } from './api';
 import { getButton, getField, pickPhotos } from './app';
 
@@ -26,13 +28,13 @@ export async function checkInVehicle(user: TestUser, fields: Record<string, unkn
 }
 
 /** Completes the first step of an open check-in with Maha Saleh and her Kia Sportage. */
-export async function registerVehicle(page: Page) {
-  await getButton(page, 'New customer').click();
-  await getField(page, 'Name').fill('Maha Saleh');
-  await getField(page, 'Plate').fill('907 KLA');
-  await getField(page, 'Make').fill('Kia');
-  await getField(page, 'Model').fill('Sportage');
-  await getButton(page, 'Next').click();
+export async function registerVehicle(page: Page, t: TFunction = i18n.getFixedT('en')) {
+  await getButton(page, t('customers.newTitle')).click();
+  await getField(page, t('common.labels.name')).fill('Maha Saleh');
+  await getField(page, t('customers.vehicle.plate')).fill('907 KLA');
+  await getField(page, t('customers.vehicle.make')).fill('Kia');
+  await getField(page, t('customers.vehicle.model')).fill('Sportage');
+  await getButton(page, t('common.actions.next')).click();
 }
 
 /** Completes the second step of a check-in. */

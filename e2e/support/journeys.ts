@@ -18,16 +18,6 @@ export async function submitNewWorkshop(page: Page, t: TFunction, country: 'SA' 
   await getButton(page, t('onboarding.create.submit')).click();
 }
 
-/** Goes from an open check-in to its Details step, with Maha Saleh and her Kia Sportage. */
-export async function enterNewCustomer(page: Page, t: TFunction) {
-  await getButton(page, t('customers.newTitle')).click();
-  await getField(page, t('common.labels.name')).fill('Maha Saleh');
-  await getField(page, t('customers.vehicle.plate')).fill('907 KLA');
-  await getField(page, t('customers.vehicle.make')).fill('Kia');
-  await getField(page, t('customers.vehicle.model')).fill('Sportage');
-  await getButton(page, t('common.actions.next')).click();
-}
-
 export async function startAndCompleteTask(page: Page, t: TFunction) {
   await getButton(page, t('workOrders.steps.startTask')).click();
   await getButton(page, t('workOrders.steps.completeTask')).click();
