@@ -69,3 +69,14 @@ test('a request that gets no answer times out with Retry', async ({
 
   await expect(getVisibleText(page, 'Faisal Al Harbi')).toBeVisible();
 });
+
+test('a tap on the backdrop closes a sheet', async ({ workshop, openApp }) => {
+  const page = await openApp(workshop.owner);
+  await getButton(page, /^Switch role/).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await expect(async () => {
+    await page.mouse.click(195, 20);
+    await expect(page.getByRole('dialog')).toBeHidden({ timeout: 2000 });
+  }).toPass({ timeout: 15_000 });
+});
