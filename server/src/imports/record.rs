@@ -12,7 +12,8 @@ use crate::http::validation::{MAX_NAME_LENGTH, Validation, validate_line};
 use crate::text::{convert_digits_to_ascii, normalize_search_text};
 
 /// What people write in a cell that has no value, in lower case.
-const BLANK_MARKERS: [&str; 7] = ["-", "–", "—", "n/a", "#n/a", "null", "لا يوجد"];
+const BLANK_MARKERS: [&str; 6] = ["-", "–", "—", "n/a", "null", "لا يوجد"];
+const FORMULA_ERRORS: [&str; 5] = ["#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!"];
 
 pub type RowResult<T> = Result<T, RowError>;
 
@@ -76,8 +77,19 @@ impl<'a> Record<'a> {
         let Some(cell) = self.find_cell(field) else {
             return Ok(None);
         };
-        self.check_validation(field, validate_line(&cell.text))?;
-        Ok(Some(cell.text.to_string()))
+        if FORMULA_ERRORS.contains(&&*cell.text) {
+            return Err(self.build_error(field, RowErrorCode::InvalidValue));
+        }
+        // A stray quotation mark makes the following rows part of the cell.
+        if cell.text.contains('\n') && cell.text.contains([',', ';', '\t', '|']) {
+            return Err(self.build_error(field, RowErrorCode::InvalidCharacters));
+        }
+        let text = cell
+            .text
+            .replace("\r\n", " ")
+            .replace(char::is_whitespace, " ");
+        self.check_validation(field, validate_line(&text))?;
+        Ok(Some(text))
     }
 
     pub fn require_value<T>(&self, field: ImportField, value: Option<T>) -> RowResult<T> {

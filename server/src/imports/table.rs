@@ -45,7 +45,8 @@ impl Table {
             return Err(reject_row_count());
         }
         rows.retain(|row| {
-            !is_total_row(row)
+            has_letter_or_digit(row)
+                && !is_total_row(row)
                 && !header
                     .as_ref()
                     .is_some_and(|header| has_same_text(header, row))
@@ -195,6 +196,13 @@ fn is_total_row(row: &Row) -> bool {
         .skip(1);
     first_cell.is_some_and(|cell| TOTAL_LABELS.contains(&&*normalize_search_text(&cell.text)))
         && other_cells.all(|cell| !cell.text.contains(char::is_alphabetic))
+}
+
+/// A row without one is a rule, such as `-----`.
+fn has_letter_or_digit(row: &Row) -> bool {
+    row.cells
+        .iter()
+        .any(|cell| cell.text.contains(char::is_alphanumeric))
 }
 
 fn has_same_text(left: &Row, right: &Row) -> bool {

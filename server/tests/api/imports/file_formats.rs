@@ -114,3 +114,39 @@ async fn refuses_workbook_whose_shared_text_expands_past_the_limit(pool: PgPool)
 
     response.expect_error(413, "file_expands_too_much");
 }
+
+#[sqlx::test]
+async fn ignores_row_of_dashes(pool: PgPool) {
+    assert_reads_sample_part(
+        pool,
+        "SKU,Name,Qty,Price\n---,---,---,---\nA1,زيت,4.5,1234.5",
+    )
+    .await;
+}
+
+#[sqlx::test]
+async fn reads_line_break_in_a_cell_as_a_space(pool: PgPool) {
+    let result = preview_parts(pool, "SKU,Name\nA1,\"Oil\nfilter\"")
+        .await
+        .expect_ok();
+
+    assert_eq!(result["examples"][0]["title"], "Oil filter");
+}
+
+#[sqlx::test]
+async fn reports_stray_quotation_mark_that_swallows_rows(pool: PgPool) {
+    let result = preview_parts(pool, "SKU,Name\nA1,\"Oil\nA2,Filter")
+        .await
+        .expect_ok();
+
+    assert_eq!(result["row_errors"][0]["code"], "invalid_characters");
+}
+
+#[sqlx::test]
+async fn reports_formula_error_instead_of_a_zero_price(pool: PgPool) {
+    let result = preview_parts(pool, "SKU,Name,Price\nA1,Oil,#N/A")
+        .await
+        .expect_ok();
+
+    assert_eq!(result["row_errors"][0]["code"], "invalid_number");
+}

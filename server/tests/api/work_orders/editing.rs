@@ -18,10 +18,10 @@ async fn update_keeps_omitted_promised_time_and_clears_null(pool: PgPool) {
     )
     .await;
 
-    let kept = update_order(&owner, &order, json!({ "priority": 2 })).await;
+    let unchanged = update_order(&owner, &order, json!({ "priority": 2 })).await;
     let cleared = update_order(&owner, &order, json!({ "promised_at": null })).await;
 
-    assert_eq!(kept["promised_at"], "2027-01-10T14:00:00Z");
+    assert_eq!(unchanged["promised_at"], "2027-01-10T14:00:00Z");
     assert_eq!(cleared["promised_at"], Value::Null);
 }
 
