@@ -95,6 +95,7 @@ module.exports = {
       env: { node: true, es2022: true },
       globals: { AbortSignal: 'readonly', performance: 'readonly', Response: 'readonly' },
     },
+    { files: ['bench/app.js'], env: { browser: true } },
     {
       files: ['e2e/**'],
       env: { browser: true, node: true },

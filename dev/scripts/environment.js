@@ -1,10 +1,12 @@
 const { execFileSync } = require('node:child_process');
+const { existsSync } = require('node:fs');
 const net = require('node:net');
 const path = require('node:path');
 const { setTimeout } = require('node:timers/promises');
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/miftah_dev';
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 // Each browser test worker adds its index to the e2eServer port.
 const BASE_PORTS = {
@@ -15,6 +17,7 @@ const BASE_PORTS = {
   screenshotServer: 8084,
   screenshotPreview: 8085,
   benchServer: 8086,
+  benchPreview: 8089,
   e2eServer: 18080,
 };
 
@@ -66,9 +69,17 @@ async function waitForServer(serverUrl, signal) {
   }
 }
 
+/** Returns CHROMIUM_PATH or the Chromium on PATH. Without either, Playwright uses its own. */
+function findChromium() {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap(name => directories.map(dir => path.join(dir, name)));
+  return process.env.CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
+}
+
 module.exports = {
   PROJECT_ROOT,
   buildServer,
+  findChromium,
   getBinaryPath,
   getDatabaseUrl,
   getPort,

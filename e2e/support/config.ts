@@ -1,16 +1,6 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
-import { PROJECT_ROOT, getPort } from '../../dev/scripts/environment';
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** Returns CHROMIUM_PATH or the Chromium on PATH. Without either, Playwright uses its own. */
-function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = CHROMIUM_NAMES.flatMap(name => directories.map(dir => path.join(dir, name)));
-  return process.env.CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
-}
+import { PROJECT_ROOT, findChromium, getPort } from '../../dev/scripts/environment';
 
 /** Returns what the tests and the screenshots share: a built preview, and a phone-sized Chromium. */
 export function createBaseConfig(suite: 'e2e' | 'screenshot'): PlaywrightTestConfig {
