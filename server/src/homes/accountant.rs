@@ -1,7 +1,7 @@
 use jiff_sqlx::Date;
 use rust_decimal::Decimal;
 use serde::Serialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 
 use super::money::{MoneyFigures, OpenBalance, load_money_figures, sum_bills, sum_payments};
@@ -49,9 +49,16 @@ pub struct DailyAmount {
 }
 
 pub async fn build_accountant_home(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
 ) -> ApiResult<AccountantHome> {
+    let (money, recent_collections, order_views, ready_to_invoice_amount) = tokio::try_join!(
+        async { load_money_figures(&mut *pool.acquire().await?, scope).await },
+        async { load_recent_collections(&mut *pool.acquire().await?, scope).await },
+        async { count_views(&mut *pool.acquire().await?, scope).await },
+        async { sum_ready_to_invoice(&mut *pool.acquire().await?, scope).await },
+    )?;
+    let connection = &mut pool.acquire().await?;
     let today = scope.get_today();
     let mut collected_by_method = Vec::new();
     for method in [
@@ -64,11 +71,11 @@ pub async fn build_accountant_home(
     }
     Ok(AccountantHome {
         today,
-        money: load_money_figures(connection, scope).await?,
+        money,
         collected_by_method,
-        recent_collections: load_recent_collections(connection, scope).await?,
-        order_views: count_views(connection, scope).await?,
-        ready_to_invoice_amount: sum_ready_to_invoice(connection, scope).await?,
+        recent_collections,
+        order_views,
+        ready_to_invoice_amount,
         unpaid_bills: sum_bills(connection, scope, SupplierBillStatus::Unpaid).await?,
         payroll: summarize_payroll(connection, scope, &PayrollFilter::default()).await?,
     })

@@ -1,6 +1,6 @@
 use jiff_sqlx::Date;
 use serde::Serialize;
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use utoipa::ToSchema;
 
 use super::money::{MoneyFigures, load_money_figures};
@@ -34,10 +34,7 @@ pub struct GettingStarted {
     pub has_customers: bool,
 }
 
-pub async fn build_owner_home(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-) -> ApiResult<OwnerHome> {
+pub async fn build_owner_home(pool: &PgPool, scope: &WorkshopScope) -> ApiResult<OwnerHome> {
     let short = PartRequestFilter {
         short: true,
         ..Default::default()
@@ -45,10 +42,15 @@ pub async fn build_owner_home(
     let pending = MembershipFilter {
         status: Some(MembershipStatus::Pending),
     };
+    let (money, orders) = tokio::try_join!(
+        async { load_money_figures(&mut *pool.acquire().await?, scope).await },
+        async { load_order_figures(&mut *pool.acquire().await?, scope).await },
+    )?;
+    let connection = &mut pool.acquire().await?;
     Ok(OwnerHome {
         today: scope.get_today(),
-        money: load_money_figures(connection, scope).await?,
-        orders: load_order_figures(connection, scope).await?,
+        money,
+        orders,
         shortage_count: summarize_part_requests(connection, scope, &short).await?,
         join_request_count: summarize_memberships(connection, scope, &pending).await?,
         is_tax_profile_incomplete: is_tax_profile_incomplete(connection, scope).await?,

@@ -1,6 +1,6 @@
 use jiff_sqlx::Date;
 use serde::Serialize;
-use sqlx::PgConnection;
+use sqlx::PgPool;
 use utoipa::ToSchema;
 
 use super::PREVIEW_ROW_COUNT;
@@ -27,7 +27,7 @@ pub struct ReceptionHome {
 }
 
 pub async fn build_reception_home(
-    connection: &mut PgConnection,
+    pool: &PgPool,
     scope: &WorkshopScope,
 ) -> ApiResult<ReceptionHome> {
     let today = scope.get_today();
@@ -42,16 +42,18 @@ pub async fn build_reception_home(
         stage: Some(Stage::Ready),
         ..Default::default()
     };
+    let not_cancelled = build_day_filter(None);
+    let (appointment_count, appointments, ready_orders, orders) = tokio::try_join!(
+        async { summarize_appointments(&mut *pool.acquire().await?, scope, &not_cancelled).await },
+        async { list_appointments(&mut *pool.acquire().await?, scope, &booked, &page).await },
+        async { list_work_orders(&mut *pool.acquire().await?, scope, &ready, &page).await },
+        async { load_order_figures(&mut *pool.acquire().await?, scope).await },
+    )?;
     Ok(ReceptionHome {
         today,
-        appointment_count: summarize_appointments(connection, scope, &build_day_filter(None))
-            .await?,
-        appointments: list_appointments(connection, scope, &booked, &page)
-            .await?
-            .items,
-        ready_orders: list_work_orders(connection, scope, &ready, &page)
-            .await?
-            .items,
-        orders: load_order_figures(connection, scope).await?,
+        appointment_count,
+        appointments: appointments.items,
+        ready_orders: ready_orders.items,
+        orders,
     })
 }
