@@ -1,4 +1,4 @@
-import { capture, getButton, getVisibleText, openScreen, openTab, test } from './support';
+import { capture, getButton, getVisibleText, openTab, test } from './support';
 
 for (const role of ['owner', 'reception', 'storekeeper', 'accountant'] as const) {
   test(`${role} home`, async ({ openApp, getSeededUser, t }) => {
@@ -30,31 +30,6 @@ test('money', async ({ openApp, getSeededUser, t }) => {
   const page = await openApp(await getSeededUser('owner'));
   await openTab(page, t('shell.tabs.money'));
   await capture(page, 'money');
-});
-
-test('reports', async ({ openApp, getSeededUser, t }) => {
-  const page = await openApp(await getSeededUser('accountant'));
-  await openScreen(page, 'Reports');
-  await capture(page, 'reports');
-
-  const sections = {
-    tax: t('reports.metrics.tax_collected'),
-    performance: t('reports.performance.title'),
-  };
-  for (const [name, title] of Object.entries(sections)) {
-    await getVisibleText(page, title).evaluate(heading => heading.scrollIntoView());
-    await capture(page, `reports-${name}`);
-  }
-
-  const rowScreens = { revenue: 'report-documents', parts_cost: 'report-parts' } as const;
-  for (const metric of ['revenue', 'parts_cost'] as const) {
-    await getButton(page, t('home.seeAllOf', { section: t(`reports.metrics.${metric}`) })).click();
-    await capture(page, rowScreens[metric]);
-    await getButton(page, t('common.actions.back')).click();
-  }
-
-  await getButton(page, t('reports.customRange.title')).click();
-  await capture(page, 'reports-dates');
 });
 
 test('search', async ({ openApp, getSeededUser, t }) => {

@@ -3,6 +3,7 @@ import { expect, test, type Page, type Request } from '@playwright/test';
 import { PROJECT_ROOT } from '../../../dev/scripts/environment';
 import { recordCapturedRoute } from './capturedRoutes';
 import { findInaccessibleControls, findOverflowingElements } from './pageChecks';
+import { scaleText } from './scaleText';
 
 /** Long enough for a sheet to open, and for a debounced request to start. */
 const SETTLE_DELAY_MS = 450;
@@ -35,8 +36,11 @@ async function waitUntilIdle(page: Page) {
  */
 export async function capture(page: Page, name: string, { isLoading = false } = {}) {
   await (isLoading ? page.waitForTimeout(SETTLE_DELAY_MS) : waitUntilIdle(page));
+  const { name: projectName, metadata } = test.info().project;
+  const isResized = await page.evaluate(scaleText, metadata.fontScale ?? 1);
+  if (isResized) await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({
-    path: path.join(PROJECT_ROOT, 'build/screenshots', test.info().project.name, `${name}.png`),
+    path: path.join(PROJECT_ROOT, 'build/screenshots', projectName, `${name}.png`),
     style: '#device-output { display: none }',
   });
   expect.soft(await page.evaluate(findOverflowingElements), `overflow in ${name}`).toEqual([]);
