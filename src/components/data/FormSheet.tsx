@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useZodForm } from '../../forms';
+import { pickChangedFields, useZodForm } from '../../forms';
 import { useSubmit } from '../../hooks';
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { Sheet, type SheetProps } from '../sheets/Sheet';
 
-interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
+interface FormSheetProps<Values extends FieldValues, Output extends object> extends Pick<
   SheetProps,
   'isVisible' | 'onClose' | 'onClosed' | 'title' | 'subtitle'
 > {
@@ -17,13 +17,18 @@ interface FormSheetProps<Values extends FieldValues, Output> extends Pick<
   submitLabel: string;
   successMessage?: string;
   isDestructive?: boolean;
-  /** Performs the write. The sheet closes when it resolves, and shows the error when it rejects. */
-  onSubmit(values: Output): Promise<unknown>;
+  /** Receives the text of the fields on each change. */
+  isSubmitDisabled?(values: Values): boolean;
+  /**
+   * Performs the write; a PATCH sends `changedValues`. The sheet closes when it resolves, and shows
+   * the error when it rejects.
+   */
+  onSubmit(values: Output, changedValues: Partial<Output>): Promise<unknown>;
   children(form: UseFormReturn<Values, unknown, Output>, submit: () => void): ReactNode;
 }
 
 /** A sheet with a form and one write: validation, saving state, errors and the discard prompt. */
-export function FormSheet<Values extends FieldValues, Output>(
+export function FormSheet<Values extends FieldValues, Output extends object>(
   props: FormSheetProps<Values, Output>,
 ): ReactElement {
   // Each opening mounts a new form, so no value or error is left from the previous one.
@@ -34,12 +39,13 @@ export function FormSheet<Values extends FieldValues, Output>(
   return <FormSheetContent key={opening.count} {...props} />;
 }
 
-function FormSheetContent<Values extends FieldValues, Output>({
+function FormSheetContent<Values extends FieldValues, Output extends object>({
   schema,
   defaultValues,
   submitLabel,
   successMessage,
   isDestructive,
+  isSubmitDisabled,
   onSubmit,
   children,
   ...sheetProps
@@ -47,7 +53,7 @@ function FormSheetContent<Values extends FieldValues, Output>({
   const form = useZodForm(schema, defaultValues);
   const { submit, isSubmitting, errorMessage } = useSubmit(
     async (values: Output) => {
-      await onSubmit(values);
+      await onSubmit(values, pickChangedFields(form, values));
       sheetProps.onClose();
     },
     { form, successMessage, errorDisplay: 'inline' },
@@ -65,6 +71,7 @@ function FormSheetContent<Values extends FieldValues, Output>({
             variant={isDestructive ? 'destructive' : 'primary'}
             label={submitLabel}
             isLoading={isSubmitting}
+            isDisabled={isSubmitDisabled?.(form.watch())}
             onPress={submitForm}
           />
         </>
