@@ -4,6 +4,7 @@ import {
   getField,
   getVisibleText,
   openScreen,
+  openTab,
   setOnline,
   test,
 } from './support';
@@ -113,4 +114,21 @@ test('reopens a done task of a ready order', async ({ workshop, openApp }) => {
   await getButton(page, /^Reopen/).click();
 
   await expect(getVisibleText(page, 'In progress')).toBeVisible();
+});
+
+test('moves a job between the tabs of the job list offline', async ({ workshop, openApp }) => {
+  const technician = await workshop.addMember('technician');
+  await createOrderInProgress(workshop.owner);
+  const page = await openApp(technician);
+  await getButton(page, 'To do, 1').click();
+  await setOnline(page, false);
+
+  await getButton(page, 'Start').click();
+  await expect(getVisibleText(page, 'Nothing is waiting')).toBeVisible();
+  await openTab(page, 'Started');
+  await getButton(page, 'Done').click();
+  await expect(getVisibleText(page, 'Nothing is started')).toBeVisible();
+  await openTab(page, 'Done today');
+
+  await expect(getButton(page, /^Replace brake pads/)).toBeVisible();
 });

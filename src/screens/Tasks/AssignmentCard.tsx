@@ -27,6 +27,7 @@ import {
   TASK_STATUS_APPEARANCES,
   type WithPending,
 } from './taskState';
+import { usePeriodicRender } from './usePeriodicRender';
 
 interface AssignmentCardProps {
   assignment: WithPending<Assignment>;
@@ -42,6 +43,7 @@ export function AssignmentCard({ assignment }: AssignmentCardProps): ReactElemen
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDateTime, formatTime, getToday, toLocalDate } = useFormatters();
+  usePeriodicRender();
   const { promised_at: promisedAt, status } = assignment;
   const vehicleTitle = formatVehicleTitle(assignment.vehicle);
   const isTask = assignment.kind === 'task';

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, PickerSheet, type Disclosure } from '../../components';
 import { QueryError } from '../../components/data';
-import { useListTechniciansQuery, type Technician } from '../../services/api/generated';
+import { useListTechniciansQuery } from '../../services/api/generated';
 
 type TechnicianPickerProps = Disclosure['sheetProps'] & {
   /** The membership id of the current technician. */
   value?: string | null;
   /** Receives null for "Unassigned", which is offered while there is a `value`. */
-  onSelect: (technicianId: string | null, technician?: Technician) => void;
+  onSelect: (technicianId: string | null) => void;
 };
 
 const UNASSIGNED = 'unassigned';
@@ -47,10 +47,7 @@ export function TechnicianPicker({
           <QueryError error={query.error} onRetry={query.refetch} isCompact />
         ) : undefined
       }
-      onSelect={id => {
-        const technician = technicians.find(candidate => candidate.id === id);
-        onSelect(technician?.id ?? null, technician);
-      }}
+      onSelect={id => onSelect(id === UNASSIGNED ? null : id)}
     />
   );
 }
