@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const inspection: Translation<typeof english> = {
   title: 'الفحص',
   listTitle: 'الفحوصات',
-  emptyTitle: 'لا سيارات للفحص',
+  emptyTitle: 'لا توجد سيارات للفحص',
   emptyMessage: 'تظهر السيارة هنا عند استلامها وإسنادها إليك.',
   checkedCount: 'فُحص {{current}} من {{total}}',
   ratingCounts: {
@@ -38,7 +38,7 @@ export const inspection: Translation<typeof english> = {
   refused: 'لم تُحفظ بعض تغييراتك.',
   review: 'مراجعة',
   closedTitle: 'أمر العمل مغلق',
-  closedMessage: 'تجد نتائج الفحص في تبويب الحالة في أمر العمل.',
+  closedMessage: 'تجد نتائج الفحص في تبويب «الفحص» في أمر العمل.',
   notInspected: 'لم تُفحص هذه السيارة.',
   noIssues: 'بلا ملاحظات',
   checklist: {
