@@ -10,6 +10,7 @@ import {
   test,
 } from './support';
 import { checkInVehicle } from './support/checkIn';
+import { createUrgentFinding } from './support/estimates';
 
 function rateItem(page: Page, name: string, rating: string) {
   return page.getByRole('radiogroup', { name }).getByRole('radio', { name: rating }).click();
@@ -51,6 +52,25 @@ test('finishes an inspection with one urgent item and the rest OK', async ({
   await expect
     .poll(async () => (await workshop.owner.get(`/work-orders/${order.id}`)).inspection_items[0])
     .toMatchObject(URGENT_PADS);
+});
+
+test('a note keeps the rating that another phone set meanwhile', async ({ workshop, openApp }) => {
+  const order = await checkInVehicle(workshop.owner);
+  const finding = await createUrgentFinding(workshop.owner, order.id);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'Inspection', { workOrderId: order.id });
+  await getButton(page, '2 mm left').click();
+  await workshop.owner.post(`/work-orders/${order.id}/inspection-items`, {
+    items: [{ id: finding.id, name: finding.name, rating: 'attention' }],
+  });
+  await expect(getVisibleText(page, '1 attention')).toBeVisible();
+
+  await getField(page, 'Note').fill('4 mm left');
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await workshop.owner.get(`/work-orders/${order.id}`)).inspection_items)
+    .toMatchObject([{ rating: 'attention', note: '4 mm left' }]);
 });
 
 test('marks the rest of one section OK', async ({ workshop, openApp }) => {

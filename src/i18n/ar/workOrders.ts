@@ -9,17 +9,17 @@ export const workOrders: Translation<typeof english> = {
   views: {
     delivered_today: 'سُلّمت اليوم',
     late: 'متأخرة',
-    stalled_estimate: 'مرفوضة أو منتهية',
+    stalled_estimate: 'عروض مرفوضة أو منتهية',
     unassigned_tasks: 'مهام بلا فني',
     ready_to_invoice: 'جاهزة للفوترة',
     delivered_without_invoice: 'سُلّمت بلا فاتورة',
   },
   empty: {
-    title: 'لا سيارات في الورشة',
+    title: 'لا توجد سيارات في الورشة',
     message: 'استلم سيارة ليُفتح لها أمر عمل.',
   },
   emptyFilter: {
-    title: 'لا سيارات هنا',
+    title: 'لا توجد سيارات هنا',
     message: 'لا يوجد أمر عمل في هذه القائمة الآن.',
   },
   checkInRefused: 'يحتاج إلى تصحيح',
@@ -28,10 +28,11 @@ export const workOrders: Translation<typeof english> = {
   viewed: 'شوهد {{time}}',
   late: 'متأخرة {{duration}}',
   waitingForParts: 'بانتظار القطع',
+  priorities: { normal: 'عادية', high: 'عالية', urgent: 'عاجلة' },
   priorityBadges: {
     normal: 'أولوية عادية',
     high: 'أولوية عالية',
-    urgent: 'أولوية قصوى',
+    urgent: 'أولوية عاجلة',
   },
   paymentStates: {
     not_invoiced: 'بلا فاتورة',
@@ -45,7 +46,7 @@ export const workOrders: Translation<typeof english> = {
   complaintQuote: '«{{complaint, isolate}}»',
   tabs: {
     work: 'العمل',
-    condition: 'الحالة',
+    condition: 'الفحص',
     money: 'المالية',
     history: 'السجل',
   },
@@ -59,7 +60,7 @@ export const workOrders: Translation<typeof english> = {
     writeEstimate: 'إعداد عرض سعر',
     continueEstimate: 'إكمال عرض السعر',
     newEstimate: 'عرض سعر جديد',
-    addExtraWork: 'إضافة عمل',
+    addExtraWork: 'عمل إضافي',
     quickJob: 'خدمة سريعة',
     recordAnswer: 'تسجيل رد العميل',
     assign: 'إسناد إلى فني',
@@ -81,11 +82,11 @@ export const workOrders: Translation<typeof english> = {
       message: 'رفض العميل كل البنود. أرسل عرض سعر جديدًا أو ألغِ الأمر.',
     },
     expired: {
-      title: 'انتهى عرض السعر',
+      title: 'انتهت صلاحية العرض',
       message: 'لم يرد العميل في الوقت المحدد. أعد إرساله من تبويب المالية أو أعدّ عرضًا جديدًا.',
     },
     withdrawn: {
-      title: 'لا عرض سعر قائم',
+      title: 'لا يوجد عرض سعر قائم',
       message: 'سُحب عرض السعر الأخير أو استُبدل. أرسل عرضًا جديدًا أو ألغِ الأمر.',
     },
   },
@@ -104,11 +105,12 @@ export const workOrders: Translation<typeof english> = {
   notes: {
     title: 'الملاحظات',
     add: 'إضافة ملاحظة',
-    empty: 'لا ملاحظات بعد.',
+    empty: 'لا توجد ملاحظات بعد.',
     hint: 'تظهر للموظفين فقط، ومنهم فنيو هذا الأمر.',
   },
   schedule: {
-    title: 'الجدولة',
+    title: 'خطة العمل',
+    priority: 'الأولوية',
     edit: 'الأولوية وموعد التسليم',
     promisedTime: 'موعد التسليم',
     notPromised: 'بلا موعد تسليم',
@@ -118,10 +120,6 @@ export const workOrders: Translation<typeof english> = {
     noDamage: 'لم تُسجَّل أضرار عند الاستلام.',
     photos: 'صور الاستلام',
     atCheckIn: 'عند الاستلام',
-    odometer: 'العداد',
-    fuel: 'الوقود',
-    vin: 'رقم الهيكل',
-    complaint: 'شكوى العميل',
   },
   cancellation: {
     title: 'إلغاء أمر العمل رقم {{number}}؟',

@@ -37,17 +37,7 @@ export const checkIn = {
     battery: 'Battery',
     tyres: 'Tyres',
   },
-  declined: {
-    title: 'Declined earlier',
-    hint: 'Offer it again',
-    add: 'Add {{description}}',
-    added: 'Added',
-  },
-  plan: 'Plan',
-  promisedTime: 'Promised time',
-  priority: 'Priority',
-  priorities: { normal: 'Normal', high: 'High', urgent: 'Urgent' },
-  technician: 'Technician',
+  declined: { hint: 'Offer it again', added: 'Added' },
   damage: {
     title: 'Damage',
     hint: 'Tap the car to mark',

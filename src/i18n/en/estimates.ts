@@ -198,7 +198,7 @@ export const estimates = {
     emptyTitle: 'No packages yet',
     emptyMessage:
       'Save the labour and parts of a common job, and add them to an estimate in two taps.',
-    askOwner: 'The owner can add packages in Settings.',
+    askOwner: 'The owner can add packages under More.',
   },
   quickJob: {
     title: 'Quick job',

@@ -25,10 +25,11 @@ export const workOrders = {
   viewed: 'Viewed {{time}}',
   late: '{{duration}} late',
   waitingForParts: 'Waiting for parts',
+  priorities: { normal: 'Normal', high: 'High', urgent: 'Urgent' },
   priorityBadges: {
     normal: 'Normal priority',
     high: 'High priority',
-    urgent: 'Top priority',
+    urgent: 'Urgent',
   },
   paymentStates: {
     not_invoiced: 'Not invoiced',
@@ -107,7 +108,8 @@ export const workOrders = {
     hint: "Staff only, including this order's technicians.",
   },
   schedule: {
-    title: 'Schedule',
+    title: 'Plan',
+    priority: 'Priority',
     edit: 'Priority and promised time',
     promisedTime: 'Promised time',
     notPromised: 'No promised time',
@@ -117,10 +119,6 @@ export const workOrders = {
     noDamage: 'No damage was recorded at check-in.',
     photos: 'Check-in photos',
     atCheckIn: 'At check-in',
-    odometer: 'Odometer',
-    fuel: 'Fuel',
-    vin: 'VIN',
-    complaint: 'Complaint',
   },
   cancellation: {
     title: 'Cancel order #{{number}}?',

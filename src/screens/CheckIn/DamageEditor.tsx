@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import {
   AppText,
   Card,
-  DAMAGE_TYPE_TONES,
   IconButton,
   PressableScale,
   Row,
@@ -19,6 +18,7 @@ import {
 import { sizes, spacing } from '../../constants';
 import type { DamageMark, DamageType, VehicleView } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
+import { numberMarks, type NumberedMark } from './damageMarks';
 import { DamageMarkSheet } from './DamageMarkSheet';
 import { DamageTypeButtons } from './DamageTypeButtons';
 import { MAX_DAMAGE_MARK_COUNT } from './draft';
@@ -70,16 +70,14 @@ export function DamageEditor({ marks, onChange }: DamageEditorProps): ReactEleme
       label: joinDetails(t(`common.vehicleViews.${value}`), markCount > 0 && String(markCount)),
     };
   });
-  const shownMarks = marks
-    .map((mark, index) => ({ ...mark, number: index + 1, tone: DAMAGE_TYPE_TONES[mark.type] }))
-    .filter(mark => mark.view === view);
+  const numberedMarks = numberMarks(marks);
 
   return (
     <Card>
       <SegmentedControl options={viewOptions} value={view} onChange={setView} />
       <VehicleOutline
         view={view}
-        marks={shownMarks}
+        marks={numberedMarks.filter(mark => mark.view === view)}
         accessibilityLabel={t('checkIn.damage.outline', { view: t(`common.vehicleViews.${view}`) })}
         testID="damage-outline"
         onPressPosition={addMark}
@@ -87,11 +85,10 @@ export function DamageEditor({ marks, onChange }: DamageEditorProps): ReactEleme
       <DamageTypeButtons value={type} onChange={chooseType} />
       {marks.length > 0 && (
         <Stack gap="none" style={styles.markList}>
-          {marks.map((mark, index) => (
+          {numberedMarks.map((mark, index) => (
             <MarkRow
               key={index}
               mark={mark}
-              number={index + 1}
               onRemove={() => removeMark(index)}
               onEdit={() => {
                 setView(mark.view);
@@ -113,15 +110,14 @@ export function DamageEditor({ marks, onChange }: DamageEditorProps): ReactEleme
 }
 
 interface MarkRowProps {
-  mark: DamageMark;
-  number: number;
+  mark: NumberedMark;
   onEdit: () => void;
   onRemove: () => void;
 }
 
-function MarkRow({ mark, number, onEdit, onRemove }: MarkRowProps): ReactElement {
+function MarkRow({ mark, onEdit, onRemove }: MarkRowProps): ReactElement {
   const { t } = useTranslation();
-  const label = `${number} ${t(`common.damageTypes.${mark.type}`)}`;
+  const { number, label, tone } = mark;
   const description = joinDetails(
     t(`common.vehicleViews.${mark.view}`),
     mark.note?.trim() || t('checkIn.damage.addNote'),
@@ -133,7 +129,7 @@ function MarkRow({ mark, number, onEdit, onRemove }: MarkRowProps): ReactElement
         onPress={onEdit}
         style={styles.markTarget}
       >
-        <StatusChip label={label} tone={DAMAGE_TYPE_TONES[mark.type]} />
+        <StatusChip label={label} tone={tone} />
         <Stack flex>
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {description}

@@ -1,12 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FilterChips, Notice, Section } from '../../components';
-import { FormChoiceField, FormDateTimeField, FormSelectField, FormTextField } from '../../forms';
+import { FormSelectField, FormTextField } from '../../forms';
 import { useFormatters, useWorkshop } from '../../hooks';
 import { useGetVehicleQuery, useListTechniciansQuery } from '../../services/api/generated';
 import { VehicleCard } from '../Customers/VehicleCard';
+import { ScheduleFields } from '../WorkOrders/ScheduleFields';
 import { DeclinedWork } from './DeclinedWork';
 import {
   appendComplaint,
@@ -34,7 +35,7 @@ const COMPLAINT_TOPICS = [
 export function DetailsStep(props: StepProps): ReactElement {
   const { t } = useTranslation();
   const { draft, updateDraft, notice } = props;
-  const { formatOdometer, timeZone, getToday } = useFormatters();
+  const { formatOdometer } = useFormatters();
   const odometerUnit = useWorkshop().odometer_unit;
   const form = useDraftForm(props, 'details', detailsSchema);
   const technicians = useListTechniciansQuery().currentData?.items ?? [];
@@ -119,33 +120,17 @@ export function DetailsStep(props: StepProps): ReactElement {
           onAdd={addComplaint}
         />
       )}
-      <Section title={t('checkIn.plan')} />
-      <FormDateTimeField
-        form={form}
-        name="promised_at"
-        mode="datetime"
-        isOptional
-        timeZone={timeZone}
-        minimumDate={getToday()}
-        label={t('checkIn.promisedTime')}
-      />
-      <FormChoiceField
-        form={form}
-        name="priority"
-        label={t('checkIn.priority')}
-        options={[
-          { value: '0', label: t('checkIn.priorities.normal'), tone: 'blue' },
-          { value: '1', label: t('checkIn.priorities.high'), tone: 'amber', icon: 'flag-outline' },
-          { value: '2', label: t('checkIn.priorities.urgent'), tone: 'red', icon: 'flame-outline' },
-        ]}
-      />
+      <Section title={t('workOrders.schedule.title')} />
+      <FormProvider {...form}>
+        <ScheduleFields />
+      </FormProvider>
       {technicians.length > 1 && (
         <FormSelectField
           form={form}
           name="technician_id"
           isOptional
           icon="construct-outline"
-          label={t('checkIn.technician')}
+          label={t('common.roles.technician')}
           options={technicians.map(technician => ({
             value: technician.id,
             label: technician.display_name,

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText, Field, IconButton, useFieldBoxStyle, useIsRtl } from '../../components';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../constants';
 import { useDeviceServices } from '../../device';
-import { FULL_FUEL_LEVEL } from './draft';
+import { formatFuelLevel, FULL_FUEL_LEVEL } from './fuelLevel';
 
 interface FuelGaugeProps {
   /** In eighths of a tank. */
@@ -14,7 +14,6 @@ interface FuelGaugeProps {
 }
 
 const BAR_LEVELS = Array.from({ length: FULL_FUEL_LEVEL }, (_, index) => index + 1);
-const FRACTION_LABELS = ['1/8', '1/4', '3/8', '1/2', '5/8', '3/4', '7/8'];
 const LOW_FUEL_LEVEL = 2;
 
 /** Eight bars that a tap sets directly, between buttons that step by one. */
@@ -27,8 +26,6 @@ export function FuelGauge({ level, onChange }: FuelGaugeProps): ReactElement {
   const isRtl = useIsRtl();
   const [width, setWidth] = useState(1);
   const fill = { backgroundColor: tones[level <= LOW_FUEL_LEVEL ? 'amber' : 'green'].foreground };
-  const levelText =
-    FRACTION_LABELS[level - 1] ?? t(level === 0 ? 'checkIn.fuel.empty' : 'checkIn.fuel.full');
 
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
@@ -60,7 +57,7 @@ export function FuelGauge({ level, onChange }: FuelGaugeProps): ReactElement {
           </View>
         </GestureDetector>
         <AppText variant="bodyStrong" isCentered aria-live="polite" style={styles.levelText}>
-          {levelText}
+          {formatFuelLevel(level)}
         </AppText>
         <IconButton
           icon="add"

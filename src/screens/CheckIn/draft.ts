@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import type { StoredFile } from '../../device';
-import { choiceSchema, integerSchema, noteSchema, optional, textSchema } from '../../forms';
+import { integerSchema, noteSchema, optional, textSchema } from '../../forms';
 import type { DamageMark, Vehicle, VehicleDetails } from '../../services/api/generated';
 import type { PickedCustomer } from '../Customers/CustomerPicker';
 import {
@@ -11,18 +11,17 @@ import {
   type ContactValues,
   type VehicleValues,
 } from '../Customers/schemas';
+import { scheduleSchema } from '../WorkOrders/ScheduleFields';
+import { FULL_FUEL_LEVEL } from './fuelLevel';
 
 export const MAX_PHOTO_COUNT = 20;
 export const MAX_DAMAGE_MARK_COUNT = 100;
-export const FULL_FUEL_LEVEL = 8;
 const MAX_ODOMETER = 9_999_999;
 
-export const detailsSchema = z.object({
+export const detailsSchema = scheduleSchema.extend({
   odometer: integerSchema({ max: MAX_ODOMETER }),
   fuel_level: z.number(),
   complaint: noteSchema(),
-  promised_at: optional(textSchema()),
-  priority: choiceSchema(['0', '1', '2']).transform(Number),
   technician_id: optional(textSchema()),
 });
 
@@ -90,7 +89,7 @@ export function createDraft(origin: DraftOrigin, generateUuid: () => string): Ch
       fuel_level: FULL_FUEL_LEVEL / 2,
       complaint: appointment?.complaint ?? '',
       promised_at: '',
-      priority: '0',
+      priority: 'normal',
       technician_id: '',
     },
     damageMarks: [],

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, DashedRule, Icon, Row, Stack, StageChip, Summary } from '../../components';
 import { useFormatters } from '../../hooks';
-import { getLocalizedName } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import type { VehicleVisit } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
+import { getLineTitle } from '../Estimates/lines/lineText';
 
 interface VisitCardProps {
   visit: VehicleVisit;
@@ -43,9 +43,7 @@ export function VisitCard({ visit, currentOwnerId }: VisitCardProps): ReactEleme
           <Row key={line.id}>
             <Icon name="checkmark" size={16} tone="green" />
             <Stack flex>
-              <AppText numberOfLines={1}>
-                {getLocalizedName({ name: line.description, name_ar: line.description_ar })}
-              </AppText>
+              <AppText numberOfLines={1}>{getLineTitle(line)}</AppText>
             </Stack>
           </Row>
         ))}

@@ -7,7 +7,6 @@ import { useZodForm } from '../../forms';
 import { useSubmit, useWorkshop } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import type { EstimateOverview, NewEstimateLine } from '../../services/api/generated';
-import { formatVehicleTitle, joinDetails } from '../../utils';
 import { DeliverySheet } from './DeliverySheet';
 import { findOpenEstimate, isSupplementary } from './estimateStatus';
 import { LineEditor } from './lines/LineEditor';
@@ -15,6 +14,7 @@ import { buildLinesSchema, buildLineValues } from './lines/lineForm';
 import { LinesDiscardGuard } from './lines/LinesDiscardGuard';
 import { LiveTotals } from './lines/LiveTotals';
 import { LineSuggestions } from './LineSuggestions';
+import { describeEstimateOrder } from './order/describeEstimate';
 import { OverviewLoader } from './OverviewLoader';
 import { useEstimateDelivery, type DeliveryMethod } from './useEstimateDelivery';
 import { useEstimateDraft } from './useEstimateDraft';
@@ -65,10 +65,7 @@ function EstimateEditor({ workOrderId, estimateId, overview }: EstimateEditorPro
             ? 'estimates.titles.supplementary'
             : 'estimates.titles.estimate',
         )}
-        subtitle={joinDetails(
-          `#${overview.work_order_number}`,
-          formatVehicleTitle(overview.vehicle),
-        )}
+        subtitle={describeEstimateOrder(overview)}
         actions={[
           {
             icon: 'save-outline',

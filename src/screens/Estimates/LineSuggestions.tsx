@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, RATING_APPEARANCES, RowGroup, Section } from '../../components';
-import { useFormatters } from '../../hooks';
+import { RATING_APPEARANCES, RowGroup, Section } from '../../components';
 import { getLocalizedName } from '../../i18n';
 import {
   useListDeclinedLinesQuery,
@@ -11,26 +10,12 @@ import {
 import { joinDetails } from '../../utils';
 import type { AddLines } from './lines/LineEditor';
 import type { LineValues } from './lines/lineForm';
-import { getLineTitle } from './lines/lineText';
+import { DeclinedLineRow, SuggestionRow } from './SuggestionRow';
 
 interface LineSuggestionsProps {
   overview: EstimateOverview;
   lines: LineValues[];
   addLines: AddLines;
-}
-
-function AddButton({ title, onPress }: { title: string; onPress(): void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Button
-      isCompact
-      variant="tinted"
-      icon="add"
-      label={t('common.actions.add')}
-      accessibilityLabel={t('estimates.editor.addSuggestion', { title })}
-      onPress={onPress}
-    />
-  );
 }
 
 /** Returns the findings that neither `lines` nor an answered estimate addresses. */
@@ -45,7 +30,6 @@ function listOpenFindings(overview: EstimateOverview, lines: LineValues[]): Insp
 /** Offers the inspection's findings and the vehicle's declined work as lines. */
 export function LineSuggestions({ overview, lines, addLines }: LineSuggestionsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatDate } = useFormatters();
   const declined = useListDeclinedLinesQuery({ id: overview.vehicle.id });
   const findings = listOpenFindings(overview, lines);
   const descriptions = new Set(lines.map(line => line.description));
@@ -65,17 +49,12 @@ export function LineSuggestions({ overview, lines, addLines }: LineSuggestionsPr
         <Section title={t('estimates.editor.fromInspection')}>
           <RowGroup>
             {findings.map(finding => (
-              <ListRow
+              <SuggestionRow
                 key={finding.id}
                 {...RATING_APPEARANCES[finding.rating]}
                 title={getLocalizedName(finding)}
                 subtitle={joinDetails(t(`common.ratings.${finding.rating}`), finding.note)}
-                action={
-                  <AddButton
-                    title={getLocalizedName(finding)}
-                    onPress={() => addFinding(finding)}
-                  />
-                }
+                onAdd={() => addFinding(finding)}
               />
             ))}
           </RowGroup>
@@ -85,14 +64,7 @@ export function LineSuggestions({ overview, lines, addLines }: LineSuggestionsPr
         <Section title={t('estimates.editor.declinedEarlier')}>
           <RowGroup>
             {declinedLines.map(line => (
-              <ListRow
-                key={line.id}
-                icon="time-outline"
-                tone="amber"
-                title={getLineTitle(line)}
-                subtitle={joinDetails(formatMoney(line.line_total), formatDate(line.declined_at))}
-                action={<AddButton title={getLineTitle(line)} onPress={() => addLines([line])} />}
-              />
+              <DeclinedLineRow key={line.id} line={line} onAdd={() => addLines([line])} />
             ))}
           </RowGroup>
         </Section>

@@ -24,9 +24,10 @@ import {
   type EstimateOverview,
   type QuickJob,
 } from '../../services/api/generated';
-import { formatVehicleTitle, joinDetails, calculateTotals } from '../../utils';
+import { calculateTotals } from '../../utils';
 import { PackagesEmptyState } from './lines/PackagesEmptyState';
 import { usePackageSummary } from './lines/usePackageSummary';
+import { describeEstimateOrder } from './order/describeEstimate';
 import { OverviewLoader } from './OverviewLoader';
 import { TotalsSummary } from './TotalsSummary';
 
@@ -79,7 +80,7 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
   return (
     <Screen
       title={t('estimates.quickJob.title')}
-      subtitle={joinDetails(`#${overview.work_order_number}`, formatVehicleTitle(overview.vehicle))}
+      subtitle={describeEstimateOrder(overview)}
       footer={
         <>
           <TotalsSummary totals={totals} workshop={workshop} taxRate={workshop.tax_rate} />

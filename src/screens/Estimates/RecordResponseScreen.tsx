@@ -17,12 +17,12 @@ import {
   type Estimate,
   type EstimateOverview,
 } from '../../services/api/generated';
-import { formatVehicleTitle, joinDetails } from '../../utils';
 import { DecisionButtons } from './approval/DecisionButtons';
 import { DecisionTotals } from './approval/DecisionTotals';
 import { useLineDecisions } from './approval/useLineDecisions';
 import { findOpenEstimate } from './estimateStatus';
 import { describeLine, getLineTitle } from './lines/lineText';
+import { describeEstimateOrder } from './order/describeEstimate';
 import { OverviewLoader } from './OverviewLoader';
 
 const CHANNELS = ['counter', 'phone', 'message'] as const;
@@ -69,7 +69,7 @@ function ResponseForm({ workOrderId, overview, estimate }: ResponseFormProps): R
   return (
     <Screen
       title={t('estimates.record.title')}
-      subtitle={joinDetails(`#${overview.work_order_number}`, formatVehicleTitle(overview.vehicle))}
+      subtitle={describeEstimateOrder(overview)}
       footer={
         <>
           <DecisionTotals

@@ -1,4 +1,5 @@
 import type { Estimate, EstimateOverview } from '../../services/api/generated';
+import { isOrderOpen } from '../WorkOrders/orderState';
 
 /** True for a draft, and for a sent estimate without an answer, even if its link timed out. */
 export function isOpenEstimate(estimate: Estimate): boolean {
@@ -9,8 +10,8 @@ export function findOpenEstimate(overview: EstimateOverview): Estimate | undefin
   return overview.items.find(isOpenEstimate);
 }
 
-export function canAddEstimate({ stage, has_invoice }: EstimateOverview): boolean {
-  return !has_invoice && stage !== 'delivered' && stage !== 'cancelled';
+export function canAddEstimate(overview: EstimateOverview): boolean {
+  return isOrderOpen(overview) && !overview.has_invoice;
 }
 
 export function hasApprovedLine(estimate: Estimate): boolean {

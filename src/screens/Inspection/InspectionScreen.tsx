@@ -17,9 +17,9 @@ import { useAppNavigation, type RouteProps } from '../../navigation';
 import { useGetInspectionQuery, type Inspection } from '../../services/api/generated';
 import { formatVehicleTitle, joinDetails } from '../../utils';
 import { isOrderOpen } from '../WorkOrders/orderState';
+import { FindingSheet } from './FindingSheet';
 import { buildRows } from './inspectionRows';
 import { InspectionSections } from './InspectionSections';
-import { FindingSheet } from './inspectionSheets';
 import { RatingCounts } from './RatingCounts';
 import { useInspectionWrites } from './useInspectionWrites';
 

@@ -11,7 +11,7 @@ import type { PhotoSource } from '../../device';
 import { usePhotos } from '../../hooks';
 import { InspectionItemCard } from './InspectionItemCard';
 import { groupBySection, type InspectionRow } from './inspectionRows';
-import { NoteSheet } from './inspectionSheets';
+import { NoteSheet } from './NoteSheet';
 import type { InspectionWrites } from './useInspectionWrites';
 import { useOrderPhotos } from './useOrderPhotos';
 
@@ -32,9 +32,11 @@ export function InspectionSections({
   const { t } = useTranslation();
   const { pickPhotos, isPermissionDenied } = usePhotos();
   const listPhotos = useOrderPhotos(workOrderId);
-  const noteSheet = useRecordDisclosure<InspectionRow>();
+  const noteSheet = useRecordDisclosure<string>();
   const photoSheet = useRecordDisclosure<InspectionRow>();
   const removalSheet = useRecordDisclosure<string>();
+  // A note is saved with the row's current rating, which another device may have changed.
+  const noteRow = rows.find(row => row.id === noteSheet.record);
 
   async function addPhotos(source: PhotoSource): Promise<void> {
     const row = photoSheet.record;
@@ -62,7 +64,7 @@ export function InspectionSections({
                   row={row}
                   photos={listPhotos(row.photos, row.id)}
                   onRate={rating => writes.rateRows([row], rating)}
-                  onEditNote={() => noteSheet.open(row)}
+                  onEditNote={() => noteSheet.open(row.id)}
                   onAddPhoto={() => photoSheet.open(row)}
                   onRemovePhoto={removalSheet.open}
                 />
@@ -74,9 +76,7 @@ export function InspectionSections({
           </Section>
         );
       })}
-      {noteSheet.record && (
-        <NoteSheet {...noteSheet.sheetProps} row={noteSheet.record} rateRows={writes.rateRows} />
-      )}
+      {noteRow && <NoteSheet {...noteSheet.sheetProps} row={noteRow} rateRows={writes.rateRows} />}
       <PhotoSourceSheet {...photoSheet.sheetProps} onSelect={addPhotos} />
       <ConfirmWriteSheet
         {...removalSheet.sheetProps}

@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { WorkOrderDetail } from '../../services/api/generated';
-import { FULL_FUEL_LEVEL } from '../CheckIn/draft';
+import { formatFuelLevel, FULL_FUEL_LEVEL } from '../CheckIn/fuelLevel';
 import { InspectionResults } from '../Inspection/InspectionResults';
 import { useOrderPhotos } from '../Inspection/useOrderPhotos';
 import { DamageCard } from './DamageCard';
@@ -38,21 +38,15 @@ export function ConditionTab({ order }: { order: WorkOrderDetail }): ReactElemen
       )}
       <Section title={t('workOrders.condition.atCheckIn')}>
         <Card>
-          <KeyValueRow
-            label={t('workOrders.condition.odometer')}
-            value={formatOdometer(order.odometer)}
-          />
-          <KeyValueRow
-            label={t('workOrders.condition.fuel')}
-            value={`${Math.round((order.fuel_level / FULL_FUEL_LEVEL) * 100)}%`}
-          />
+          <KeyValueRow label={t('checkIn.odometer')} value={formatOdometer(order.odometer)} />
+          <KeyValueRow label={t('checkIn.fuel.label')} value={formatFuelLevel(order.fuel_level)} />
           <ProgressSegments current={order.fuel_level} total={FULL_FUEL_LEVEL} />
           {order.vehicle.vin ? (
-            <KeyValueRow label={t('workOrders.condition.vin')} value={order.vehicle.vin} />
+            <KeyValueRow label={t('customers.vehicle.vin')} value={order.vehicle.vin} />
           ) : null}
           {order.complaint ? (
             <Stack gap="none">
-              <AppText tone="secondary">{t('workOrders.condition.complaint')}</AppText>
+              <AppText tone="secondary">{t('checkIn.complaint')}</AppText>
               <AppText selectable>{order.complaint}</AppText>
             </Stack>
           ) : null}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Card,
-  DAMAGE_TYPE_TONES,
   Row,
   SegmentedControl,
   Stack,
@@ -13,6 +12,7 @@ import {
 } from '../../components';
 import type { DamageMark } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
+import { numberMarks } from '../CheckIn/damageMarks';
 
 /** The damage recorded at check-in, numbered as on the job card. */
 export function DamageCard({ marks }: { marks: DamageMark[] }): ReactElement {
@@ -27,11 +27,7 @@ export function DamageCard({ marks }: { marks: DamageMark[] }): ReactElement {
     );
   }
 
-  const numberedMarks = marks.map((mark, index) => ({
-    ...mark,
-    number: index + 1,
-    tone: DAMAGE_TYPE_TONES[mark.type],
-  }));
+  const numberedMarks = numberMarks(marks);
   const options = markedViews.map(value => ({ value, label: t(`common.vehicleViews.${value}`) }));
   return (
     <Card>
@@ -43,9 +39,9 @@ export function DamageCard({ marks }: { marks: DamageMark[] }): ReactElement {
         accessibilityLabel={t(`common.vehicleViews.${selectedView}`)}
         marks={numberedMarks.filter(mark => mark.view === selectedView)}
       />
-      {numberedMarks.map(({ number, tone, type, view, note }) => (
+      {numberedMarks.map(({ number, tone, label, view, note }) => (
         <Row key={number}>
-          <StatusChip tone={tone} label={`${number} ${t(`common.damageTypes.${type}`)}`} />
+          <StatusChip tone={tone} label={label} />
           <Stack flex>
             <AppText variant="caption" tone="secondary">
               {joinDetails(t(`common.vehicleViews.${view}`), note)}

@@ -9,6 +9,7 @@ import { OrderEstimates } from '../Estimates/OrderEstimates';
 import { OrderBilling } from '../Invoices/OrderBilling';
 import { AddTaskSheet } from '../Tasks/AddTaskSheet';
 import { TechnicianPicker } from '../Tasks/TechnicianPicker';
+import { usePeriodicRender } from '../Tasks/usePeriodicRender';
 import { useQueuedProgress } from '../Tasks/useQueuedProgress';
 import { CancelSheet } from './CancelSheet';
 import { ConditionTab } from './ConditionTab';
@@ -68,6 +69,7 @@ function OrderScreen({ serverOrder, initialTab, onRefresh }: OrderScreenProps): 
   const actions = useOrderActions(order);
   const menu = useDisclosure();
   const [tab, setTab] = useState(initialTab);
+  usePeriodicRender();
 
   const { id, office } = order;
   const { sheets } = actions;

@@ -11,19 +11,19 @@ import { QueuedCheckInCard } from './QueuedCheckInCard';
 import { WorkOrderCard } from './WorkOrderCard';
 
 export function WorkOrdersScreen({ route }: RouteProps<'WorkOrders'>): ReactElement {
-  const { stage, view, customerId, vehicleId } = route.params ?? {};
+  const { stage, view, customerId } = route.params ?? {};
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
   const search = useSearchText();
   const [filter, setFilter] = useState<OrderFilter>(view ?? stage ?? 'open');
 
-  // The orders of one customer or vehicle are listed whole, without stage filters.
-  const isHistory = Boolean(customerId ?? vehicleId);
+  // The orders of one customer are listed whole, without stage filters.
+  const isHistory = customerId !== undefined;
   const counts = useGetStageCountsQuery(isHistory ? skipToken : undefined);
   const orders = usePagedQuery(
     api.endpoints.listWorkOrders,
-    isHistory ? { customerId, vehicleId, q: search.q } : buildListArgs(filter, search.q),
+    isHistory ? { customerId, q: search.q } : buildListArgs(filter, search.q),
   );
   const showsCheckIns = !isHistory && !search.q && (filter === 'open' || filter === 'checked_in');
   const queuedCheckIns = useQueuedWrites('check_in').filter(

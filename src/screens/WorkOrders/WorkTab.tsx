@@ -5,7 +5,8 @@ import { useFormatters, useHasRole } from '../../hooks';
 import { OrderParts } from '../Parts/OrderParts';
 import { OrderTasks } from '../Tasks/OrderTasks';
 import { OrderNotes } from './OrderNotes';
-import { getPriorityLevel, isOrderOpen, type DisplayedOrder } from './orderState';
+import { isOrderOpen, type DisplayedOrder } from './orderState';
+import { getPriorityLevel } from './priority';
 import type { OrderActions } from './useOrderActions';
 
 interface WorkTabProps {

@@ -5,7 +5,7 @@ import { useFormatters } from '../../hooks';
 import { i18n } from '../../i18n';
 import type { WorkOrderSummary } from '../../services/api/generated';
 import { formatDuration, getElapsedSeconds } from '../../utils';
-import { getPriorityLevel } from './orderState';
+import { getPriorityLevel, PRIORITY_APPEARANCES } from './priority';
 
 /** `1 h 20 min late` */
 export function formatLateness(promisedAt: string): string {
@@ -19,8 +19,9 @@ export function LateChip({ promisedAt }: { promisedAt: string }): ReactElement {
 export function PriorityChip({ priority }: { priority: number }): ReactElement {
   const { t } = useTranslation();
   const level = getPriorityLevel(priority);
-  const icon = level === 'urgent' ? 'flag' : 'flag-outline';
-  return <StatusChip icon={icon} tone="red" label={t(`workOrders.priorityBadges.${level}`)} />;
+  return (
+    <StatusChip {...PRIORITY_APPEARANCES[level]} label={t(`workOrders.priorityBadges.${level}`)} />
+  );
 }
 
 export function WaitingForPartsChip(): ReactElement {

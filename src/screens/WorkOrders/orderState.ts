@@ -1,10 +1,6 @@
 import type { OfficeView, Task, TaskStatus, WorkOrderDetail } from '../../services/api/generated';
 import type { WithPending } from '../Tasks/taskState';
 
-/** Indexed by an order's `priority`. */
-export const PRIORITY_LEVELS = ['normal', 'high', 'urgent'] as const;
-export type PriorityLevel = (typeof PRIORITY_LEVELS)[number];
-
 /** An order with this device's queued writes laid over it. */
 export interface DisplayedOrder extends WorkOrderDetail {
   tasks: WithPending<Task>[];
@@ -12,10 +8,6 @@ export interface DisplayedOrder extends WorkOrderDetail {
 }
 
 type Staged = Pick<WorkOrderDetail, 'stage'>;
-
-export function getPriorityLevel(priority: number): PriorityLevel {
-  return PRIORITY_LEVELS[priority] ?? 'urgent';
-}
 
 export function isOrderOpen({ stage }: Staged): boolean {
   return stage !== 'delivered' && stage !== 'cancelled';

@@ -4,7 +4,7 @@ import { WorkOrderDetailScreen, type OrderTab } from './WorkOrderDetailScreen';
 import { WorkOrdersScreen } from './WorkOrdersScreen';
 
 export type WorkOrdersParamList = {
-  WorkOrders: Pick<ListWorkOrdersApiArg, 'stage' | 'view' | 'customerId' | 'vehicleId'> | undefined;
+  WorkOrders: Pick<ListWorkOrdersApiArg, 'stage' | 'view' | 'customerId'> | undefined;
   WorkOrderDetail: { workOrderId: string; tab?: OrderTab };
 };
 

@@ -3,7 +3,7 @@ import type { Tone } from '../../../constants';
 import type { Formatters } from '../../../hooks';
 import { i18n } from '../../../i18n';
 import type { Estimate, EstimateOverview } from '../../../services/api/generated';
-import { joinDetails } from '../../../utils';
+import { formatVehicleTitle, joinDetails } from '../../../utils';
 import { hasApprovedLine, isSupplementary } from '../estimateStatus';
 
 const STATE_APPEARANCES = {
@@ -38,6 +38,11 @@ function getEstimateState(estimate: Estimate): keyof typeof STATE_APPEARANCES {
 export function getEstimateChip(estimate: Estimate): { label: string; icon: IconName; tone: Tone } {
   const state = getEstimateState(estimate);
   return { ...STATE_APPEARANCES[state], label: i18n.t(`estimates.states.${state}`) };
+}
+
+/** `#1042 · Toyota Camry 2021` */
+export function describeEstimateOrder({ work_order_number, vehicle }: EstimateOverview): string {
+  return joinDetails(`#${work_order_number}`, formatVehicleTitle(vehicle));
 }
 
 export function getEstimateTitle(overview: EstimateOverview, estimate: Estimate): string {
