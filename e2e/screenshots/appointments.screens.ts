@@ -16,8 +16,17 @@ test('bookings', async ({ openApp, getSeededUser, t }) => {
   await capture(page, 'appointment-form');
 });
 
-test('bookings of a new workshop', async ({ openApp, workshop }) => {
+test('bookings of a new workshop', async ({ openApp, workshop, t }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'Appointments');
   await capture(page, 'appointments-empty');
+
+  await getButton(page, t('appointments.book')).click();
+  await getButton(page, t('common.actions.save')).click();
+  await capture(page, 'appointment-form-errors');
+
+  await getButton(page, new RegExp(`^${t('customers.detailTitle')}`)).click();
+  await getButton(page, t('customers.add')).click();
+  await getButton(page, t('customers.form.saveCustomer')).waitFor();
+  await capture(page, 'customer-sheet');
 });

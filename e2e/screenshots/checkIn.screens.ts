@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { PROJECT_ROOT } from '../../dev/scripts/environment';
-import { checkInVehicle, createVehicle } from '../support/checkIn';
+import { checkInVehicle, createVehicle, registerVehicle } from '../support/checkIn';
 import { sendEstimate } from '../support/estimates';
 import { capture, getButton, getField, openScreen, test } from './support';
 
@@ -31,8 +31,8 @@ test('check-in of a returning car', async ({ openApp, workshop, t }) => {
   await getField(page, t('checkIn.odometer')).fill('84200');
   await getButton(page, t('checkIn.topics.oilChange')).click();
   await capture(page, 'check-in-details');
-  await page.getByRole('radio', { name: t('checkIn.priorities.high') }).click();
-  await getButton(page, t('checkIn.technician')).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: t('workOrders.priorities.high') }).click();
+  await getButton(page, t('common.roles.technician')).scrollIntoViewIfNeeded();
   await capture(page, 'check-in-plan');
 
   await getButton(page, t('common.actions.next')).click();
@@ -62,4 +62,14 @@ test('check-in of a returning car', async ({ openApp, workshop, t }) => {
   await openScreen(page, 'CheckIn');
   await getButton(page, t('checkIn.save')).click();
   await capture(page, 'check-in-restored-and-refused');
+});
+
+test('first check-in of a workshop', async ({ openApp, workshop, t }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'CheckIn');
+  await capture(page, 'check-in-empty');
+
+  await registerVehicle(page, t);
+  await getButton(page, t('common.actions.next')).click();
+  await capture(page, 'check-in-details-errors');
 });

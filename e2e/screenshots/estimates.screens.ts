@@ -44,6 +44,14 @@ test('estimates of an order', async ({ openApp, workshop, t }) => {
   await getButton(page, t('estimates.order.resend')).scrollIntoViewIfNeeded();
   await capture(page, 'order-estimates');
 
+  await getButton(page, t('estimates.order.more')).click();
+  await capture(page, 'estimate-menu');
+  await getButton(page, t('common.actions.close')).last().click();
+
+  await getButton(page, new RegExp(t('estimates.titles.version', { version: 2 }))).click();
+  await capture(page, 'estimate-earlier-version');
+  await getButton(page, t('common.actions.close')).last().click();
+
   await openScreen(page, 'RecordResponse', { workOrderId });
   await getButton(page, t('estimates.approval.approveAll')).click();
   await capture(page, 'estimate-record-answer');

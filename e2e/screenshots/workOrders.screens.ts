@@ -1,5 +1,6 @@
 import type { TestUser } from '../support/api';
 import { createSentEstimate } from '../support/estimates';
+import { createOrderInProgress, createReadyOrder } from '../support/workOrders';
 import { capture, getButton, openScreen, openTab, test } from './support';
 
 async function findOrderId(user: TestUser, query: string) {
@@ -47,6 +48,15 @@ test('new work order', async ({ openApp, getSeededUser }) => {
     workOrderId: await findOrderId(owner, 'stage=checked_in'),
   });
   await capture(page, 'work-order-checked-in');
+
+  await getButton(page, new RegExp(t('common.roles.technician'))).click();
+  await capture(page, 'work-order-technician');
+  await getButton(page, t('common.actions.close')).last().click();
+
+  await getButton(page, t('common.actions.more')).click();
+  await getButton(page, t('workOrders.schedule.edit')).click();
+  await page.getByRole('radiogroup').waitFor();
+  await capture(page, 'work-order-schedule');
 });
 
 test('handover', async ({ openApp, getSeededUser, t }) => {
@@ -73,6 +83,36 @@ test('declined estimate', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'WorkOrderDetail', { workOrderId });
   await capture(page, 'work-order-declined');
+});
+
+test('sheets of an order in progress', async ({ openApp, workshop, t }) => {
+  const order = await createOrderInProgress(workshop.owner);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id });
+  await getButton(page, t('tasks.add')).click();
+  await capture(page, 'task-form');
+  await getButton(page, t('common.actions.close')).last().click();
+
+  await getButton(page, t('workOrders.notes.add')).click();
+  await capture(page, 'work-order-note');
+  await getButton(page, t('common.actions.close')).last().click();
+
+  await getButton(page, new RegExp(t('tasks.statuses.todo'))).click();
+  await capture(page, 'task-menu');
+});
+
+test('paid order', async ({ openApp, workshop, t }) => {
+  const { owner } = workshop;
+  const order = await createReadyOrder(owner);
+  const invoice = await owner.post(`/work-orders/${order.id}/invoices`);
+  await owner.post(`/invoices/${invoice.id}/payments`, { amount: '230', method: 'cash' });
+  const page = await openApp(owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id });
+  await getButton(page, t('workOrders.steps.handOver')).click();
+  await capture(page, 'handover-paid');
+
+  await getButton(page, t('workOrders.handover.confirm')).click();
+  await capture(page, 'work-order-delivered');
 });
 
 test('job card', async ({ page, getSeededUser }, testInfo) => {
