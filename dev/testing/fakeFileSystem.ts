@@ -22,6 +22,13 @@ export async function mkdir(path: string): Promise<void> {
   directories.add(path);
 }
 
+/** A file's `mtime` follows the order in which the files were written. */
+export async function readDir(directoryPath: string) {
+  return [...fileContents.keys()]
+    .map((path, index) => ({ path, name: path.replace(/.*\//, ''), mtime: new Date(index) }))
+    .filter(({ path, name }) => path === `${directoryPath}/${name}`);
+}
+
 export async function unlink(path: string): Promise<void> {
   if (!(await exists(path))) {
     throw new Error(`ENOENT: ${path}`);

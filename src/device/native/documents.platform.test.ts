@@ -52,6 +52,14 @@ describe('PDF cache', () => {
     expect([...fileContents.values()]).toEqual(['paid']);
   });
 
+  it('evicts the oldest PDF when a 51st is created', async () => {
+    const cacheKeys = Array.from({ length: 51 }, (_, index) => `invoice-${index}`);
+    for (const cacheKey of cacheKeys) {
+      await documents.createPdf({ ...invoice, cacheKey, html: cacheKey });
+    }
+    expect([...fileContents.values()]).toEqual(cacheKeys.slice(1));
+  });
+
   it('completes two concurrent conversions', async () => {
     await Promise.all([
       createInvoicePdf(),

@@ -1,4 +1,4 @@
-import { exists } from '@dr.pogodin/react-native-fs';
+import { exists, readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { printAsync } from 'expo-print';
 import { generatePDF } from 'react-native-html-to-pdf';
 
@@ -17,11 +17,25 @@ const A4_PAGE_OPTIONS = {
   shouldPrintBackgrounds: true,
 };
 
+/** Every opened invoice is cached, so the cache needs a bound. */
+const MAX_CACHED_PDF_COUNT = 50;
+
 let previousConversion: Promise<unknown> = Promise.resolve();
+
+async function evictOldestPdfs(): Promise<void> {
+  const entries = await readDir(resolvePath(DOCUMENT_CACHE_DIRECTORY));
+  const evictedEntries = entries
+    .filter(entry => entry.name.endsWith('.pdf'))
+    .sort((first, second) => Number(second.mtime) - Number(first.mtime))
+    .slice(MAX_CACHED_PDF_COUNT);
+  await Promise.all(evictedEntries.map(entry => unlink(entry.path)));
+}
 
 async function renderPdf(html: string, file: StoredFile): Promise<StoredFile> {
   const { filePath } = await generatePDF({ html, ...A4_PAGE_OPTIONS });
-  return moveIntoStorage(filePath, file);
+  await moveIntoStorage(filePath, file);
+  await evictOldestPdfs();
+  return file;
 }
 
 export const documents: DocumentService = {

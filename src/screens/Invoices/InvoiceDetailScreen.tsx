@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row, Screen, useDisclosure } from '../../components';
-import { QueryView } from '../../components/data';
+import { QueryScreen } from '../../components/data';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { useGetInvoiceQuery, type Invoice } from '../../services/api/generated';
@@ -13,33 +13,60 @@ import { InvoiceMenu } from './InvoiceMenu';
 import { InvoicePayments } from './InvoicePayments';
 import { RelatedDocuments } from './RelatedDocuments';
 import { useCustomerMessages } from './useCustomerMessages';
+import { usePdfPrefetch } from './usePdfPrefetch';
 import { useServerDocument } from './useServerDocument';
 
 export function InvoiceDetailScreen({ route }: RouteProps<'InvoiceDetail'>): ReactElement {
   const { invoiceId, opensPayment } = route.params;
   const { t } = useTranslation();
+  const query = useGetInvoiceQuery({ id: invoiceId });
+  return (
+    <QueryScreen title={t('invoices.titles.invoice')} query={query}>
+      {invoice => (
+        <InvoiceDetail
+          invoice={invoice}
+          // The sheet reads the balance as it opens, so it waits for the refetch of a cached invoice.
+          isPaymentRequested={Boolean(opensPayment) && !query.isFetching}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryScreen>
+  );
+}
+
+interface InvoiceDetailProps {
+  invoice: Invoice;
+  isPaymentRequested: boolean;
+  onRefresh(): unknown;
+}
+
+function InvoiceDetail({
+  invoice,
+  isPaymentRequested,
+  onRefresh,
+}: InvoiceDetailProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const query = useGetInvoiceQuery({ id: invoiceId });
   const { shareDocument, printDocument, isPreparing } = useServerDocument();
   const { shareCustomerMessage } = useCustomerMessages();
   const menu = useDisclosure();
   const paymentSheet = useDisclosure();
-  const loadedInvoice = query.currentData;
+  const isOpen = isPositive(invoice.balance);
+  const document = describeInvoiceDocument(invoice);
+  usePdfPrefetch(document);
 
-  // The sheet reads the balance as it opens, so it waits for the refetch of a cached invoice.
-  const isPaymentRequested = opensPayment && loadedInvoice !== undefined && !query.isFetching;
   useEffect(() => {
     if (!isPaymentRequested) return;
     navigation.setParams({ opensPayment: false });
-    if (isPositive(loadedInvoice.balance)) paymentSheet.open();
-  }, [isPaymentRequested, loadedInvoice, navigation, paymentSheet]);
+    if (isOpen) paymentSheet.open();
+  }, [isPaymentRequested, isOpen, navigation, paymentSheet]);
 
-  const shareInvoice = (invoice: Invoice) => () => shareDocument(describeInvoiceDocument(invoice));
-  const printInvoice = (invoice: Invoice) => () => printDocument(describeInvoiceDocument(invoice));
+  const shareInvoice = (): unknown => shareDocument(document);
+  const printInvoice = (): unknown => printDocument(document);
 
-  function renderFooter(invoice: Invoice): ReactElement {
-    if (isPositive(invoice.balance)) {
+  function renderFooter(): ReactElement {
+    if (isOpen) {
       return (
         <Button
           icon="card-outline"
@@ -67,14 +94,14 @@ export function InvoiceDetailScreen({ route }: RouteProps<'InvoiceDetail'>): Rea
           icon="print-outline"
           label={t('common.actions.print')}
           isDisabled={isPreparing}
-          onPress={printInvoice(invoice)}
+          onPress={printInvoice}
         />
         <Button
           flex
           icon="share-outline"
           label={t('invoices.detail.shareInvoice')}
           isLoading={isPreparing}
-          onPress={shareInvoice(invoice)}
+          onPress={shareInvoice}
         />
       </Row>
     );
@@ -82,41 +109,33 @@ export function InvoiceDetailScreen({ route }: RouteProps<'InvoiceDetail'>): Rea
 
   return (
     <Screen
-      title={loadedInvoice?.number ?? t('invoices.titles.invoice')}
-      subtitle={loadedInvoice && t(`invoices.titles.${loadedInvoice.title}`)}
-      actions={
-        loadedInvoice && [
-          {
-            icon: 'share-outline',
-            label: t('common.actions.share'),
-            isDisabled: isPreparing,
-            onPress: shareInvoice(loadedInvoice),
-          },
-          { icon: 'ellipsis-horizontal', label: t('common.actions.more'), onPress: menu.open },
-        ]
-      }
-      footer={loadedInvoice && renderFooter(loadedInvoice)}
-      onRefresh={query.refetch}
+      title={invoice.number}
+      subtitle={t(`invoices.titles.${invoice.title}`)}
+      actions={[
+        {
+          icon: 'share-outline',
+          label: t('common.actions.share'),
+          isDisabled: isPreparing,
+          onPress: shareInvoice,
+        },
+        { icon: 'ellipsis-horizontal', label: t('common.actions.more'), onPress: menu.open },
+      ]}
+      footer={renderFooter()}
+      onRefresh={onRefresh}
     >
-      <QueryView query={query}>
-        {invoice => (
-          <>
-            <CancellationNotice invoice={invoice} />
-            <InvoiceCard invoice={invoice} formatters={formatters} />
-            {invoice.is_overdue && (
-              <Button
-                variant="tinted"
-                icon="chatbubble-outline"
-                label={t('invoices.detail.sendReminder')}
-                onPress={() => shareCustomerMessage(buildInvoiceMessage(invoice))}
-              />
-            )}
-            <InvoicePayments invoice={invoice} paymentSheet={paymentSheet} />
-            <RelatedDocuments invoice={invoice} />
-            <InvoiceMenu {...menu.sheetProps} invoice={invoice} onPrint={printInvoice(invoice)} />
-          </>
-        )}
-      </QueryView>
+      <CancellationNotice invoice={invoice} />
+      <InvoiceCard invoice={invoice} formatters={formatters} />
+      {invoice.is_overdue && (
+        <Button
+          variant="tinted"
+          icon="chatbubble-outline"
+          label={t('invoices.detail.sendReminder')}
+          onPress={() => shareCustomerMessage(buildInvoiceMessage(invoice))}
+        />
+      )}
+      <InvoicePayments invoice={invoice} paymentSheet={paymentSheet} />
+      <RelatedDocuments invoice={invoice} />
+      <InvoiceMenu {...menu.sheetProps} invoice={invoice} onPrint={printInvoice} />
     </Screen>
   );
 }

@@ -1,7 +1,5 @@
 import type { CustomerStatement, Invoice, Payment } from '../../services/api/generated';
-import type { ServerDocument } from './useServerDocument';
-
-// A cache key holds whatever changes the printed page, so a stale PDF is never handed out offline.
+import type { ServerDocument } from './pdfCache';
 
 export function describeInvoiceDocument(invoice: Invoice, pathPrefix = ''): ServerDocument {
   return {
