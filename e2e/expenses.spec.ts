@@ -153,3 +153,18 @@ test('marks a whole earlier month paid', async ({ workshop, openApp }) => {
 
   await expect(getVisibleText(page, '1 of 1 paid')).toBeVisible();
 });
+
+test('offers to mark a month paid while a member is left out of it', async ({
+  workshop,
+  openApp,
+}) => {
+  const { accountant } = await generateEntry(workshop);
+  await workshop.owner.patch(`/memberships/${workshop.owner.membershipId}`, {
+    monthly_base: '9000',
+  });
+  const page = await openApp(accountant);
+  await openScreen(page, 'Payroll', { month: MONTH });
+
+  await expect(getButton(page, 'Add 1 member to payroll')).toBeVisible();
+  await expect(getButton(page, 'Mark all paid')).toBeVisible();
+});

@@ -46,7 +46,7 @@ test('reports on custom dates', async ({ workshop, openApp }) => {
 
   await chooseDate(page, 'From', '2020-03-01');
   await chooseDate(page, 'To,', '2020-03-31');
-  await getButton(page, 'Show report').click();
+  await getButton(page, 'Use these dates').click();
 
   await expect(getVisibleText(page, 'Compared with 1 Feb 2020 – 29 Feb 2020')).toBeVisible();
 });
@@ -57,7 +57,7 @@ test('refuses a last day before the first', async ({ workshop, openApp }) => {
   await getButton(page, 'Choose dates').click();
 
   await chooseDate(page, 'To,', '2020-03-31');
-  await getButton(page, 'Show report').click();
+  await getButton(page, 'Use these dates').click();
 
   await expect(getVisibleText(page, 'Choose a date on or after the first day.')).toBeVisible();
 });

@@ -47,3 +47,9 @@ export function parseDecimalInput(input: string, maxDecimals: number): DecimalIn
   if (!value.round(maxDecimals).eq(value)) return { status: 'tooManyDecimals' };
   return { status: 'valid', value: value.toFixed() };
 }
+
+/** Returns the number in a field that is being typed in, or null while it holds none. */
+export function parseTypedNumber(text: string, maxDecimals: number): Big | null {
+  const result = parseDecimalInput(text, maxDecimals);
+  return result.status === 'valid' ? new Big(result.value) : null;
+}

@@ -6,7 +6,7 @@ export const parts: Translation<typeof english> = {
   searchPlaceholder: 'اسم القطعة أو رقمها',
   add: 'إضافة قطعة',
   import: 'استيراد من جدول بيانات',
-  orderAll: 'طلب الكل',
+  orderAll: 'طلب شراء للكل',
   order: 'طلب شراء',
   choose: 'اختر قطعة',
   filters: { all: 'الكل', low_stock: 'مخزون منخفض', archived: 'المؤرشفة' },
@@ -40,7 +40,7 @@ export const parts: Translation<typeof english> = {
   form: {
     newTitle: 'قطعة جديدة',
     editTitle: 'تعديل القطعة',
-    minLevelHint: 'عنده يُعد المخزون منخفضًا.',
+    minLevelHint: 'يظهر تنبيه عند بلوغ هذه الكمية.',
     priceHint: 'قبل الضريبة.',
     stockNotice: 'لتغيير الكمية استخدم «تسوية المخزون» في صفحة القطعة.',
     belowCost: 'سعر البيع أقل من التكلفة.',
@@ -65,7 +65,7 @@ export const parts: Translation<typeof english> = {
     emptyTitle: 'لا توجد حركات بعد',
     emptyMessage: 'يظهر هنا الصرف والإرجاع والتوريد والتسويات.',
     balance: 'الرصيد {{qty}}',
-    returnHint: 'اضغط على الصرف لإرجاعه',
+    returnHint: 'اضغط حركة صرف لإرجاعها',
     workOrder: 'أمر عمل {{number}}',
     kinds: {
       opening: 'رصيد افتتاحي',
@@ -87,14 +87,14 @@ export const parts: Translation<typeof english> = {
   },
   returns: {
     title: 'إرجاع إلى المخزون',
-    limit: 'حتى {{qty}}.',
+    limit: 'بحد أقصى {{qty}}.',
     submit: 'حفظ الإرجاع',
     saved: 'تم الإرجاع إلى المخزون',
     returned: 'أُرجع {{qty}}',
   },
   requests: {
     title: 'طلبات القطع',
-    myTitle: 'قطعي',
+    myTitle: 'طلباتي',
     orderTitle: 'قطع الغيار',
     request: 'طلب قطعة',
     requestPart: 'طلب قطعة',
@@ -134,7 +134,7 @@ export const parts: Translation<typeof english> = {
       issued: { title: 'لم يُصرف شيء بعد', message: 'تظهر هنا القطع التي تصرفها.' },
       rejected: { title: 'لا توجد طلبات مرفوضة', message: 'تظهر هنا الطلبات التي ترفضها.' },
       mine: {
-        title: 'لا توجد قطع لسياراتك',
+        title: 'لا توجد طلبات قطع لمهامك',
         message: 'اطلب قطعة من إحدى مهامك وتابعها من هنا.',
       },
     },

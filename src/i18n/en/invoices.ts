@@ -14,7 +14,6 @@ export const invoices = {
     reversal: 'Reversal',
     refund: 'Refund',
   },
-  period: { choose: 'Choose dates', all: 'All dates' },
   list: {
     title: 'Invoices',
     searchPlaceholder: 'Number, customer or plate',
@@ -94,7 +93,6 @@ export const invoices = {
     immutable: "An issued invoice can't be edited. To correct one, void it and invoice again.",
     unissuedParts: 'Billed, but not issued from the store',
     unbilledParts: 'Issued from the store, but not billed',
-    part: '{{qty}} × {{name, isolate}}',
     rateChangedTitle: 'The tax rate has changed',
     rateChanged: 'The customer approved at {{approved}}. This invoice charges {{current}}.',
   },

@@ -2,6 +2,7 @@ export const reports = {
   title: 'Reports',
   range: '{{from}} – {{to}}',
   presets: {
+    all: 'All dates',
     last30Days: 'Last 30 days',
     last7Days: 'Last 7 days',
     today: 'Today',
@@ -16,7 +17,7 @@ export const reports = {
     title: 'Choose dates',
     from: 'From',
     to: 'To',
-    apply: 'Show report',
+    apply: 'Use these dates',
     reversed: 'Choose a date on or after the first day.',
   },
   metrics: {
@@ -57,15 +58,12 @@ export const reports = {
     current: 'Not overdue',
     between: '{{min}} to {{max}} days overdue',
     over: 'Over {{days}} days overdue',
-    invoices_one: '{{count}} invoice',
-    invoices_other: '{{count}} invoices',
     empty: 'Every invoice is paid',
   },
   documents: {
     emptyTitle: 'No documents in this period',
     emptyMessage: 'Go back and choose other dates.',
   },
-  documentKinds: { final: 'Invoice', prepayment: 'Deposit', credit_note: 'Credit note' },
   parts: {
     used: '{{quantity}} used',
     emptyTitle: 'No parts were issued in this period',

@@ -7,8 +7,7 @@ import { FormSheet } from '../../components/data';
 import { amountSchema, FormMoneyField, FormTextField, noteSchema, optional } from '../../forms';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
 import { useUpdatePayrollEntryMutation, type PayrollEntry } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
-import { readTypedDecimal } from '../Parts/quantities';
+import { joinDetails, parseTypedNumber } from '../../utils';
 
 export function AdjustPaySheet({
   entry,
@@ -29,8 +28,8 @@ export function AdjustPaySheet({
 
   function calculateNet(additions: string, deductions: string): Big {
     return new Big(entry.base)
-      .plus(readTypedDecimal(additions, minorUnits) ?? 0)
-      .minus(readTypedDecimal(deductions, minorUnits) ?? 0);
+      .plus(parseTypedNumber(additions, minorUnits) ?? 0)
+      .minus(parseTypedNumber(deductions, minorUnits) ?? 0);
   }
 
   return (

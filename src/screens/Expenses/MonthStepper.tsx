@@ -4,12 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText, IconButton, Row, Stack } from '../../components';
 import { useFormatters } from '../../hooks';
 
-/** Returns a function that writes a `YYYY-MM` month as `January 2027`. */
-export function useMonthFormatter(): (month: string) => string {
-  const { formatMonth } = useFormatters();
-  return month => formatMonth(`${month}-01`);
-}
-
 function addMonths(month: string, count: number): string {
   return moment.utc(month, 'YYYY-MM').add(count, 'months').format('YYYY-MM');
 }
@@ -22,7 +16,7 @@ export function MonthStepper({
   onChange(month: string): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const formatMonth = useMonthFormatter();
+  const { formatMonth } = useFormatters();
   return (
     <Row>
       <IconButton

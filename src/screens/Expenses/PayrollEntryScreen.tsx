@@ -21,8 +21,8 @@ import {
 } from '../../services/api/generated';
 import { useServerDocument } from '../Invoices/useServerDocument';
 import { AdjustPaySheet } from './AdjustPaySheet';
-import { useMonthFormatter } from './MonthStepper';
 import { PayslipCard } from './PayslipCard';
+import { describePayslipDocument } from './payslipDocument';
 
 export function PayrollEntryScreen({ route }: RouteProps<'PayrollEntry'>): ReactElement {
   const { t } = useTranslation();
@@ -44,8 +44,7 @@ function EntryDetail({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOwner = useHasRole()('owner');
-  const { formatMoney } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatMonth } = useFormatters();
   const { shareDocument, printDocument, isPreparing } = useServerDocument();
   const menu = useDisclosure();
   const adjustSheet = useDisclosure();
@@ -58,11 +57,7 @@ function EntryDetail({
   const { id, display_name: name } = entry;
   const isPaid = Boolean(entry.paid_at);
 
-  const payslip = {
-    url: `/payroll/${id}/document`,
-    name: `Payslip-${entry.month}.pdf`,
-    cacheKey: `payslip-${id}`,
-  };
+  const payslip = describePayslipDocument(entry);
   const shareAction: Action = {
     icon: 'share-outline',
     label: t('expenses.payroll.sharePayslip'),

@@ -22,8 +22,8 @@ import {
   usePayPayrollMutation,
   type PayrollEntry,
 } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
-import { MonthStepper, useMonthFormatter } from './MonthStepper';
+import { formatRoles } from '../Team/formatRoles';
+import { MonthStepper } from './MonthStepper';
 import { PayrollStatusChip } from './PayrollStatusChip';
 import { PayrollTotals } from './PayrollTotals';
 
@@ -35,7 +35,7 @@ function PayrollRow({ entry }: { entry: PayrollEntry }): ReactElement {
     <ListRow
       leading={<Avatar name={entry.display_name} />}
       title={entry.display_name}
-      subtitle={joinDetails(...entry.roles.map(role => t(`common.roles.${role}`)))}
+      subtitle={formatRoles(entry.roles)}
       accessibilityLabel={`${entry.display_name}, ${formatAmount(entry.net)}`}
       trailing={
         <Stack gap="xs" align="flex-end">
@@ -67,8 +67,7 @@ function MissingBaseNotice({ count }: { count: number }): ReactElement {
 
 export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, getToday } = useFormatters();
-  const formatMonth = useMonthFormatter();
+  const { formatMoney, formatMonth, getToday } = useFormatters();
   const [month, setMonth] = useState(route.params?.month ?? getToday().slice(0, 'YYYY-MM'.length));
   const [filter, setFilter] = useState<'all' | 'unpaid'>(route.params?.filter ?? 'all');
   const payroll = usePagedQuery(api.endpoints.listPayroll, { month, unpaid: filter === 'unpaid' });
@@ -81,29 +80,31 @@ export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
   const summary = payroll.firstPage;
   const emptyState = summary?.month_count ? 'unpaid' : 'all';
 
-  function renderFooter(): ReactElement | undefined {
-    if (summary?.missing_entry_count) {
-      const label = summary.month_count
-        ? t('expenses.payroll.addMissing', { count: summary.missing_entry_count })
-        : t('expenses.payroll.generate');
-      return (
+  const { missing_entry_count: missingCount = 0, unpaid_count: unpaidCount = 0 } = summary ?? {};
+  const footer = missingCount + unpaidCount > 0 && (
+    <>
+      {missingCount > 0 && (
         <Button
+          variant={unpaidCount > 0 ? 'tinted' : 'primary'}
           icon="people-outline"
-          label={label}
+          label={
+            summary?.month_count
+              ? t('expenses.payroll.addMissing', { count: missingCount })
+              : t('expenses.payroll.generate')
+          }
           isLoading={generation.isSubmitting}
           onPress={generation.submit}
         />
-      );
-    }
-    if (!summary?.unpaid_count) return undefined;
-    return (
-      <Button
-        icon="checkmark-done"
-        label={t('expenses.payroll.payAll')}
-        onPress={payAllSheet.open}
-      />
-    );
-  }
+      )}
+      {unpaidCount > 0 && (
+        <Button
+          icon="checkmark-done"
+          label={t('expenses.payroll.payAll')}
+          onPress={payAllSheet.open}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
@@ -118,7 +119,7 @@ export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
           ]}
         />
       }
-      footer={renderFooter()}
+      footer={footer}
       isScrollable={false}
     >
       <PagedList

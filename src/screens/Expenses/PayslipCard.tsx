@@ -13,7 +13,7 @@ import {
 } from '../../components';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
 import type { PayrollEntry } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { formatRoles } from '../Team/formatRoles';
 import { PayrollStatusChip } from './PayrollStatusChip';
 
 export function PayslipCard({ entry }: { entry: PayrollEntry }): ReactElement {
@@ -33,7 +33,7 @@ export function PayslipCard({ entry }: { entry: PayrollEntry }): ReactElement {
         <Summary
           leading={<Avatar name={entry.display_name} />}
           title={entry.display_name}
-          subtitle={joinDetails(...entry.roles.map(role => t(`common.roles.${role}`)))}
+          subtitle={formatRoles(entry.roles)}
         />
         <DashedRule />
         <KeyValueRow label={t('expenses.payroll.base')} value={formatAmount(entry.base)} />

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, FilterChips, HeroAmount, Screen, type Action } from '../../components';
+import { EmptyState, FilterChips, Screen, type Action } from '../../components';
 import { PagedList } from '../../components/data';
-import { useCurrencyFormat, usePagedQuery } from '../../hooks';
+import { usePagedQuery } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { api, type SupplierBillStatus } from '../../services/api/generated';
+import { ListTotalCard } from '../Invoices/ListTotalCard';
 import { SupplierBillCard } from './SupplierBillCard';
 
 const FILTERS = ['unpaid', 'overdue', 'paid'] as const;
@@ -12,7 +13,6 @@ const FILTERS = ['unpaid', 'overdue', 'paid'] as const;
 export function SupplierBillsScreen({ route }: RouteProps<'SupplierBills'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const currencyFormat = useCurrencyFormat();
   const supplier = route.params?.supplier;
   const [status, setStatus] = useState<SupplierBillStatus>(route.params?.filter ?? 'unpaid');
   const bills = usePagedQuery(api.endpoints.listSupplierBills, {
@@ -50,18 +50,11 @@ export function SupplierBillsScreen({ route }: RouteProps<'SupplierBills'>): Rea
         renderItem={bill => <SupplierBillCard bill={bill} />}
         header={
           count && amount ? (
-            <Card>
-              <HeroAmount
-                label={t(
-                  status === 'overdue'
-                    ? 'expenses.bills.overdueTotal'
-                    : 'expenses.bills.unpaidTotal',
-                )}
-                amount={amount}
-                tone={status === 'overdue' ? 'red' : undefined}
-                {...currencyFormat}
-              />
-            </Card>
+            <ListTotalCard
+              label={t(`expenses.bills.${status === 'overdue' ? 'overdueTotal' : 'unpaidTotal'}`)}
+              amount={amount}
+              tone={status === 'overdue' ? 'red' : undefined}
+            />
           ) : null
         }
         empty={

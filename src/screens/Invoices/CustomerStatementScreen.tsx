@@ -22,12 +22,12 @@ import {
 } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
 import { PERIOD_PRESETS } from '../Reports/periods';
+import { usePeriodFilter } from '../Reports/usePeriodFilter';
 import { isPositive } from './amounts';
 import { DOCUMENT_APPEARANCES } from './appearances';
 import { describeStatementDocument } from './documents';
 import { PaymentSheet } from './PaymentSheet';
 import { StatementSummary } from './StatementSummary';
-import { usePeriodFilter } from './usePeriodFilter';
 import { useServerDocument } from './useServerDocument';
 
 export function CustomerStatementScreen({ route }: RouteProps<'CustomerStatement'>): ReactElement {

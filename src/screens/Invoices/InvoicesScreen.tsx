@@ -6,10 +6,10 @@ import { useFormatters, usePagedQuery, useSearchText } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { api } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
+import { usePeriodFilter } from '../Reports/usePeriodFilter';
 import { InvoiceRow } from './InvoiceRow';
 import { ListTotalCard } from './ListTotalCard';
 import type { InvoiceListFilter } from './routes';
-import { usePeriodFilter } from './usePeriodFilter';
 
 const STATUS_FILTERS = ['unpaid', 'overdue', 'paid', 'void'] satisfies InvoiceListFilter[];
 

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
-import { AppText, Card, HeroAmount, Row } from '../../components';
+import { AppText, Card, HeroAmount, Row, type HeroAmountProps } from '../../components';
 import { useCurrencyFormat } from '../../hooks';
 
-interface ListTotalCardProps {
-  label: string;
-  amount: string;
-  countText: string;
+interface ListTotalCardProps extends Pick<HeroAmountProps, 'label' | 'amount' | 'tone'> {
+  countText?: string;
 }
 
-export function ListTotalCard({ label, amount, countText }: ListTotalCardProps): ReactElement {
+/** The sum of a list's rows, for its header. */
+export function ListTotalCard({ countText, ...amountProps }: ListTotalCardProps): ReactElement {
   const currencyFormat = useCurrencyFormat();
   return (
     <Card testID="list-total">
       <Row justify="space-between" wrap>
-        <HeroAmount {...currencyFormat} label={label} amount={amount} />
-        <AppText variant="label" tone="secondary">
-          {countText}
-        </AppText>
+        <HeroAmount {...currencyFormat} {...amountProps} />
+        {countText ? (
+          <AppText variant="label" tone="secondary">
+            {countText}
+          </AppText>
+        ) : null}
       </Row>
     </Card>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { KeyValueRow, PAYMENT_METHOD_APPEARANCES } from '../../components';
+import { KeyValueRow } from '../../components';
 import { FormSheet } from '../../components/data';
 import {
   amountSchema,
@@ -13,10 +13,9 @@ import {
   type ZodForm,
 } from '../../forms';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
-import type { NewPayment, PaymentMethod } from '../../services/api/generated';
-import { parseTypedNumber } from './amounts';
-
-export const PAYMENT_METHODS = ['cash', 'card', 'transfer'] as const satisfies PaymentMethod[];
+import type { NewPayment } from '../../services/api/generated';
+import { parseTypedNumber } from '../../utils';
+import { listPaymentMethodOptions, PAYMENT_METHODS } from './paymentMethods';
 
 interface PaymentSheetProps {
   isVisible: boolean;
@@ -117,11 +116,7 @@ function PaymentFields({ form, amountHint, limitAmount }: PaymentFieldsProps): R
         form={form}
         name="method"
         label={t('invoices.payment.method')}
-        options={PAYMENT_METHODS.map(value => ({
-          ...PAYMENT_METHOD_APPEARANCES[value],
-          value,
-          label: t(`common.paymentMethods.${value}`),
-        }))}
+        options={listPaymentMethodOptions()}
       />
       {method === 'cash' && (
         <FormMoneyField

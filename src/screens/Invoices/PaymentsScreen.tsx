@@ -5,10 +5,10 @@ import { PagedList } from '../../components/data';
 import { useFormatters, usePagedQuery } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { api, type PaymentMethod } from '../../services/api/generated';
+import { usePeriodFilter } from '../Reports/usePeriodFilter';
 import { ListTotalCard } from './ListTotalCard';
+import { listPaymentMethodOptions } from './paymentMethods';
 import { PaymentRow } from './PaymentRow';
-import { PAYMENT_METHODS } from './PaymentSheet';
-import { usePeriodFilter } from './usePeriodFilter';
 
 export function PaymentsScreen({ route }: RouteProps<'Payments'>): ReactElement {
   const { t } = useTranslation();
@@ -25,16 +25,13 @@ export function PaymentsScreen({ route }: RouteProps<'Payments'>): ReactElement 
   return (
     <Screen
       title={t('invoices.payments.title')}
-      subtitle={periodFilter.label ?? t('invoices.period.all')}
+      subtitle={periodFilter.label ?? t('reports.presets.all')}
       actions={[periodFilter.headerAction]}
       toolbar={
         <FilterChips
           options={[
             { value: 'all' as const, label: t('common.labels.all') },
-            ...PAYMENT_METHODS.map(value => ({
-              value,
-              label: t(`common.paymentMethods.${value}`),
-            })),
+            ...listPaymentMethodOptions(),
           ]}
           value={method}
           onChange={setMethod}

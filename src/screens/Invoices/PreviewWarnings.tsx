@@ -11,7 +11,7 @@ export function PreviewWarnings({ preview }: { preview: InvoicePreview }): React
 
   function renderParts(title: string, parts: PartDiscrepancy[]): ReactElement | false {
     const lines = parts.map(part =>
-      t('invoices.preview.part', { qty: formatNumber(part.qty), name: getLocalizedName(part) }),
+      t('parts.quantityOfPart', { qty: formatNumber(part.qty), name: getLocalizedName(part) }),
     );
     return lines.length > 0 && <Notice tone="amber" title={title} message={lines.join('\n')} />;
   }

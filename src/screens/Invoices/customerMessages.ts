@@ -1,13 +1,13 @@
-import Big from 'big.js';
 import { i18n, type Language } from '../../i18n';
 import type { Invoice, VehicleSummary, Workshop } from '../../services/api/generated';
-import { formatAmount, formatDate, getCurrencySymbol } from '../../utils';
+import { formatAmount, formatDate, formatVehicleTitle, getCurrencySymbol } from '../../utils';
+import { isPositive } from './amounts';
 
 interface Recipient {
   /** The customer's language. */
   locale: Language;
   customerName: string;
-  vehicle: Pick<VehicleSummary, 'make' | 'model'>;
+  vehicle: Pick<VehicleSummary, 'make' | 'model' | 'plate' | 'vin'>;
 }
 
 export type CustomerMessage = Recipient &
@@ -36,7 +36,7 @@ export function composeCustomerMessage(message: CustomerMessage, workshop: Sende
     });
   const names = {
     customer: customerName,
-    vehicle: `${vehicle.make} ${vehicle.model}`.trim(),
+    vehicle: formatVehicleTitle({ ...vehicle, year: null }),
     workshop: workshop.name,
   };
 
@@ -44,7 +44,7 @@ export function composeCustomerMessage(message: CustomerMessage, workshop: Sende
     const { total, url } = message;
     return t('invoices.messages.estimate', { ...names, total: formatMoney(total), url });
   }
-  const hasBalance = new Big(message.balance ?? 0).gt(0);
+  const hasBalance = isPositive(message.balance ?? 0);
   const balance = formatMoney(message.balance ?? '0');
   if (message.kind === 'vehicleReady') {
     const key = hasBalance ? 'vehicleReadyWithBalance' : 'vehicleReady';

@@ -15,7 +15,7 @@ import {
 import { getLocalizedName, i18n } from '../../i18n';
 import { useAdjustPartStockMutation, type Part } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
-import { formatQuantity, readTypedDecimal } from './quantities';
+import { formatQuantity, parseTypedQuantity } from './quantities';
 
 const MODES = ['count', 'add', 'remove'] as const;
 
@@ -44,7 +44,7 @@ interface AdjustmentFieldsProps {
 function AdjustmentFields({ form, part, onSubmit }: AdjustmentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const [mode, qtyText] = form.watch(['mode', 'qty']);
-  const qty = readTypedDecimal(qtyText);
+  const qty = parseTypedQuantity(qtyText);
   const adjustedStock = qty && calculateAdjustedStock(part.on_hand, mode, qty);
   return (
     <>

@@ -24,7 +24,7 @@ import {
   useUpdatePartMutation,
   type Part,
 } from '../../services/api/generated';
-import { readTypedDecimal } from './quantities';
+import { parseTypedNumber } from '../../utils';
 
 const UNITS = ['piece', 'litre'] as const;
 
@@ -84,7 +84,9 @@ function PartForm({ part }: { part?: Part }): ReactElement {
     { form, successMessage: t('parts.form.saved') },
   );
   const save = form.handleSubmit(submit);
-  const [cost, price] = form.watch(['cost', 'price']).map(text => readTypedDecimal(text));
+  const [cost, price] = form
+    .watch(['cost', 'price'])
+    .map(text => parseTypedNumber(text, currencyFormat.minorUnits));
 
   return (
     <Screen

@@ -7,7 +7,7 @@ import { FormTextField, quantitySchema } from '../../forms';
 import { getLocalizedName } from '../../i18n';
 import { useCreatePartRequestMutation, type Part } from '../../services/api/generated';
 import { PartPicker } from './PartPicker';
-import { readTypedDecimal } from './quantities';
+import { parseTypedQuantity } from './quantities';
 import { StockChip } from './StockChip';
 
 const requestSchema = z.object({ qty: quantitySchema() });
@@ -72,7 +72,7 @@ function QuantitySheet({
             label={t('common.labels.quantity')}
             suffix={t(`common.units.${part.unit}`)}
           />
-          {readTypedDecimal(form.watch('qty'))?.gt(part.on_hand) && (
+          {parseTypedQuantity(form.watch('qty'))?.gt(part.on_hand) && (
             <Notice tone="amber" message={t('parts.requests.shortNotice')} />
           )}
         </>

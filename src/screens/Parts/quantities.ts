@@ -1,8 +1,8 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import { limits } from '../../constants';
 import { getLocalizedName, i18n } from '../../i18n';
 import type { PartSummary, PartUnit } from '../../services/api/generated';
-import { formatNumber, parseDecimalInput } from '../../utils';
+import { formatNumber, parseTypedNumber } from '../../utils';
 
 /** `4` for pieces, `4.5 L` for litres. */
 export function formatQuantity(qty: Big.BigSource, unit: PartUnit): string {
@@ -18,8 +18,6 @@ export function formatPartQuantity(qty: Big.BigSource, part: PartSummary): strin
   });
 }
 
-/** Reads a field while it is typed, for a live preview. Null until `text` is a valid number. */
-export function readTypedDecimal(text: string, maxDecimals = limits.quantityDecimals): Big | null {
-  const result = parseDecimalInput(text, maxDecimals);
-  return result.status === 'valid' ? new Big(result.value) : null;
+export function parseTypedQuantity(text: string): Big | null {
+  return parseTypedNumber(text, limits.quantityDecimals);
 }

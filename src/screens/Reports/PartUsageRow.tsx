@@ -5,7 +5,8 @@ import { useFormatters } from '../../hooks';
 import { getLocalizedName } from '../../i18n';
 import { useAppNavigation, useCanOpen } from '../../navigation';
 import type { PartUsage } from '../../services/api/generated';
-import { formatNumber, joinDetails } from '../../utils';
+import { joinDetails } from '../../utils';
+import { formatQuantity } from '../Parts/quantities';
 
 export function PartUsageRow({ usage }: { usage: PartUsage }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function PartUsageRow({ usage }: { usage: PartUsage }): ReactElement {
       title={getLocalizedName(usage)}
       subtitle={joinDetails(
         usage.sku,
-        t('reports.parts.used', { quantity: formatNumber(usage.qty) }),
+        t('reports.parts.used', { quantity: formatQuantity(usage.qty, usage.unit) }),
       )}
       value={formatAmount(usage.cost)}
       onPress={canOpen('PartDetail') ? openPart : undefined}

@@ -5,7 +5,7 @@ import { QueryView } from '../../components/data';
 import { useFormatters } from '../../hooks';
 import type { RouteProps } from '../../navigation';
 import { useGetReportQuery } from '../../services/api/generated';
-import { MetricTotalCard } from './MetricTotalCard';
+import { ListTotalCard } from '../Invoices/ListTotalCard';
 import { PartUsageRow } from './PartUsageRow';
 import { formatPeriod } from './periods';
 
@@ -29,7 +29,10 @@ export function PartsUsageScreen({ route }: RouteProps<'PartsUsage'>): ReactElem
         onRefresh={query.refetch}
         header={
           report?.parts_usage.length ? (
-            <MetricTotalCard metric="parts_cost" amount={report.parts_cost} />
+            <ListTotalCard
+              label={t('reports.descriptions.parts_cost')}
+              amount={report.parts_cost}
+            />
           ) : undefined
         }
         empty={

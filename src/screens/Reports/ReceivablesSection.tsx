@@ -43,7 +43,7 @@ export function ReceivablesSection({ groups }: { groups: ReceivableGroup[] }): R
             key={group.min_days_overdue ?? 0}
             {...INVOICE_STATUS_APPEARANCES[group.min_days_overdue ? 'overdue' : 'unpaid']}
             title={formatAge(group)}
-            subtitle={t('reports.receivables.invoices', { count: group.invoice_count })}
+            subtitle={t('invoices.list.openCount', { count: group.invoice_count })}
             value={formatAmount(group.amount)}
             onPress={() =>
               navigation.navigate('Invoices', {

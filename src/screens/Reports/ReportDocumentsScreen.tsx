@@ -6,7 +6,7 @@ import { useFormatters, usePagedQuery } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { api } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
-import { MetricTotalCard } from './MetricTotalCard';
+import { ListTotalCard } from '../Invoices/ListTotalCard';
 import { formatPeriod } from './periods';
 
 export function ReportDocumentsScreen({ route }: RouteProps<'ReportDocuments'>): ReactElement {
@@ -28,7 +28,10 @@ export function ReportDocumentsScreen({ route }: RouteProps<'ReportDocuments'>):
         variant="rows"
         header={
           firstPage?.items.length ? (
-            <MetricTotalCard metric={metric} amount={firstPage.total_amount} />
+            <ListTotalCard
+              label={t(`reports.descriptions.${metric}`)}
+              amount={firstPage.total_amount}
+            />
           ) : undefined
         }
         empty={
@@ -42,7 +45,7 @@ export function ReportDocumentsScreen({ route }: RouteProps<'ReportDocuments'>):
           <ListRow
             title={document.number}
             subtitle={joinDetails(
-              document.kind !== 'final' && t(`reports.documentKinds.${document.kind}`),
+              document.kind !== 'final' && t(`invoices.kinds.${document.kind}`),
               document.customer_name,
               formatters.formatShortDate(document.issued_at),
             )}

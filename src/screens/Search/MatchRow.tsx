@@ -58,7 +58,7 @@ function describeMatch({ group, record }: SearchMatch, isRecent?: boolean): Summ
         tone: 'green',
         title: record.number,
         subtitle: joinDetails(
-          record.kind !== 'final' && i18n.t(`reports.documentKinds.${record.kind}`),
+          record.kind !== 'final' && i18n.t(`invoices.kinds.${record.kind}`),
           record.customer_name,
           formatShortDate(record.issued_at, record.time_zone),
         ),

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,23 +6,7 @@ import { FormMoneyField, FormTextField } from '../../forms';
 import { useCurrencyFormat } from '../../hooks';
 import { getLocalizedName } from '../../i18n';
 import type { PartSummary } from '../../services/api/generated';
-import { readTypedDecimal } from '../Parts/quantities';
-
-/** The text of one line's fields. */
-interface TypedLine {
-  qty: string;
-  cost: string;
-}
-
-/** Sums the lines as the server does, rounding each. A line that is not yet valid counts as zero. */
-export function sumTypedLines(lines: TypedLine[], minorUnits: number): Big {
-  return lines.reduce((total, line) => {
-    const lineTotal = readTypedDecimal(line.qty)?.times(
-      readTypedDecimal(line.cost, minorUnits) ?? 0,
-    );
-    return total.plus(lineTotal?.round(minorUnits, Big.roundHalfUp) ?? 0);
-  }, new Big(0));
-}
+import type { TypedLine } from './orderLines';
 
 interface OrderLineFieldsProps<Values extends FieldValues, Output> {
   /** A form whose `lines` array holds a `TypedLine` at `index`. */

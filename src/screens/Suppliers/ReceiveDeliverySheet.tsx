@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,19 +7,12 @@ import { amountSchema, quantitySchema } from '../../forms';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
 import {
   useReceiveSupplierOrderMutation,
-  type SupplierOrderDetail,
   type SupplierOrderLine,
 } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
 import { formatQuantity } from '../Parts/quantities';
-import { OrderLineFields, sumTypedLines } from './OrderLineFields';
-
-/** Returns the lines that are not fully received, each with the outstanding quantity as `qty`. */
-export function listOutstandingLines(order: SupplierOrderDetail): SupplierOrderLine[] {
-  return order.lines
-    .map(line => ({ ...line, qty: new Big(line.qty).minus(line.received_qty).toFixed() }))
-    .filter(line => Number(line.qty) > 0);
-}
+import { OrderLineFields } from './OrderLineFields';
+import { sumTypedLines } from './orderLines';
 
 type ReceiveDeliverySheetProps = Disclosure['sheetProps'] & {
   orderId: string;

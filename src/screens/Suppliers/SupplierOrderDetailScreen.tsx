@@ -21,8 +21,9 @@ import {
   type SupplierOrderDetail,
   type SupplierOrderLine,
 } from '../../services/api/generated';
+import { listOutstandingLines } from './orderLines';
 import { buildOrderMessage } from './orderMessage';
-import { listOutstandingLines, ReceiveDeliverySheet } from './ReceiveDeliverySheet';
+import { ReceiveDeliverySheet } from './ReceiveDeliverySheet';
 import { formatOrderNumber, getOrderTime } from './supplierOrderState';
 import { SupplierOrderSummary } from './SupplierOrderSummary';
 

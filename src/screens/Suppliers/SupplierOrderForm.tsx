@@ -23,7 +23,8 @@ import {
   type ReorderLine,
 } from '../../services/api/generated';
 import { PartPicker } from '../Parts/PartPicker';
-import { OrderLineFields, sumTypedLines } from './OrderLineFields';
+import { OrderLineFields } from './OrderLineFields';
+import { sumTypedLines } from './orderLines';
 import { SupplierField, type SupplierChoice } from './SupplierField';
 
 interface SupplierOrderFormProps {

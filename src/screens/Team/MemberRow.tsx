@@ -5,6 +5,7 @@ import { useAccount } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { Membership } from '../../services/api/generated';
 import { formatRelativeTime, joinDetails } from '../../utils';
+import { formatRoles } from './formatRoles';
 
 export function MemberRow({ member }: { member: Membership }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function MemberRow({ member }: { member: Membership }): ReactElement {
   const subtitle = isPending
     ? t('team.askedToJoin', { time: formatRelativeTime(member.created_at) })
     : joinDetails(
-        ...member.roles.map(role => t(`common.roles.${role}`)),
+        formatRoles(member.roles),
         member.open_task_count > 0 && t('team.openTasks', { count: member.open_task_count }),
       );
 

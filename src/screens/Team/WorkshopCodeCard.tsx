@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Card, Row, showToast } from '../../components';
+import { AppText, Button, Card, Row } from '../../components';
 import { createThemedStyles, radii, spacing } from '../../constants';
 import { useDeviceServices } from '../../device';
+import { useSubmit } from '../../hooks';
 import type { Workshop } from '../../services/api/generated';
 
 export function WorkshopCodeCard({ workshop }: { workshop: Workshop }): ReactElement | null {
@@ -11,6 +12,10 @@ export function WorkshopCodeCard({ workshop }: { workshop: Workshop }): ReactEle
   const styles = useStyles();
   const { sharing } = useDeviceServices();
   const { code, name } = workshop;
+  const { submit: copyCode } = useSubmit(sharing.copyText, {
+    successMessage: t('common.states.copied'),
+  });
+  const { submit: shareText } = useSubmit(sharing.shareText);
   if (!code) return null;
 
   return (
@@ -40,10 +45,7 @@ export function WorkshopCodeCard({ workshop }: { workshop: Workshop }): ReactEle
           variant="outline"
           icon="copy-outline"
           label={t('common.actions.copy')}
-          onPress={async () => {
-            await sharing.copyText(code);
-            showToast(t('common.states.copied'));
-          }}
+          onPress={() => copyCode(code)}
         />
         <Button
           flex
@@ -51,7 +53,7 @@ export function WorkshopCodeCard({ workshop }: { workshop: Workshop }): ReactEle
           variant="tinted"
           icon="share-outline"
           label={t('team.code.share')}
-          onPress={() => sharing.shareText(t('team.code.invitation', { name, code }))}
+          onPress={() => shareText(t('team.code.invitation', { name, code }))}
         />
       </Row>
     </Card>

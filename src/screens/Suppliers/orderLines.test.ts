@@ -1,4 +1,4 @@
-import { sumTypedLines } from './OrderLineFields';
+import { sumTypedLines } from './orderLines';
 
 it('rounds each line before adding it', () => {
   const line = { qty: '1.5', cost: '33.33' };

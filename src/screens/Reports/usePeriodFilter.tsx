@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { PickerSheet, useDisclosure, type HeaderAction } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { Period } from '../../services/api/generated';
-import { CustomPeriodSheet } from '../Reports/CustomPeriodSheet';
-import { formatPeriod, PERIOD_PRESETS, type PeriodPreset } from '../Reports/periods';
+import { CustomPeriodSheet } from './CustomPeriodSheet';
+import { formatPeriod, PERIOD_PRESETS, type PeriodPreset } from './periods';
 
 const PRESETS = [
   'today',
@@ -52,17 +52,17 @@ export function usePeriodFilter(
     clearPeriod: () => setPeriod(undefined),
     headerAction: {
       icon: 'calendar-outline',
-      label: t('invoices.period.choose'),
+      label: t('reports.customRange.title'),
       onPress: presetSheet.open,
     },
     periodSheets: (
       <>
         <PickerSheet
           {...presetSheet.sheetProps}
-          title={t('invoices.period.choose')}
+          title={t('reports.customRange.title')}
           options={choices.map(value => ({
             value,
-            label: value === 'all' ? t('invoices.period.all') : t(`reports.presets.${value}`),
+            label: t(`reports.presets.${value}`),
           }))}
           value={period ? (currentPreset ?? 'custom') : 'all'}
           onSelect={selectChoice}
