@@ -1,10 +1,12 @@
-import { capture, getButton, getField, openScreen, test } from './support';
+import { capture, getButton, getField, openScreen, openTab, test } from './support';
 
 test('supplier bills', async ({ openApp, getSeededUser, t }) => {
   const accountant = await getSeededUser('accountant');
   const page = await openApp(accountant);
   await page.getByRole('tab', { name: t('shell.tabs.bills') }).click();
   await capture(page, 'supplier-bills');
+  await openTab(page, t('expenses.bills.filters.paid'));
+  await capture(page, 'supplier-bills-paid');
 
   const { items } = await accountant.get('/supplier-bills?status=unpaid');
   await openScreen(page, 'SupplierBillForm', { supplierBillId: items[0].id });
@@ -16,6 +18,9 @@ test('payroll', async ({ openApp, getSeededUser, t }) => {
   const page = await openApp(accountant);
   await openScreen(page, 'Payroll');
   await capture(page, 'payroll');
+  await getButton(page, t('expenses.payroll.payAll')).click();
+  await capture(page, 'payroll-pay-sheet');
+  await getButton(page, t('common.actions.cancel')).click();
 
   const { items } = await accountant.get('/payroll?unpaid=true');
   await openScreen(page, 'PayrollEntry', { payrollEntryId: items[0].id });
@@ -26,10 +31,12 @@ test('payroll', async ({ openApp, getSeededUser, t }) => {
   await capture(page, 'payroll-adjust-sheet');
 });
 
-test('payroll of a new workshop', async ({ openApp, workshop }) => {
+test('expenses of a new workshop', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'Payroll');
   await capture(page, 'payroll-empty');
+  await openScreen(page, 'SupplierBills');
+  await capture(page, 'supplier-bills-empty');
 });
 
 test('payslip document', async ({ getSeededUser, page }) => {

@@ -1,5 +1,6 @@
 import { createWorkshop } from '../support/api';
 import { buildLabourLine } from '../support/estimates';
+import { checkInVehicle } from '../support/checkIn';
 import { createApprovedOrder, createInvoice, payInvoice } from '../support/invoices';
 import { capture, getButton, getField, openScreen, test } from './support';
 
@@ -31,7 +32,8 @@ test('invoice and payment lists', async ({ openApp, getSeededUser, t }) => {
   await capture(page, 'customer-statement');
 
   await openScreen(page, 'Payments');
-  await getButton(page, t('invoices.period.choose')).click();
+  await getButton(page, t('reports.customRange.title')).click();
+  await capture(page, 'period-sheet');
   await page.getByText(t('reports.presets.last7Days')).last().click();
   await capture(page, 'payments');
 });
@@ -52,6 +54,7 @@ test('paying and voiding an invoice', async ({ openApp, workshop, t }) => {
   await getButton(page, t('invoices.payment.save')).click();
   await capture(page, 'payment-received');
   await getButton(page, t('common.actions.done')).click();
+  await capture(page, 'invoice-paid');
 
   await getButton(page, t('common.actions.more')).click();
   await capture(page, 'invoice-menu');
@@ -60,6 +63,8 @@ test('paying and voiding an invoice', async ({ openApp, workshop, t }) => {
   await capture(page, 'invoice-void-sheet');
   await getButton(page, t('invoices.void.action')).click();
   await capture(page, 'invoice-void');
+  await getButton(page, new RegExp(`^${t('invoices.kinds.credit_note')}`)).click();
+  await capture(page, 'credit-note');
 });
 
 test('invoicing in a new workshop', async ({ openApp, serverUrl, t }) => {
@@ -69,6 +74,8 @@ test('invoicing in a new workshop', async ({ openApp, serverUrl, t }) => {
   const page = await openApp(owner);
   await openScreen(page, 'Invoices');
   await capture(page, 'invoices-empty');
+  await openScreen(page, 'Payments');
+  await capture(page, 'payments-empty');
 
   await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id, tab: 'money' });
   await getButton(page, t('invoices.billing.preview')).scrollIntoViewIfNeeded();
@@ -78,4 +85,29 @@ test('invoicing in a new workshop', async ({ openApp, serverUrl, t }) => {
   await capture(page, 'invoice-preview');
   await getButton(page, t('invoices.preview.issue')).click();
   await capture(page, 'tax-profile-sheet');
+});
+
+test('a deposit and its reversal', async ({ openApp, workshop, t }) => {
+  const order = await createApprovedOrder(workshop.owner, LINES);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id, tab: 'money' });
+  await getButton(page, t('invoices.billing.takeDeposit')).click();
+  await getField(page, t('common.labels.amount')).fill('300');
+  await capture(page, 'deposit-sheet');
+  await getButton(page, t('invoices.billing.saveDeposit')).click();
+  await getButton(page.getByRole('dialog'), t('common.actions.done')).click();
+
+  await getButton(page, /INV-000001/).click();
+  await capture(page, 'deposit-invoice');
+  await getButton(page, /RCT-000001/).click();
+  await capture(page, 'receipt-sheet');
+  await getButton(page, t('invoices.payment.reverse')).click();
+  await capture(page, 'payment-reverse-sheet');
+});
+
+test('an order that cannot be invoiced', async ({ openApp, workshop }) => {
+  const order = await checkInVehicle(workshop.owner);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
+  await capture(page, 'invoice-preview-blocked');
 });

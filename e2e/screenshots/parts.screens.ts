@@ -25,6 +25,11 @@ test('part requests and part detail', async ({ openApp, getSeededUser, t }) => {
   await openScreen(page, 'PartDetail', { partId: items[0].part_id });
   await capture(page, 'part-detail');
 
+  await getButton(page, new RegExp(`^${t('parts.movements.kinds.issue')}`))
+    .first()
+    .click();
+  await capture(page, 'part-return-sheet');
+  await getButton(page, t('common.actions.close')).click();
   await getButton(page, t('parts.adjustment.title')).click();
   await getField(page, t('parts.adjustment.counted')).fill('12');
   await capture(page, 'part-adjust-sheet');
@@ -37,6 +42,8 @@ test('shortage', async ({ openApp, getSeededUser, t }) => {
 
   await getButton(page, t('parts.requests.issue')).first().click();
   await capture(page, 'part-requests-shortage');
+  await getButton(page, t('parts.requests.reject')).first().click();
+  await capture(page, 'part-reject-sheet');
 });
 
 test("a technician's parts", async ({ openApp, getSeededUser, t }) => {
@@ -58,8 +65,11 @@ test("a technician's parts", async ({ openApp, getSeededUser, t }) => {
   await capture(page, 'part-request-sheet');
 });
 
-test('stock of a new workshop', async ({ openApp, workshop }) => {
+test('stock of a new workshop', async ({ openApp, workshop, t }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'Parts');
   await capture(page, 'parts-empty');
+  await getButton(page, t('parts.add')).click();
+  await getButton(page, t('common.actions.save')).click();
+  await capture(page, 'part-form-errors');
 });

@@ -25,6 +25,8 @@ test("a customer's account", async ({ openApp, getSeededUser, t }) => {
   const page = await openApp(await getSeededUser('customer'));
   await openTab(page, t('shell.tabs.account'));
   await capture(page, 'more-customer');
+  await getButton(page, t('shell.signOut')).click();
+  await capture(page, 'sign-out-sheet');
 });
 
 test('team', async ({ openApp, getSeededUser, t }) => {
@@ -47,6 +49,9 @@ test('profile', async ({ openApp, workshop, t }) => {
 
   await openScreen(page, 'Profile');
   await capture(page, 'profile');
+  await getButton(page, t('settings.password.change')).click();
+  await capture(page, 'password-sheet');
+  await getButton(page, t('common.actions.close')).click();
 
   await getButton(page, t('auth.code.send')).click();
   await getButton(page, t('settings.verify.submit')).waitFor();

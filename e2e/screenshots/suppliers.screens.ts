@@ -22,6 +22,9 @@ test('supplier orders', async ({ openApp, getSeededUser, t }) => {
 
   await openScreen(page, 'SupplierOrderForm', { fromLowStock: true });
   await capture(page, 'supplier-order-form');
+  await getButton(page, new RegExp(`^${t('suppliers.supplier')}(,|$)`)).click();
+  await capture(page, 'supplier-picker');
+  await getButton(page, t('common.actions.close')).click();
 
   const { items } = await storekeeper.get('/supplier-orders?status=ordered');
   await openScreen(page, 'SupplierOrderDetail', { supplierOrderId: items[0].id });
@@ -35,4 +38,6 @@ test('supplier orders of a new workshop', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'SupplierOrders');
   await capture(page, 'supplier-orders-empty');
+  await openScreen(page, 'Suppliers');
+  await capture(page, 'suppliers-empty');
 });
