@@ -23,7 +23,7 @@ test('a payment above the balance is rejected, and the full amount pays the invo
   await getButton(page, 'Record payment').click();
 
   await getField(page, 'Amount').fill('250');
-  await getButton(page, 'Save payment').click();
+  await expect(getButton(page, 'Save payment')).toBeDisabled();
   await expect(getVisibleText(page, 'That is more than the balance of SAR 230.00.')).toBeVisible();
 
   await getField(page, 'Amount').fill('230');

@@ -23,7 +23,7 @@ test('a seven-digit Saudi invoice', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'InvoiceDetail', { invoiceId: invoice.id });
   await page.getByTestId('invoice-total').scrollIntoViewIfNeeded();
-  await capture(page, 'long-invoice-qr');
+  await capture(page, 'large-invoice-qr');
 });
 
 test('billing in a three-decimal currency', async ({ openApp, serverUrl, t }) => {
@@ -36,14 +36,14 @@ test('billing in a three-decimal currency', async ({ openApp, serverUrl, t }) =>
     ['Reports', 'reports'],
   ] as const) {
     await openScreen(page, screen);
-    await capture(page, `long-${name}`);
+    await capture(page, `large-${name}`);
   }
   await openScreen(page, 'CustomerStatement', { customerId: invoice.customer_id });
-  await capture(page, 'long-statement');
+  await capture(page, 'large-statement');
   await openScreen(page, 'InvoiceDetail', { invoiceId: invoice.id });
-  await capture(page, 'long-invoice');
+  await capture(page, 'large-invoice');
   await getButton(page, t('invoices.payment.record')).click();
-  await capture(page, 'long-payment-sheet');
+  await capture(page, 'large-payment-sheet');
 });
 
 test('purchasing in a three-decimal currency', async ({ openApp, serverUrl, t }) => {
@@ -73,14 +73,14 @@ test('purchasing in a three-decimal currency', async ({ openApp, serverUrl, t })
     ['SupplierBills', 'supplier-bills'],
   ] as const) {
     await openScreen(page, screen);
-    await capture(page, `long-${name}`);
+    await capture(page, `large-${name}`);
   }
   await openScreen(page, 'PartDetail', { partId: part.id });
-  await capture(page, 'long-part-detail');
+  await capture(page, 'large-part-detail');
   await openScreen(page, 'SupplierOrderDetail', { supplierOrderId: order.id });
-  await capture(page, 'long-supplier-order');
+  await capture(page, 'large-supplier-order');
   await getButton(page, t('common.actions.edit')).click();
-  await capture(page, 'long-supplier-order-form');
+  await capture(page, 'large-supplier-order-form');
 });
 
 test('payroll in a three-decimal currency', async ({ openApp, serverUrl }) => {
@@ -95,7 +95,7 @@ test('payroll in a three-decimal currency', async ({ openApp, serverUrl }) => {
   await owner.post(`/payroll/${items[0].id}/pay`);
   const page = await openApp(owner);
   await openScreen(page, 'Payroll', { month });
-  await capture(page, 'long-payroll');
+  await capture(page, 'large-payroll');
   await openScreen(page, 'PayrollEntry', { payrollEntryId: items[0].id });
-  await capture(page, 'long-payslip');
+  await capture(page, 'large-payslip');
 });

@@ -12,6 +12,14 @@ import { optional, textSchema, type FieldSchema } from './schemas';
 
 export type AddressValues = Record<keyof Address, string>;
 
+const FIELD_ROWS: (keyof Address)[][] = [
+  ['street'],
+  ['building_number', 'district'],
+  ['city', 'postal_code'],
+];
+
+export const ADDRESS_FIELDS = FIELD_ROWS.flat();
+
 /** An optional identifier. Saudi ones have exactly `digitCount` digits. */
 export function identifierSchema(isSaudi: boolean, digitCount: number): FieldSchema<string | null> {
   const pattern = new RegExp(`^\\d{${digitCount}}$`);
@@ -42,37 +50,48 @@ export function toAddressValues(address: Address | undefined): AddressValues {
   };
 }
 
-/** The `address` of the form in the nearest `FormProvider`. Its first field is `address.street`. */
-export function AddressFields({ isSaudi }: { isSaudi: boolean }): ReactElement {
+interface AddressFieldsProps {
+  isSaudi: boolean;
+  /** The fields to show. Defaults to all. */
+  names?: readonly (keyof Address)[];
+}
+
+/** The `address` of the form in the nearest `FormProvider`, in the order of `ADDRESS_FIELDS`. */
+export function AddressFields({
+  isSaudi,
+  names = ADDRESS_FIELDS,
+}: AddressFieldsProps): ReactElement {
   const { t } = useTranslation();
   const form = useFormContext<{ address: AddressValues }>();
   const numberKind = isSaudi ? 'integer' : 'code';
 
-  function renderField(name: keyof Address, next?: keyof Address): ReactElement {
+  function renderField(name: keyof Address): ReactElement {
     const isNumber = name === 'building_number' || name === 'postal_code';
+    const next = names[names.indexOf(name) + 1];
     return (
       <FormTextField
+        key={name}
         form={form}
         name={`address.${name}`}
         kind={isNumber ? numberKind : 'name'}
-        flex={name !== 'street'}
+        flex
         label={t(`settings.address.${name}`)}
         next={next && `address.${next}`}
       />
     );
   }
 
+  const rows = FIELD_ROWS.map(row => row.filter(name => names.includes(name)));
   return (
     <>
-      {renderField('street', 'building_number')}
-      <Row gap="md" align="flex-start">
-        {renderField('building_number', 'district')}
-        {renderField('district', 'city')}
-      </Row>
-      <Row gap="md" align="flex-start">
-        {renderField('city', 'postal_code')}
-        {renderField('postal_code')}
-      </Row>
+      {rows.map(
+        (row, index) =>
+          row.length > 0 && (
+            <Row key={index} gap="md" align="flex-start">
+              {row.map(renderField)}
+            </Row>
+          ),
+      )}
     </>
   );
 }

@@ -45,7 +45,7 @@ export function AdjustPaySheet({
       }}
       submitLabel={t('common.actions.save')}
       successMessage={t('common.states.saved')}
-      onSubmit={payrollEntryUpdate =>
+      onSubmit={(_values, payrollEntryUpdate) =>
         updatePayrollEntry({ id: entry.id, payrollEntryUpdate }).unwrap()
       }
     >

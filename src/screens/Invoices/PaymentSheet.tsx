@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -50,10 +50,12 @@ export function PaymentSheet({
 }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
   const { minorUnits } = useCurrencyFormat();
+  const exceedsLimit = (text: string): boolean =>
+    Boolean(parseTypedNumber(text, minorUnits)?.gt(limit.amount));
   const schema: PaymentSchema = z
     .object({
       amount: amountSchema(minorUnits, { isPositive: true }).refine(
-        amount => new Big(amount).lte(limit.amount),
+        amount => !exceedsLimit(amount),
         limit.message,
       ),
       method: choiceSchema(PAYMENT_METHODS),
@@ -69,12 +71,13 @@ export function PaymentSheet({
       {...sheetProps}
       schema={schema}
       defaultValues={{ amount: defaultAmount, method: 'cash', tendered: '' }}
+      isSubmitDisabled={({ amount }) => exceedsLimit(amount)}
       onSubmit={values => {
         const change = calculateChange(values, minorUnits)?.toFixed() ?? null;
         return onSubmit({ amount: values.amount, method: values.method }, change);
       }}
     >
-      {form => <PaymentFields form={form} amountHint={amountHint} limitAmount={limit.amount} />}
+      {form => <PaymentFields form={form} amountHint={amountHint} exceedsLimit={exceedsLimit} />}
     </FormSheet>
   );
 }
@@ -82,10 +85,10 @@ export function PaymentSheet({
 interface PaymentFieldsProps {
   form: ZodForm<PaymentSchema>;
   amountHint: string;
-  limitAmount: string;
+  exceedsLimit(amountText: string): boolean;
 }
 
-function PaymentFields({ form, amountHint, limitAmount }: PaymentFieldsProps): ReactElement {
+function PaymentFields({ form, amountHint, exceedsLimit }: PaymentFieldsProps): ReactElement {
   const { t } = useTranslation();
   const currencyFormat = useCurrencyFormat();
   const { formatMoney } = useFormatters();
@@ -97,8 +100,7 @@ function PaymentFields({ form, amountHint, limitAmount }: PaymentFieldsProps): R
 
   /** An amount above the limit is flagged as it is typed. Other errors wait for the submit. */
   function checkLimit(text: string): void {
-    const exceedsLimit = parseTypedNumber(text, currencyFormat.minorUnits)?.gt(limitAmount);
-    if (exceedsLimit || form.getFieldState('amount').invalid) void form.trigger('amount');
+    if (exceedsLimit(text) || form.getFieldState('amount').invalid) void form.trigger('amount');
   }
 
   return (

@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
+import { FormProvider, get } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormSheet } from '../../components/data';
-import { FormTextField, textSchema, toAddressValues, type FieldSchema } from '../../forms';
-import { useUpdateTaxProfileMutation, type Address } from '../../services/api/generated';
+import {
+  ADDRESS_FIELDS,
+  AddressFields,
+  addressSchema,
+  FormTextField,
+  toAddressValues,
+} from '../../forms';
+import { useUpdateTaxProfileMutation } from '../../services/api/generated';
+import { taxNumberSchema } from '../Settings/taxForm';
 
 interface TaxProfileSheetProps {
   isVisible: boolean;
@@ -13,14 +21,7 @@ interface TaxProfileSheetProps {
   onSaved(): void;
 }
 
-interface TaxField {
-  name: 'tax_number' | `address.${keyof Address}`;
-  label: string;
-  /** The format of a field that holds digits. */
-  digitsHint?: string;
-}
-
-/** Asks for only the tax details that are missing. The server checks their formats. */
+/** Asks for only the Saudi tax details that are missing. */
 export function TaxProfileSheet({
   missingFields,
   onSaved,
@@ -28,38 +29,27 @@ export function TaxProfileSheet({
 }: TaxProfileSheetProps): ReactElement {
   const { t } = useTranslation();
   const [updateTaxProfile] = useUpdateTaxProfileMutation();
+  const addressNames = ADDRESS_FIELDS.filter(name => missingFields.includes(`address.${name}`));
+  const schema = z
+    .object({ tax_number: taxNumberSchema(true), address: addressSchema(true) })
+    .superRefine((values, context) => {
+      for (const field of missingFields.filter(path => get(values, path) === null)) {
+        context.addIssue({
+          code: 'custom',
+          path: field.split('.'),
+          message: t('common.validation.required'),
+        });
+      }
+    });
 
-  const describeAddressField = (key: keyof Address, digitCount?: number): TaxField => ({
-    name: `address.${key}`,
-    label: t(`settings.address.${key}`),
-    digitsHint: digitCount ? t('settings.address.digitCount', { count: digitCount }) : undefined,
-  });
-  const allFields: TaxField[] = [
-    {
-      name: 'tax_number',
-      label: t('settings.tax.saudiTaxNumber'),
-      digitsHint: t('settings.tax.saudiTaxNumberFormat'),
-    },
-    describeAddressField('building_number', 4),
-    describeAddressField('street'),
-    describeAddressField('district'),
-    describeAddressField('city'),
-    describeAddressField('postal_code', 5),
-  ];
-  const fields = allFields.filter(field => missingFields.includes(field.name));
-
-  const buildFieldSchema = (name: TaxField['name']): FieldSchema<string | undefined> =>
-    missingFields.includes(name) ? textSchema() : z.string().transform(() => undefined);
-  const schema = z.object({
-    tax_number: buildFieldSchema('tax_number'),
-    address: z.object({
-      building_number: buildFieldSchema('address.building_number'),
-      street: buildFieldSchema('address.street'),
-      district: buildFieldSchema('address.district'),
-      city: buildFieldSchema('address.city'),
-      postal_code: buildFieldSchema('address.postal_code'),
-    }),
-  });
+  async function saveDetails({ tax_number, address }: z.output<typeof schema>): Promise<void> {
+    const taxProfileUpdate = {
+      tax_number: tax_number ?? undefined,
+      address: Object.fromEntries(addressNames.map(name => [name, address[name]])),
+    };
+    await updateTaxProfile({ taxProfileUpdate }).unwrap();
+    onSaved();
+  }
 
   return (
     <FormSheet
@@ -69,22 +59,24 @@ export function TaxProfileSheet({
       submitLabel={t('invoices.taxProfile.submit')}
       schema={schema}
       defaultValues={{ tax_number: '', address: toAddressValues(undefined) }}
-      onSubmit={taxProfileUpdate => updateTaxProfile({ taxProfileUpdate }).unwrap().then(onSaved)}
+      onSubmit={saveDetails}
     >
-      {(form, submit) =>
-        fields.map(({ name, label, digitsHint }, index) => (
-          <FormTextField
-            key={name}
-            form={form}
-            name={name}
-            kind={digitsHint ? 'integer' : 'name'}
-            label={label}
-            hint={digitsHint}
-            next={fields[index + 1]?.name}
-            onSubmit={submit}
-          />
-        ))
-      }
+      {(form, submit) => (
+        <FormProvider {...form}>
+          {missingFields.includes('tax_number') && (
+            <FormTextField
+              form={form}
+              name="tax_number"
+              kind="integer"
+              label={t('settings.tax.saudiTaxNumber')}
+              hint={t('settings.tax.saudiTaxNumberFormat')}
+              next={addressNames[0] && `address.${addressNames[0]}`}
+              onSubmit={submit}
+            />
+          )}
+          <AddressFields isSaudi names={addressNames} />
+        </FormProvider>
+      )}
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Notice, Row, Screen } from '../../components';
@@ -12,6 +12,7 @@ import {
   FormMoneyField,
   FormTextField,
   optional,
+  pickChangedFields,
   quantitySchema,
   textSchema,
   useZodForm,
@@ -47,7 +48,6 @@ function PartForm({ part }: { part?: Part }): ReactElement {
   const currencyFormat = useCurrencyFormat();
   const [createPart] = useCreatePartMutation();
   const [updatePart] = useUpdatePartMutation();
-  const [initialCost] = useState(part?.cost);
 
   const schema = z.object({
     name: textSchema(),
@@ -73,9 +73,7 @@ function PartForm({ part }: { part?: Part }): ReactElement {
   const { submit, isSubmitting } = useSubmit(
     async ({ on_hand: openingStock, ...details }: z.output<typeof schema>) => {
       if (part) {
-        // A delivery can change the cost while the form is open, so an untouched cost is not sent.
-        const cost = details.cost === initialCost ? undefined : details.cost;
-        await updatePart({ id: part.id, partUpdate: { ...details, cost } }).unwrap();
+        await updatePart({ id: part.id, partUpdate: pickChangedFields(form, details) }).unwrap();
       } else {
         await createPart({ newPart: { ...details, on_hand: openingStock } }).unwrap();
       }

@@ -63,7 +63,7 @@ function IdentityCard(): ReactElement {
         defaultValues={{ display_name }}
         submitLabel={t('common.actions.save')}
         successMessage={t('common.states.saved')}
-        onSubmit={profileUpdate => updateProfile({ profileUpdate }).unwrap()}
+        onSubmit={(_values, profileUpdate) => updateProfile({ profileUpdate }).unwrap()}
       >
         {(form, submit) => (
           <FormTextField

@@ -7,6 +7,7 @@ import {
   textSchema,
   toAddressValues,
   type AddressValues,
+  type FieldSchema,
 } from '../../forms';
 import { i18n } from '../../i18n';
 import type { Workshop, WorkshopInput } from '../../services/api/generated';
@@ -27,6 +28,14 @@ export type TaxValues = {
   address: AddressValues;
 };
 
+export function taxNumberSchema(isSaudi: boolean): FieldSchema<string | null> {
+  return optional(
+    textSchema().refine(text => !isSaudi || SAUDI_TAX_NUMBER.test(toLatinDigits(text)), {
+      error: () => i18n.t('settings.tax.saudiTaxNumberFormat'),
+    }),
+  );
+}
+
 export function buildTaxSchema(country: string): z.ZodType<WorkshopInput, TaxValues> {
   const isSaudi = country === SAUDI_ARABIA;
   return z.object({
@@ -37,11 +46,7 @@ export function buildTaxSchema(country: string): z.ZodType<WorkshopInput, TaxVal
     tax_name: textSchema(),
     tax_rate: decimalSchema({ maxDecimals: 3, max: 100 }),
     time_zone: textSchema(),
-    tax_number: optional(
-      textSchema().refine(text => !isSaudi || SAUDI_TAX_NUMBER.test(toLatinDigits(text)), {
-        error: () => i18n.t('settings.tax.saudiTaxNumberFormat'),
-      }),
-    ),
+    tax_number: taxNumberSchema(isSaudi),
     commercial_registration: identifierSchema(isSaudi, COMMERCIAL_REGISTRATION_DIGIT_COUNT),
     address: addressSchema(isSaudi),
   });

@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { pickChangedFields } from '../../forms';
 import { useSubmit } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { useUpdateWorkshopMutation, type WorkshopInput } from '../../services/api/generated';
@@ -18,7 +19,10 @@ export function useWorkshopUpdate<Values extends FieldValues, Output extends Wor
   const navigation = useAppNavigation();
   const [updateWorkshop] = useUpdateWorkshopMutation();
   const { submit, isSubmitting } = useSubmit(
-    async (workshopInput: Output) => {
+    async (values: Output) => {
+      const changedValues = pickChangedFields(form, values);
+      // With a new `country`, the server would fill each omitted setting from its preset.
+      const workshopInput = 'country' in changedValues ? values : changedValues;
       await updateWorkshop({ workshopInput }).unwrap();
       navigation.goBack();
     },

@@ -7,7 +7,9 @@ import { FormTextField, optional, phoneSchema, textSchema } from '../../forms';
 import {
   useCreateSupplierMutation,
   useUpdateSupplierMutation,
+  type NewSupplier,
   type Supplier,
+  type SupplierUpdate,
 } from '../../services/api/generated';
 
 const supplierSchema = z.object({ name: textSchema(), phone: optional(phoneSchema()) });
@@ -27,10 +29,13 @@ export function SupplierSheet({
   const [createSupplier] = useCreateSupplierMutation();
   const [updateSupplier] = useUpdateSupplierMutation();
 
-  async function saveSupplier(details: z.output<typeof supplierSchema>): Promise<void> {
+  async function saveSupplier(
+    newSupplier: NewSupplier,
+    supplierUpdate: SupplierUpdate,
+  ): Promise<void> {
     const request = supplier
-      ? updateSupplier({ id: supplier.id, supplierUpdate: details })
-      : createSupplier({ newSupplier: details });
+      ? updateSupplier({ id: supplier.id, supplierUpdate })
+      : createSupplier({ newSupplier });
     const savedSupplier = await request.unwrap();
     onSaved?.(savedSupplier);
   }

@@ -14,7 +14,14 @@ import {
   Summary,
 } from '../../components';
 import { QueryScreen } from '../../components/data';
-import { amountSchema, DiscardGuard, FormMoneyField, optional, useZodForm } from '../../forms';
+import {
+  amountSchema,
+  DiscardGuard,
+  FormMoneyField,
+  optional,
+  pickChangedFields,
+  useZodForm,
+} from '../../forms';
 import { useCurrencyFormat, useSubmit } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import {
@@ -43,7 +50,8 @@ function MemberForm({ member }: { member: Membership }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'roles' });
 
   const { submit, isSubmitting } = useSubmit(
-    async (membershipUpdate: MembershipUpdate) => {
+    async (values: MembershipUpdate) => {
+      const membershipUpdate = pickChangedFields(form, values);
       await updateMembership({ id: member.id, membershipUpdate }).unwrap();
       navigation.goBack();
     },
