@@ -9,6 +9,8 @@ CREATE TABLE workshops (
     code text NOT NULL UNIQUE CHECK (length(code) = 8),
     country text CHECK (length(country) = 2),
     currency text NOT NULL CHECK (length(currency) = 3),
+    -- Set by the first document that states an amount. It fixes the currency and the country.
+    is_currency_locked boolean NOT NULL DEFAULT false,
     tax_name text NOT NULL,
     tax_rate numeric(6, 3) NOT NULL CHECK (tax_rate BETWEEN 0 AND 100),
     tax_number text,

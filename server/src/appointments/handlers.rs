@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::models::{
     Appointment, AppointmentDayList, AppointmentDayRange, AppointmentDetails, AppointmentFilter,
-    AppointmentPage,
+    AppointmentPage, AppointmentUpdate,
 };
 use super::{queries, service};
 use crate::http::{
@@ -59,16 +59,16 @@ pub async fn get_appointment(
     Ok(Json(appointment))
 }
 
-#[utoipa::path(put, path = "/appointments/{id}", tag = "appointments", params(("id" = Uuid, Path)),
-    request_body = AppointmentDetails,
+#[utoipa::path(patch, path = "/appointments/{id}", tag = "appointments", params(("id" = Uuid, Path)),
+    request_body = AppointmentUpdate,
     responses((status = 200, description = "The updated appointment", body = Appointment)))]
 pub async fn update_appointment(
     staff: Staff<RECEPTION>,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(body): ValidJson<AppointmentDetails>,
+    ValidJson(body): ValidJson<AppointmentUpdate>,
 ) -> ApiResult<Json<Appointment>> {
     let mut transaction = staff.begin().await?;
-    service::update_appointment(&mut transaction, &staff, id, &body).await?;
+    service::update_appointment(&mut transaction, &staff, id, body).await?;
     commit_appointment(transaction, &staff, id).await
 }
 

@@ -6,6 +6,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::enums::AppointmentStatus;
+use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{validate_date, validate_note, validate_timestamp};
 use crate::vehicles::summary::VehicleSummary;
 
@@ -18,6 +19,18 @@ pub struct AppointmentDetails {
     pub starts_at: Timestamp,
     #[validate(custom(function = "validate_note"))]
     pub note: Option<String>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct AppointmentUpdate {
+    pub customer_id: Option<Uuid>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    pub vehicle_id: Option<Option<Uuid>>,
+    #[validate(custom(function = "validate_timestamp"))]
+    pub starts_at: Option<Timestamp>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_note"))]
+    pub note: Option<Option<String>>,
 }
 
 #[derive(Default, Deserialize, Validate, IntoParams)]

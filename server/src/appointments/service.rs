@@ -3,7 +3,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::enums::AppointmentStatus;
-use super::models::AppointmentDetails;
+use super::models::{AppointmentDetails, AppointmentUpdate};
 use super::queries::load_appointment;
 use crate::customers::errors::CustomerErrorCode;
 use crate::customers::queries::lock_customer;
@@ -19,7 +19,7 @@ pub async fn insert_appointment(
     scope: &WorkshopScope,
     details: &AppointmentDetails,
 ) -> ApiResult<Uuid> {
-    lock_customer_and_vehicle(connection, scope, details).await?;
+    lock_customer_and_vehicle(connection, scope, details.customer_id, details.vehicle_id).await?;
     let id = Uuid::now_v7();
     sqlx::query!(
         "INSERT INTO appointments
@@ -42,18 +42,29 @@ pub async fn update_appointment(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,
-    details: &AppointmentDetails,
+    update: AppointmentUpdate,
 ) -> ApiResult<()> {
-    lock_customer_and_vehicle(connection, scope, details).await?;
+    // The customer and the vehicle are checked as a pair, and locked before the appointment.
+    let changes_customer_or_vehicle = update.customer_id.is_some() || update.vehicle_id.is_some();
+    let current = load_appointment(connection, scope, id).await?;
+    let customer_id = update.customer_id.unwrap_or(current.customer_id);
+    let vehicle_id = update.vehicle_id.unwrap_or(current.vehicle_id);
+    if changes_customer_or_vehicle {
+        lock_customer_and_vehicle(connection, scope, customer_id, vehicle_id).await?;
+    }
     lock_booked_appointment(connection, scope, id).await?;
     sqlx::query!(
-        "UPDATE appointments SET customer_id = $2, vehicle_id = $3, starts_at = $4, note = $5
+        "UPDATE appointments SET customer_id = CASE WHEN $2 THEN $3 ELSE customer_id END,
+             vehicle_id = CASE WHEN $2 THEN $4 ELSE vehicle_id END,
+             starts_at = coalesce($5, starts_at), note = CASE WHEN $6 THEN $7 ELSE note END
          WHERE id = $1",
         id,
-        details.customer_id,
-        details.vehicle_id,
-        details.starts_at,
-        trim_optional(details.note.as_deref()),
+        changes_customer_or_vehicle,
+        customer_id,
+        vehicle_id,
+        update.starts_at,
+        update.note.is_some(),
+        trim_optional(update.note.as_ref().and_then(Option::as_deref)),
     )
     .execute(connection)
     .await?;
@@ -127,14 +138,15 @@ pub async fn detach_vehicle(
 async fn lock_customer_and_vehicle(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    details: &AppointmentDetails,
+    customer_id: Uuid,
+    vehicle_id: Option<Uuid>,
 ) -> ApiResult<()> {
-    let owner_id = match details.vehicle_id {
+    let owner_id = match vehicle_id {
         Some(vehicle_id) => lock_vehicle(connection, scope, vehicle_id).await?,
-        None => details.customer_id,
+        None => customer_id,
     };
-    lock_customer(connection, scope, details.customer_id).await?;
-    if owner_id != details.customer_id {
+    lock_customer(connection, scope, customer_id).await?;
+    if owner_id != customer_id {
         return Err(FieldError::new("vehicle_id", FieldErrorCode::InvalidValue).into());
     }
     Ok(())

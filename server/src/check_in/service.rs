@@ -8,11 +8,11 @@ use crate::customers::errors::CustomerErrorCode;
 use crate::customers::queries::record_visit;
 use crate::http::{ApiError, ApiResult, OrNotFound};
 use crate::memberships::enums::Role;
+use crate::memberships::technicians::{lock_technician, try_lock_technician};
 use crate::vehicles::models::VehicleOpenOrder;
 use crate::vehicles::queries::{load_vehicle, lock_vehicle};
 use crate::work_orders::enums::{Stage, WorkOrderEventKind};
 use crate::work_orders::events::{EventDetails, record_event};
-use crate::work_orders::require_technician;
 use crate::workshops::counters::allocate_number;
 use crate::workshops::enums::CounterKind;
 use crate::workshops::scope::WorkshopScope;
@@ -88,23 +88,23 @@ async fn choose_technician(
     scope: &WorkshopScope,
     chosen_id: Option<Uuid>,
 ) -> ApiResult<Option<Uuid>> {
-    if let Some(id) = chosen_id {
-        require_technician(connection, scope, id).await?;
+    if chosen_id.is_some() {
+        lock_technician(connection, scope, chosen_id).await?;
         return Ok(chosen_id);
     }
     let mut members = sqlx::query!(
         "SELECT id, roles FROM memberships WHERE workshop_id = $1 AND status = 'active'",
         scope.workshop.id,
     )
-    .fetch_all(connection)
+    .fetch_all(&mut *connection)
     .await?;
     if members.len() > 1 {
         members.retain(|member| member.roles.contains(&Role::Technician));
     }
-    Ok(match &members[..] {
-        [only_member] => Some(only_member.id),
-        _ => None,
-    })
+    match &members[..] {
+        [only_member] => try_lock_technician(connection, scope, Some(only_member.id)).await,
+        _ => Ok(None),
+    }
 }
 
 async fn record_check_in_events(

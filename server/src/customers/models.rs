@@ -8,7 +8,7 @@ use crate::accounts::enums::Locale;
 use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{validate_line, validate_name, validate_optional_email};
 use crate::vehicles::models::{Vehicle, VehicleDetails};
-use crate::workshops::address::Address;
+use crate::workshops::address::{Address, AddressUpdate};
 
 const MAX_PAYMENT_TERMS_DAYS: i32 = 365;
 
@@ -50,9 +50,8 @@ pub struct CustomerUpdate {
     #[serde(default, deserialize_with = "deserialize_nullable")]
     #[validate(custom(function = "validate_line"))]
     pub tax_number: Option<Option<String>>,
-    /// Replaces the whole address.
     #[validate(nested)]
-    pub address: Option<Address>,
+    pub address: Option<AddressUpdate>,
     /// Only the owner may send this field.
     #[validate(range(min = 0, max = MAX_PAYMENT_TERMS_DAYS))]
     pub payment_terms_days: Option<i32>,

@@ -86,7 +86,9 @@ pub async fn update_customer(
 
     if update.tax_number.is_some() || update.address.is_some() {
         let tax_number = update.tax_number.unwrap_or(current.tax_number);
-        let address = update.address.unwrap_or(current.address);
+        let address = current
+            .address
+            .apply_update(update.address.unwrap_or_default());
         save_buyer_details(connection, scope, id, tax_number.as_deref(), &address).await?;
     }
     load_customer(connection, scope, id).await

@@ -14,6 +14,7 @@ use super::sending::issue_approval_link;
 use crate::http::{ApiResult, EmptyBody, RECEPTION, Staff, ValidJson, ValidPath};
 use crate::infra::changes::ChangeSubject;
 use crate::work_orders::locking::lock_work_order;
+use crate::workshops::currency_change::lock_currency;
 
 /// Replaces the order's draft, or starts a new version and expires the sent one.
 #[utoipa::path(post, path = "/work-orders/{id}/estimates", tag = "estimates",
@@ -45,6 +46,7 @@ pub async fn send_estimate(
     ValidJson(body): ValidJson<EstimateDelivery>,
 ) -> ApiResult<Json<SentEstimate>> {
     let mut transaction = staff.begin().await?;
+    lock_currency(&mut transaction, &staff).await?;
     let mut order = lock_estimable_order(&mut transaction, &staff, work_order_id).await?;
     let estimate = load_open_estimate(&mut transaction, &staff, &order, id).await?;
     let settings = &staff.user.state.settings;
@@ -91,6 +93,7 @@ pub async fn record_estimate_response(
         signature: None,
     };
     let mut transaction = staff.begin().await?;
+    lock_currency(&mut transaction, &staff).await?;
     let mut order = lock_estimable_order(&mut transaction, &staff, work_order_id).await?;
     load_open_estimate(&mut transaction, &staff, &order, id).await?;
     apply_response(

@@ -17,9 +17,11 @@ use super::responses::apply_response;
 use crate::http::validation::validate_name;
 use crate::http::{ApiError, ApiResult, RECEPTION, Staff, ValidJson, ValidPath};
 use crate::infra::changes::ChangeSubject;
+use crate::memberships::technicians::lock_technician;
 use crate::service_packages::collect_package_lines;
 use crate::work_orders::assign_technician;
 use crate::work_orders::locking::LockedWorkOrder;
+use crate::workshops::currency_change::lock_currency;
 use crate::workshops::scope::WorkshopScope;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -41,6 +43,8 @@ pub async fn start_quick_job(
     ValidJson(body): ValidJson<QuickJob>,
 ) -> ApiResult<Json<Estimate>> {
     let mut transaction = staff.begin().await?;
+    lock_currency(&mut transaction, &staff).await?;
+    lock_technician(&mut transaction, &staff, body.technician_id).await?;
     let mut order = lock_estimable_order(&mut transaction, &staff, work_order_id).await?;
     let lines = collect_package_lines(&mut transaction, &staff, &body.service_package_ids).await?;
     if body.technician_id.is_some() {

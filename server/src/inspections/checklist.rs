@@ -4,9 +4,10 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::check_item_count;
-use super::models::{ChecklistItem, ChecklistItemInput};
+use super::models::{ChecklistItem, ChecklistItemInput, ChecklistItemUpdate};
 use crate::http::{ApiError, ApiResult, OrNotFound};
 use crate::text::trim_optional;
+use crate::workshops::queries::lock_workshop;
 use crate::workshops::scope::WorkshopScope;
 
 const DEFAULT_CHECKLIST_CSV: &str = include_str!("../../data/default_checklist.csv");
@@ -71,23 +72,57 @@ pub async fn update_item(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,
-    item: &ChecklistItemInput,
+    update: ChecklistItemUpdate,
 ) -> ApiResult<ChecklistItem> {
-    sqlx::query_as!(
-        ChecklistItem,
-        "UPDATE checklist_items SET section = $3, section_ar = $4, name = $5, name_ar = $6
-         WHERE workshop_id = $1 AND id = $2 AND archived_at IS NULL
-         RETURNING id, section, section_ar, name, name_ar",
+    let current = sqlx::query!(
+        "SELECT section, section_ar, name, name_ar FROM checklist_items
+         WHERE workshop_id = $1 AND id = $2 AND archived_at IS NULL FOR NO KEY UPDATE",
         scope.workshop.id,
         id,
-        item.section.trim(),
-        trim_optional(item.section_ar.as_deref()),
-        item.name.trim(),
-        trim_optional(item.name_ar.as_deref()),
     )
-    .fetch_optional(connection)
+    .fetch_optional(&mut *connection)
     .await?
-    .or_not_found("checklist item")
+    .or_not_found("checklist item")?;
+    let section = update.section.unwrap_or(current.section);
+    let section_ar = update.section_ar.unwrap_or(current.section_ar);
+    let name = update.name.unwrap_or(current.name);
+    let name_ar = update.name_ar.unwrap_or(current.name_ar);
+    Ok(sqlx::query_as!(
+        ChecklistItem,
+        "UPDATE checklist_items SET section = $2, section_ar = $3, name = $4, name_ar = $5
+         WHERE id = $1 RETURNING id, section, section_ar, name, name_ar",
+        id,
+        section.trim(),
+        trim_optional(section_ar.as_deref()),
+        name.trim(),
+        trim_optional(name_ar.as_deref()),
+    )
+    .fetch_one(connection)
+    .await?)
+}
+
+/// Moves `item_ids` to the start, in that order. An archived item among them is accepted, since
+/// another device may have removed it.
+pub async fn reorder_items(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    item_ids: &[Uuid],
+) -> ApiResult<()> {
+    lock_workshop(connection, scope.workshop.id).await?;
+    let stored_ids = sqlx::query_scalar!(
+        "UPDATE checklist_items c SET position = ordered.position
+         FROM (SELECT id, row_number() OVER (ORDER BY array_position($2, id), position, id) AS position
+               FROM checklist_items WHERE workshop_id = $1) ordered
+         WHERE c.id = ordered.id RETURNING c.id",
+        scope.workshop.id,
+        item_ids,
+    )
+    .fetch_all(connection)
+    .await?;
+    if item_ids.iter().all(|id| stored_ids.contains(id)) {
+        return Ok(());
+    }
+    Err(ApiError::not_found("checklist item"))
 }
 
 pub async fn archive_item(

@@ -1,7 +1,10 @@
 use axum::Json;
 use uuid::Uuid;
 
-use super::models::{Checklist, ChecklistItem, ChecklistItemInput, Inspection, InspectionRatings};
+use super::models::{
+    Checklist, ChecklistItem, ChecklistItemInput, ChecklistItemUpdate, ChecklistOrder, Inspection,
+    InspectionRatings,
+};
 use super::{checklist, queries, rating};
 use crate::http::{
     ApiResult, EmptyBody, OWNER, RECEPTION, Staff, TECHNICIAN, ValidJson, ValidPath,
@@ -82,16 +85,16 @@ pub async fn create_checklist_item(
     transaction.commit(change, item).await
 }
 
-#[utoipa::path(put, path = "/checklist-items/{id}", tag = "inspections",
-    params(("id" = Uuid, Path)), request_body = ChecklistItemInput,
+#[utoipa::path(patch, path = "/checklist-items/{id}", tag = "inspections",
+    params(("id" = Uuid, Path)), request_body = ChecklistItemUpdate,
     responses((status = 200, description = "The updated item", body = ChecklistItem)))]
 pub async fn update_checklist_item(
     staff: Staff<OWNER>,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(body): ValidJson<ChecklistItemInput>,
+    ValidJson(body): ValidJson<ChecklistItemUpdate>,
 ) -> ApiResult<Json<ChecklistItem>> {
     let mut transaction = staff.begin().await?;
-    let item = checklist::update_item(&mut transaction, &staff, id, &body).await?;
+    let item = checklist::update_item(&mut transaction, &staff, id, body).await?;
     let change = staff.build_change(ChangeSubject::Workshop);
     transaction.commit(change, item).await
 }
@@ -107,4 +110,17 @@ pub async fn delete_checklist_item(
     checklist::archive_item(&mut transaction, &staff, id).await?;
     let change = staff.build_change(ChangeSubject::Workshop);
     transaction.commit(change, EmptyBody {}).await
+}
+
+#[utoipa::path(put, path = "/checklist-order", tag = "inspections", request_body = ChecklistOrder,
+    responses((status = 200, description = "The whole checklist, in its new order", body = Checklist)))]
+pub async fn reorder_checklist(
+    staff: Staff<OWNER>,
+    ValidJson(body): ValidJson<ChecklistOrder>,
+) -> ApiResult<Json<Checklist>> {
+    let mut transaction = staff.begin().await?;
+    checklist::reorder_items(&mut transaction, &staff, &body.item_ids).await?;
+    let items = checklist::list_items(&mut transaction, &staff).await?;
+    let change = staff.build_change(ChangeSubject::Workshop);
+    transaction.commit(change, Checklist { items }).await
 }

@@ -33,6 +33,7 @@ pub fn build_routes() -> ApiRouter {
             handlers::update_checklist_item,
             handlers::delete_checklist_item
         ))
+        .routes(routes!(handlers::reorder_checklist))
 }
 
 fn check_item_count(item_count: i64) -> ApiResult<()> {

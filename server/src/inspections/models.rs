@@ -5,6 +5,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::enums::InspectionRating;
+use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{validate_line, validate_name, validate_note, validate_timestamp};
 use crate::media::signing::MediaUrls;
 use crate::vehicles::summary::VehicleSummary;
@@ -20,6 +21,26 @@ pub struct ChecklistItemInput {
     pub name: String,
     #[validate(custom(function = "validate_line"))]
     pub name_ar: Option<String>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct ChecklistItemUpdate {
+    #[validate(custom(function = "validate_name"))]
+    pub section: Option<String>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub section_ar: Option<Option<String>>,
+    #[validate(custom(function = "validate_name"))]
+    pub name: Option<String>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub name_ar: Option<Option<String>>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct ChecklistOrder {
+    /// The items in their new order. Items that are left out follow, in their current order.
+    pub item_ids: Vec<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]

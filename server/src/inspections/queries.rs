@@ -42,14 +42,15 @@ pub async fn list_inspection_items(
     work_order_id: Uuid,
 ) -> ApiResult<Vec<InspectionItem>> {
     Ok(sqlx::query!(
-        r#"SELECT i.id, i.checklist_item_id, i.section, i.section_ar, i.name, i.name_ar, i.position,
-               i.rating, i.note,
+        r#"SELECT i.id, i.checklist_item_id, i.section, i.section_ar, i.name, i.name_ar, i.rating,
+               i.note, coalesce(c.position, i.position) AS "position!",
                array_remove(array_agg(p.id ORDER BY p.taken_at, p.id), NULL) AS "photo_ids!"
            FROM inspection_items i
+           LEFT JOIN checklist_items c ON c.workshop_id = $1 AND c.id = i.checklist_item_id
            LEFT JOIN photos p
                ON p.workshop_id = $1 AND p.work_order_id = $2 AND p.inspection_item_id = i.id
            WHERE i.workshop_id = $1 AND i.work_order_id = $2
-           GROUP BY i.id ORDER BY i.checklist_item_id IS NULL, i.position"#,
+           GROUP BY i.id, c.id ORDER BY i.checklist_item_id IS NULL, "position!""#,
         scope.workshop.id,
         work_order_id,
     )

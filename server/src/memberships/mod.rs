@@ -6,6 +6,7 @@ mod joining;
 pub mod models;
 pub mod queries;
 pub mod service;
+pub mod technicians;
 
 use utoipa_axum::routes;
 

@@ -8,6 +8,7 @@ use crate::http::error_codes::FieldErrorCode;
 use crate::http::{ApiError, ApiResult};
 use crate::supplier_bills::errors::ExpenseErrorCode;
 use crate::text::trim_optional;
+use crate::workshops::currency_change::lock_currency;
 use crate::workshops::scope::WorkshopScope;
 
 /// Adds an entry for each active member who has base pay and no entry for `month`.
@@ -16,7 +17,7 @@ pub async fn generate_entries(
     scope: &WorkshopScope,
     month: &str,
 ) -> ApiResult<()> {
-    sqlx::query!(
+    let insertion = sqlx::query!(
         "INSERT INTO payroll_entries (id, workshop_id, membership_id, month, base)
          SELECT gen_random_uuid(), $1, id, $2, round(monthly_base, $3) FROM memberships
          WHERE workshop_id = $1 AND status = 'active' AND monthly_base IS NOT NULL ORDER BY id
@@ -25,8 +26,11 @@ pub async fn generate_entries(
         month,
         scope.workshop.currency.minor_units.cast_signed(),
     )
-    .execute(connection)
+    .execute(&mut *connection)
     .await?;
+    if insertion.rows_affected() > 0 {
+        lock_currency(connection, scope).await?;
+    }
     Ok(())
 }
 

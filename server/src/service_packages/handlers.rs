@@ -1,7 +1,9 @@
 use axum::Json;
 use uuid::Uuid;
 
-use super::models::{ServicePackage, ServicePackageInput, ServicePackageList};
+use super::models::{
+    ServicePackage, ServicePackageInput, ServicePackageList, ServicePackageUpdate,
+};
 use super::queries::{delete_package, insert_package, list_packages, load_package, update_package};
 use crate::http::{ApiResult, EmptyBody, OWNER, RECEPTION, Staff, ValidJson, ValidPath};
 use crate::infra::changes::ChangeSubject;
@@ -29,13 +31,13 @@ pub async fn create_service_package(
         .await
 }
 
-#[utoipa::path(put, path = "/service-packages/{id}", tag = "service_packages",
-    params(("id" = Uuid, Path)), request_body = ServicePackageInput,
+#[utoipa::path(patch, path = "/service-packages/{id}", tag = "service_packages",
+    params(("id" = Uuid, Path)), request_body = ServicePackageUpdate,
     responses((status = 200, description = "The updated package", body = ServicePackage)))]
 pub async fn update_service_package(
     staff: Staff<OWNER>,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(body): ValidJson<ServicePackageInput>,
+    ValidJson(body): ValidJson<ServicePackageUpdate>,
 ) -> ApiResult<Json<ServicePackage>> {
     let mut transaction = staff.begin().await?;
     update_package(&mut transaction, &staff, id, &body).await?;

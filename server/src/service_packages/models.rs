@@ -5,6 +5,7 @@ use validator::Validate;
 
 use crate::estimates::enums::LineKind;
 use crate::estimates::models::NewEstimateLine;
+use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{validate_line, validate_name};
 use crate::money::{Money, Quantity};
 
@@ -17,6 +18,18 @@ pub struct ServicePackageInput {
     /// A package belongs to no order, so its lines have no `inspection_item_id`.
     #[validate(nested)]
     pub lines: Vec<NewEstimateLine>,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct ServicePackageUpdate {
+    #[validate(custom(function = "validate_name"))]
+    pub name: Option<String>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub name_ar: Option<Option<String>>,
+    /// Replaces every line.
+    #[validate(nested)]
+    pub lines: Option<Vec<NewEstimateLine>>,
 }
 
 #[derive(Serialize, ToSchema)]

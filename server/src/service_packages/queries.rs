@@ -1,7 +1,9 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{ServicePackage, ServicePackageInput, ServicePackageLine};
+use super::models::{
+    ServicePackage, ServicePackageInput, ServicePackageLine, ServicePackageUpdate,
+};
 use crate::estimates::lines::{LineColumns, check_lines};
 use crate::estimates::models::NewEstimateLine;
 use crate::http::error::FieldError;
@@ -109,19 +111,24 @@ pub async fn update_package(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,
-    package: &ServicePackageInput,
+    update: &ServicePackageUpdate,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE service_packages SET name = $3, name_ar = $4
+        "UPDATE service_packages
+         SET name = coalesce($3, name), name_ar = CASE WHEN $4 THEN $5 ELSE name_ar END
          WHERE workshop_id = $1 AND id = $2 RETURNING id",
         scope.workshop.id,
         id,
-        package.name.trim(),
-        trim_optional(package.name_ar.as_deref()),
+        update.name.as_deref().map(str::trim),
+        update.name_ar.is_some(),
+        trim_optional(update.name_ar.as_ref().and_then(Option::as_deref)),
     )
     .fetch_optional(&mut *connection)
     .await?
     .or_not_found("service package")?;
+    let Some(lines) = &update.lines else {
+        return Ok(());
+    };
     sqlx::query!(
         "DELETE FROM service_package_lines WHERE workshop_id = $1 AND service_package_id = $2",
         scope.workshop.id,
@@ -129,7 +136,7 @@ pub async fn update_package(
     )
     .execute(&mut *connection)
     .await?;
-    insert_package_lines(connection, scope, id, &package.lines).await
+    insert_package_lines(connection, scope, id, lines).await
 }
 
 pub async fn delete_package(

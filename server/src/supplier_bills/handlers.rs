@@ -1,7 +1,9 @@
 use axum::Json;
 use uuid::Uuid;
 
-use super::models::{SupplierBill, SupplierBillFilter, SupplierBillInput, SupplierBillPage};
+use super::models::{
+    SupplierBill, SupplierBillFilter, SupplierBillInput, SupplierBillPage, SupplierBillUpdate,
+};
 use super::{queries, service};
 use crate::http::{
     ACCOUNTANT, ApiResult, EmptyBody, PageQuery, Staff, ValidJson, ValidPath, ValidQuery,
@@ -31,8 +33,7 @@ pub async fn create_supplier_bill(
     ValidJson(body): ValidJson<SupplierBillInput>,
 ) -> ApiResult<Json<SupplierBill>> {
     let mut transaction = staff.begin().await?;
-    let id = Uuid::now_v7();
-    service::save_bill(&mut transaction, &staff, id, &body).await?;
+    let id = service::create_bill(&mut transaction, &staff, &body).await?;
     commit_bill(transaction, &staff, id).await
 }
 
@@ -48,17 +49,16 @@ pub async fn get_supplier_bill(
     Ok(Json(bill))
 }
 
-#[utoipa::path(put, path = "/supplier-bills/{id}", tag = "supplier_bills",
-    params(("id" = Uuid, Path)), request_body = SupplierBillInput,
-    responses((status = 200, description = "The replaced bill", body = SupplierBill)))]
+#[utoipa::path(patch, path = "/supplier-bills/{id}", tag = "supplier_bills",
+    params(("id" = Uuid, Path)), request_body = SupplierBillUpdate,
+    responses((status = 200, description = "The updated bill", body = SupplierBill)))]
 pub async fn update_supplier_bill(
     staff: Staff<ACCOUNTANT>,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(body): ValidJson<SupplierBillInput>,
+    ValidJson(body): ValidJson<SupplierBillUpdate>,
 ) -> ApiResult<Json<SupplierBill>> {
     let mut transaction = staff.begin().await?;
-    service::lock_unpaid_bill(&mut transaction, &staff, id).await?;
-    service::save_bill(&mut transaction, &staff, id, &body).await?;
+    service::update_bill(&mut transaction, &staff, id, body).await?;
     commit_bill(transaction, &staff, id).await
 }
 

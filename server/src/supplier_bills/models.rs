@@ -5,6 +5,7 @@ use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
 
+use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{validate_date, validate_name, validate_positive_amount};
 use crate::money::Money;
 
@@ -20,6 +21,19 @@ pub struct SupplierBillInput {
     pub amount: Decimal,
     #[validate(custom(function = "validate_date"))]
     pub due_date: Date,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct SupplierBillUpdate {
+    pub supplier_id: Option<Uuid>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    pub supplier_order_id: Option<Option<Uuid>>,
+    #[validate(custom(function = "validate_name"))]
+    pub reference: Option<String>,
+    #[validate(custom(function = "validate_positive_amount"))]
+    pub amount: Option<Decimal>,
+    #[validate(custom(function = "validate_date"))]
+    pub due_date: Option<Date>,
 }
 
 #[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]

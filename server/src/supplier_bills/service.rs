@@ -2,17 +2,50 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::errors::ExpenseErrorCode;
-use super::models::SupplierBillInput;
+use super::models::{SupplierBillInput, SupplierBillUpdate};
+use super::queries::load_supplier_bill;
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
 use crate::http::{ApiError, ApiResult, OrNotFound};
 use crate::infra::database::violates_constraint;
 use crate::supplier_orders::queries::load_supplier_order;
 use crate::suppliers::queries::load_supplier;
+use crate::workshops::currency_change::lock_currency;
 use crate::workshops::scope::WorkshopScope;
 
+pub async fn create_bill(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    bill: &SupplierBillInput,
+) -> ApiResult<Uuid> {
+    lock_currency(connection, scope).await?;
+    let id = Uuid::now_v7();
+    save_bill(connection, scope, id, bill).await?;
+    Ok(id)
+}
+
+pub async fn update_bill(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    id: Uuid,
+    update: SupplierBillUpdate,
+) -> ApiResult<()> {
+    lock_unpaid_bill(connection, scope, id).await?;
+    let current = load_supplier_bill(connection, scope, id).await?;
+    let bill = SupplierBillInput {
+        supplier_id: update.supplier_id.unwrap_or(current.supplier_id),
+        supplier_order_id: update
+            .supplier_order_id
+            .unwrap_or(current.supplier_order_id),
+        reference: update.reference.unwrap_or(current.reference),
+        amount: update.amount.unwrap_or(current.amount.to_decimal()),
+        due_date: update.due_date.unwrap_or(current.due_date),
+    };
+    save_bill(connection, scope, id, &bill).await
+}
+
 /// Inserts the bill `id`, or replaces it. An archived supplier's last bill may still be recorded.
-pub async fn save_bill(
+async fn save_bill(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,

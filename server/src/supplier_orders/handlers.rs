@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use super::models::{
     ReorderQuery, ReorderSuggestion, SupplierOrderDetail, SupplierOrderDraft, SupplierOrderFilter,
-    SupplierOrderPage, SupplierReceipt,
+    SupplierOrderPage, SupplierOrderUpdate, SupplierReceipt,
 };
 use super::{queries, receipts, service, suggestions};
 use crate::http::{
@@ -50,16 +50,16 @@ pub async fn get_supplier_order(
     Ok(Json(order))
 }
 
-#[utoipa::path(put, path = "/supplier-orders/{id}", tag = "supplier_orders",
-    params(("id" = Uuid, Path)), request_body = SupplierOrderDraft,
-    responses((status = 200, description = "The replaced draft", body = SupplierOrderDetail)))]
+#[utoipa::path(patch, path = "/supplier-orders/{id}", tag = "supplier_orders",
+    params(("id" = Uuid, Path)), request_body = SupplierOrderUpdate,
+    responses((status = 200, description = "The updated draft", body = SupplierOrderDetail)))]
 pub async fn update_supplier_order(
     staff: Staff<STOREKEEPER>,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(body): ValidJson<SupplierOrderDraft>,
+    ValidJson(body): ValidJson<SupplierOrderUpdate>,
 ) -> ApiResult<Json<SupplierOrderDetail>> {
     let mut transaction = staff.begin().await?;
-    service::replace_draft(&mut transaction, &staff, id, &body).await?;
+    service::update_draft(&mut transaction, &staff, id, &body).await?;
     commit_order(transaction, &staff, id).await
 }
 

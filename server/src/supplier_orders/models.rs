@@ -22,6 +22,14 @@ pub struct SupplierOrderDraft {
     pub lines: Vec<SupplierOrderDraftLine>,
 }
 
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct SupplierOrderUpdate {
+    pub supplier_id: Option<Uuid>,
+    /// Replaces every line.
+    #[validate(custom(function = "validate_line_count"), nested)]
+    pub lines: Option<Vec<SupplierOrderDraftLine>>,
+}
+
 #[derive(Serialize, Deserialize, Validate, ToSchema)]
 pub struct SupplierOrderDraftLine {
     pub part_id: Uuid,

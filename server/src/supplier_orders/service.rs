@@ -5,7 +5,9 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::enums::SupplierOrderStatus::{self, Cancelled, Draft, Ordered, Received};
-use super::models::{SupplierOrderDetail, SupplierOrderDraft};
+use super::models::{
+    SupplierOrderDetail, SupplierOrderDraft, SupplierOrderDraftLine, SupplierOrderUpdate,
+};
 use super::queries::load_supplier_order;
 use crate::http::{ApiError, ApiResult, OrNotFound};
 use crate::money::{PricedLine, calculate_line_total, calculate_totals};
@@ -21,7 +23,8 @@ pub async fn create_draft(
     scope: &WorkshopScope,
     draft: &SupplierOrderDraft,
 ) -> ApiResult<Uuid> {
-    check_draft(connection, scope, draft).await?;
+    check_lines(connection, scope, &draft.lines).await?;
+    require_active_supplier(connection, scope, draft.supplier_id).await?;
     let id = Uuid::now_v7();
     let number = allocate_number(connection, scope.workshop.id, CounterKind::SupplierOrder).await?;
     sqlx::query!(
@@ -35,29 +38,39 @@ pub async fn create_draft(
     )
     .execute(&mut *connection)
     .await?;
-    insert_lines(connection, scope, id, draft).await?;
+    insert_lines(connection, scope, id, &draft.lines).await?;
     Ok(id)
 }
 
-pub async fn replace_draft(
+pub async fn update_draft(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,
-    draft: &SupplierOrderDraft,
+    update: &SupplierOrderUpdate,
 ) -> ApiResult<()> {
     lock_order(connection, scope, id, &[Draft]).await?;
-    check_draft(connection, scope, draft).await?;
-    sqlx::query!(
-        "WITH deleted AS (
-             DELETE FROM supplier_order_lines WHERE workshop_id = $1 AND supplier_order_id = $2)
-         UPDATE supplier_orders SET supplier_id = $3 WHERE id = $2",
-        scope.workshop.id,
-        id,
-        draft.supplier_id,
-    )
-    .execute(&mut *connection)
-    .await?;
-    insert_lines(connection, scope, id, draft).await
+    if let Some(supplier_id) = update.supplier_id {
+        require_active_supplier(connection, scope, supplier_id).await?;
+        sqlx::query!(
+            "UPDATE supplier_orders SET supplier_id = $2 WHERE id = $1",
+            id,
+            supplier_id
+        )
+        .execute(&mut *connection)
+        .await?;
+    }
+    if let Some(lines) = &update.lines {
+        check_lines(connection, scope, lines).await?;
+        sqlx::query!(
+            "DELETE FROM supplier_order_lines WHERE workshop_id = $1 AND supplier_order_id = $2",
+            scope.workshop.id,
+            id,
+        )
+        .execute(&mut *connection)
+        .await?;
+        insert_lines(connection, scope, id, lines).await?;
+    }
+    Ok(())
 }
 
 pub async fn submit_order(
@@ -140,24 +153,23 @@ pub async fn set_status(
     Ok(())
 }
 
-async fn check_draft(
+async fn check_lines(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    draft: &SupplierOrderDraft,
+    lines: &[SupplierOrderDraftLine],
 ) -> ApiResult<()> {
     let currency = &scope.workshop.currency;
-    for (index, line) in draft.lines.iter().enumerate() {
+    for (index, line) in lines.iter().enumerate() {
         currency.check_decimal_places(&format!("lines.{index}.cost"), line.cost)?;
     }
-    let priced_lines = draft.lines.iter().map(|line| PricedLine {
+    let priced_lines = lines.iter().map(|line| PricedLine {
         line_total: calculate_line_total(currency, line.qty, line.cost),
         taxable: false,
     });
     // Only the limit on the total matters here.
     calculate_totals(currency, priced_lines, Decimal::ZERO, Decimal::ZERO)?;
 
-    require_active_supplier(connection, scope, draft.supplier_id).await?;
-    let part_ids: Vec<Uuid> = draft.lines.iter().map(|line| line.part_id).collect();
+    let part_ids: Vec<Uuid> = lines.iter().map(|line| line.part_id).collect();
     require_active_parts(connection, scope, &part_ids).await
 }
 
@@ -165,10 +177,9 @@ async fn insert_lines(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     order_id: Uuid,
-    draft: &SupplierOrderDraft,
+    lines: &[SupplierOrderDraftLine],
 ) -> ApiResult<()> {
-    let (part_ids, quantities, costs): (Vec<_>, Vec<_>, Vec<_>) = draft
-        .lines
+    let (part_ids, quantities, costs): (Vec<_>, Vec<_>, Vec<_>) = lines
         .iter()
         .map(|line| (line.part_id, line.qty, line.cost))
         .collect();

@@ -7,10 +7,10 @@ use super::enums::TaskStatus;
 use super::models::{NewTask, Task};
 use super::queries::{list_order_tasks, load_task, lock_task, record_task_event, save_task_status};
 use crate::http::{ApiError, ApiResult};
+use crate::memberships::technicians::lock_technician;
 use crate::work_orders::enums::WorkOrderEventKind;
 use crate::work_orders::errors::WorkOrderErrorCode;
 use crate::work_orders::locking::{LockedWorkOrder, lock_work_order};
-use crate::work_orders::require_technician;
 use crate::work_orders::stages::sync_stage_with_tasks;
 use crate::workshops::scope::WorkshopScope;
 
@@ -62,10 +62,8 @@ pub async fn create_unbilled_task(
     work_order_id: Uuid,
     new_task: NewTask,
 ) -> ApiResult<Task> {
+    lock_technician(connection, scope, new_task.technician_id).await?;
     let mut order = lock_work_order(connection, scope, work_order_id).await?;
-    if let Some(technician_id) = new_task.technician_id {
-        require_technician(connection, scope, technician_id).await?;
-    }
     order.require_open()?;
     let source = TaskSource {
         line_id: None,
@@ -122,10 +120,8 @@ pub async fn assign_task(
     id: Uuid,
     technician_id: Option<Uuid>,
 ) -> ApiResult<Task> {
+    lock_technician(connection, scope, technician_id).await?;
     let (order, task) = lock_task(connection, scope, id).await?;
-    if let Some(technician_id) = technician_id {
-        require_technician(connection, scope, technician_id).await?;
-    }
     if !task.is_open() {
         let message = format!("a task in status {:?} cannot be assigned", task.status);
         return Err(ApiError::conflict(

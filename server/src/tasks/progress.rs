@@ -6,9 +6,12 @@ use uuid::Uuid;
 
 use super::enums::TaskStatus;
 use super::models::Task;
-use super::queries::{load_task, lock_task, record_task_event, save_task_status};
+use super::queries::{
+    find_task_technician, load_task, lock_task, record_task_event, save_task_status,
+};
 use crate::http::staff::Member;
 use crate::http::{ApiError, ApiResult, OWNER, RECEPTION};
+use crate::memberships::technicians::try_lock_technician;
 use crate::work_orders::enums::WorkOrderEventKind;
 use crate::work_orders::errors::WorkOrderErrorCode;
 use crate::work_orders::stages::sync_stage_with_tasks;
@@ -56,7 +59,7 @@ impl TaskAction {
 
 /// Applies `action` and moves the order's stage with it. A task that already has the resulting
 /// status is returned unchanged, so a replayed write succeeds. An owner who works on an unassigned
-/// task becomes its technician.
+/// task becomes its technician. A reopened task whose technician has left becomes unassigned.
 pub async fn apply_action(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
@@ -65,6 +68,12 @@ pub async fn apply_action(
     action: TaskAction,
     occurred_at: Option<Timestamp>,
 ) -> ApiResult<Task> {
+    let candidate_id = match action {
+        TaskAction::Start if member.has_any_role(OWNER) => Some(member.id),
+        TaskAction::Reopen => find_task_technician(connection, scope, id).await?,
+        _ => None,
+    };
+    let assignable_id = try_lock_technician(connection, scope, candidate_id).await?;
     let (mut order, mut task) = lock_task(connection, scope, id).await?;
     if task.technician_id != Some(member.id)
         && !member.has_any_role(action.get_unrestricted_roles())
@@ -78,9 +87,12 @@ pub async fn apply_action(
     order.require_open()?;
     check_action(&task, action)?;
 
-    if matches!(action, TaskAction::Start | TaskAction::Complete) {
-        task.technician_id.get_or_insert(member.id);
-    }
+    task.technician_id = match action {
+        TaskAction::Start => task.technician_id.or(assignable_id),
+        TaskAction::Complete => task.technician_id.or(Some(member.id)),
+        TaskAction::Reopen => assignable_id,
+        TaskAction::Pause | TaskAction::Cancel => task.technician_id,
+    };
     let time = scope.clamp_occurred_at(occurred_at);
     save_task_status(connection, &task, status, time).await?;
     record_task_event(connection, scope, &task, event_kind, time).await?;

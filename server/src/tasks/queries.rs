@@ -43,6 +43,21 @@ pub async fn load_task(
         .or_not_found("task")
 }
 
+pub async fn find_task_technician(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    let technician_id = sqlx::query_scalar!(
+        "SELECT technician_id FROM tasks WHERE workshop_id = $1 AND id = $2",
+        scope.workshop.id,
+        id,
+    )
+    .fetch_optional(connection)
+    .await?;
+    Ok(technician_id.flatten())
+}
+
 /// Locks the task's order, which guards all of its tasks, and then reads the task.
 pub async fn lock_task(
     connection: &mut PgConnection,

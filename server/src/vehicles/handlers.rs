@@ -2,7 +2,7 @@ use axum::Json;
 use uuid::Uuid;
 
 use super::history::{VehicleVisitPage, list_visits};
-use super::models::{NewVehicle, Vehicle, VehicleDetails, VehicleTransfer};
+use super::models::{NewVehicle, Vehicle, VehicleTransfer, VehicleUpdate};
 use super::queries::load_vehicle;
 use super::service;
 use crate::http::{
@@ -42,17 +42,16 @@ pub async fn get_vehicle(
     Ok(Json(load_vehicle(&mut connection, &staff, id).await?))
 }
 
-#[utoipa::path(put, path = "/vehicles/{id}", tag = "vehicles", params(("id" = Uuid, Path)),
-    request_body = VehicleDetails,
+#[utoipa::path(patch, path = "/vehicles/{id}", tag = "vehicles", params(("id" = Uuid, Path)),
+    request_body = VehicleUpdate,
     responses((status = 200, description = "The updated vehicle", body = Vehicle)))]
 pub async fn update_vehicle(
     staff: Staff<RECEPTION>,
     ValidPath(id): ValidPath<Uuid>,
-    ValidJson(body): ValidJson<VehicleDetails>,
+    ValidJson(body): ValidJson<VehicleUpdate>,
 ) -> ApiResult<Json<Vehicle>> {
-    body.require_identifier("plate")?;
     let mut transaction = staff.begin().await?;
-    service::update_vehicle(&mut transaction, &staff, id, &body).await?;
+    service::update_vehicle(&mut transaction, &staff, id, body).await?;
     commit_vehicle(transaction, &staff, id).await
 }
 

@@ -7,6 +7,7 @@ use validator::{Validate, ValidationErrors};
 use super::summary::VehicleSummary;
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
+use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{MAX_YEAR, MIN_YEAR, validate_line, validate_name};
 use crate::text::{build_search_text, list_plate_spellings, normalize_code, trim_optional};
 use crate::work_orders::enums::Stage;
@@ -35,6 +36,26 @@ pub struct NewVehicle {
     pub customer_id: Uuid,
     #[serde(flatten)]
     pub details: VehicleDetails,
+}
+
+#[derive(Deserialize, Validate, ToSchema)]
+pub struct VehicleUpdate {
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub plate: Option<Option<String>>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub vin: Option<Option<String>>,
+    #[validate(custom(function = "validate_name"))]
+    pub make: Option<String>,
+    #[validate(custom(function = "validate_name"))]
+    pub model: Option<String>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(range(min = MIN_YEAR, max = MAX_YEAR))]
+    pub year: Option<Option<i16>>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub colour: Option<Option<String>>,
 }
 
 #[derive(Deserialize, Validate, ToSchema)]

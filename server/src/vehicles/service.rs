@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::VehicleDetails;
+use super::models::{VehicleDetails, VehicleUpdate};
 use super::queries::{load_vehicle, lock_vehicle};
 use crate::appointments::detach_vehicle;
 use crate::customers::errors::CustomerErrorCode;
@@ -44,10 +44,20 @@ pub async fn update_vehicle(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     id: Uuid,
-    details: &VehicleDetails,
+    update: VehicleUpdate,
 ) -> ApiResult<()> {
     let customer_id = lock_vehicle(connection, scope, id).await?;
-    let details = details.normalize_fields();
+    let current = load_vehicle(connection, scope, id).await?.summary;
+    let details = VehicleDetails {
+        plate: update.plate.unwrap_or(current.plate),
+        vin: update.vin.unwrap_or(current.vin),
+        make: update.make.unwrap_or(current.make),
+        model: update.model.unwrap_or(current.model),
+        year: update.year.unwrap_or(current.year),
+        colour: update.colour.unwrap_or(current.colour),
+    }
+    .normalize_fields();
+    details.require_identifier("plate")?;
     sqlx::query!(
         "UPDATE vehicles SET plate = $2, vin = $3, make = $4, model = $5, year = $6, colour = $7,
              search_text = $8

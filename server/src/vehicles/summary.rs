@@ -11,6 +11,6 @@ pub struct VehicleSummary {
     pub vin: Option<String>,
     pub make: String,
     pub model: String,
-    pub year: Option<i32>,
+    pub year: Option<i16>,
     pub colour: Option<String>,
 }

@@ -8,12 +8,12 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::enums::WorkOrderEventKind;
-use super::errors::WorkOrderErrorCode;
 use super::events::{EventDetails, record_event};
-use super::locking::LockedWorkOrder;
+use super::locking::{LockedWorkOrder, lock_work_order};
+use crate::http::ApiResult;
 use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::validate_timestamp;
-use crate::http::{ApiError, ApiResult, OrNotFound};
+use crate::memberships::technicians::lock_technician;
 use crate::tasks;
 use crate::workshops::scope::WorkshopScope;
 
@@ -34,9 +34,11 @@ pub struct WorkOrderUpdate {
 pub async fn update_work_order(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    order: &mut LockedWorkOrder,
+    id: Uuid,
     update: WorkOrderUpdate,
 ) -> ApiResult<()> {
+    lock_technician(connection, scope, update.technician_id.flatten()).await?;
+    let mut order = lock_work_order(connection, scope, id).await?;
     order.require_open()?;
     let changes = sqlx::query!(
         r#"UPDATE work_orders o
@@ -66,22 +68,19 @@ pub async fn update_work_order(
         }
     }
     if let Some(technician_id) = update.technician_id {
-        assign_technician(connection, scope, order, technician_id).await?;
+        assign_technician(connection, scope, &mut order, technician_id).await?;
     }
     Ok(())
 }
 
 /// Sets the order's technician, who also takes over the previous technician's open tasks and the
-/// unassigned ones.
+/// unassigned ones. The caller holds `lock_technician` for `technician_id`.
 pub async fn assign_technician(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     order: &mut LockedWorkOrder,
     technician_id: Option<Uuid>,
 ) -> ApiResult<()> {
-    if let Some(technician_id) = technician_id {
-        require_technician(connection, scope, technician_id).await?;
-    }
     let previous_technician_id = std::mem::replace(&mut order.technician_id, technician_id);
     if previous_technician_id != technician_id {
         sqlx::query!(
@@ -99,30 +98,4 @@ pub async fn assign_technician(
         record_event(connection, scope, order.id, kind, details).await?;
     }
     tasks::transfer_open_tasks(connection, scope, order, previous_technician_id).await
-}
-
-/// Gives 404 for a membership of another workshop, and 409 unless the member is an active
-/// technician or owner.
-pub async fn require_technician(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-    membership_id: Uuid,
-) -> ApiResult<()> {
-    let is_technician = sqlx::query_scalar!(
-        r#"SELECT status = 'active' AND roles && '{technician, owner}' AS "is_technician!"
-           FROM memberships WHERE workshop_id = $1 AND id = $2"#,
-        scope.workshop.id,
-        membership_id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .or_not_found("technician")?;
-    if is_technician {
-        return Ok(());
-    }
-    let message = format!("membership {membership_id} is not an active technician");
-    Err(ApiError::conflict(
-        WorkOrderErrorCode::NotATechnician,
-        message,
-    ))
 }

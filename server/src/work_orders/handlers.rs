@@ -7,7 +7,6 @@ use super::detail::{WorkOrderDetail, load_work_order};
 use super::editing::{self, WorkOrderUpdate};
 use super::history::{self, WorkOrderEventPage};
 use super::listing::{self, WorkOrderFilter, WorkOrderPage};
-use super::locking::lock_work_order;
 use super::notes::{self, NewWorkOrderNote, WorkOrderNote};
 use super::visibility::{Audience, OFFICE_ROLES, require_assignment};
 use crate::http::{
@@ -60,8 +59,7 @@ pub async fn update_work_order(
     ValidJson(body): ValidJson<WorkOrderUpdate>,
 ) -> ApiResult<Json<WorkOrderDetail>> {
     let mut transaction = staff.begin().await?;
-    let mut order = lock_work_order(&mut transaction, &staff, id).await?;
-    editing::update_work_order(&mut transaction, &staff, &mut order, body).await?;
+    editing::update_work_order(&mut transaction, &staff, id, body).await?;
     commit_order(transaction, &staff, id).await
 }
 

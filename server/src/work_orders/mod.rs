@@ -20,7 +20,7 @@ pub mod visibility;
 use utoipa_axum::routes;
 
 pub use counts::{StageCounts, ViewCounts, count_stages, count_views};
-pub use editing::{assign_technician, require_technician};
+pub use editing::assign_technician;
 pub use enums::WorkOrderView;
 pub use listing::{
     WorkOrderFilter, WorkOrderPage, WorkOrderSummary, list_work_orders, summarize_work_orders,

@@ -6,6 +6,7 @@ use validator::Validate;
 
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
+use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::validate_line;
 use crate::text::{convert_digits_to_ascii, trim_optional};
 
@@ -23,7 +24,38 @@ pub struct Address {
     pub postal_code: Option<String>,
 }
 
+/// An omitted field keeps its value, and null clears it.
+#[derive(Default, Deserialize, Validate, ToSchema)]
+pub struct AddressUpdate {
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub building_number: Option<Option<String>>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub street: Option<Option<String>>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub district: Option<Option<String>>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub city: Option<Option<String>>,
+    #[serde(default, deserialize_with = "deserialize_nullable")]
+    #[validate(custom(function = "validate_line"))]
+    pub postal_code: Option<Option<String>>,
+}
+
 impl Address {
+    pub fn apply_update(self, update: AddressUpdate) -> Self {
+        let address = Self {
+            building_number: update.building_number.unwrap_or(self.building_number),
+            street: update.street.unwrap_or(self.street),
+            district: update.district.unwrap_or(self.district),
+            city: update.city.unwrap_or(self.city),
+            postal_code: update.postal_code.unwrap_or(self.postal_code),
+        };
+        address.normalize_fields()
+    }
+
     /// Trims every field, drops blank ones, and writes numbers with ASCII digits.
     pub fn normalize_fields(&self) -> Self {
         let trim_field = |field: &Option<String>| trim_optional(field.as_deref()).map(String::from);

@@ -3,22 +3,32 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::errors::WorkshopErrorCode;
+use super::scope::WorkshopScope;
+use crate::http::{ApiError, ApiResult};
 use crate::money::Currency;
 
-/// The currency and the country are fixed once a document states an amount in them.
-pub async fn is_currency_locked(
-    connection: &mut PgConnection,
-    workshop_id: Uuid,
-) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT FROM estimates WHERE workshop_id = $1 AND status <> 'draft')
-               OR EXISTS (SELECT FROM invoices WHERE workshop_id = $1)
-               OR EXISTS (SELECT FROM supplier_bills WHERE workshop_id = $1)
-               OR EXISTS (SELECT FROM payroll_entries WHERE workshop_id = $1) AS "is_locked!""#,
-        workshop_id,
+/// Fixes the currency and the country, for a document that states an amount in them. Refuses with
+/// 409 if either changed after `scope` was read. Until a first document commits it locks the
+/// workshop's row, so call it before locking a membership or a work order.
+pub async fn lock_currency(connection: &mut PgConnection, scope: &WorkshopScope) -> ApiResult<()> {
+    let workshop = &scope.workshop;
+    if workshop.is_currency_locked {
+        return Ok(());
+    }
+    let current = sqlx::query!(
+        "UPDATE workshops SET is_currency_locked = true WHERE id = $1 RETURNING currency, country",
+        workshop.id,
     )
     .fetch_one(connection)
-    .await
+    .await?;
+    if current.currency == workshop.currency.code && current.country == workshop.country {
+        return Ok(());
+    }
+    Err(ApiError::conflict(
+        WorkshopErrorCode::CurrencyChanged,
+        "currency or country changed during the request",
+    ))
 }
 
 /// Rounds every editable amount to the minor unit of `currency`, so that it is still valid input.

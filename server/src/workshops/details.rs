@@ -7,7 +7,7 @@ use super::address::{Address, check_digit_count, check_saudi_tax_number, normali
 use super::calendar::Calendar;
 use super::countries::{CountryPreset, SAUDI_ARABIA, find_country_preset};
 use super::enums::OdometerUnit;
-use super::input::{AddressUpdate, WorkshopInput};
+use super::input::WorkshopInput;
 use crate::accounts::enums::Locale;
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
@@ -89,7 +89,7 @@ impl WorkshopDetails {
                 .map(|phone| normalize_phone(phone, country.as_deref())),
             tax_number: normalize_identifier(tax_number.as_deref()),
             commercial_registration: normalize_identifier(registration.as_deref()),
-            address: merge_address(base.address, input.address.unwrap_or_default()),
+            address: base.address.apply_update(input.address.unwrap_or_default()),
             logo_media_id: input.logo_media_id.unwrap_or(base.logo_media_id),
             country,
         };
@@ -161,17 +161,6 @@ impl WorkshopDetails {
         }
         checks.into_iter().filter_map(Result::err).collect()
     }
-}
-
-fn merge_address(current: Address, update: AddressUpdate) -> Address {
-    let address = Address {
-        building_number: update.building_number.unwrap_or(current.building_number),
-        street: update.street.unwrap_or(current.street),
-        district: update.district.unwrap_or(current.district),
-        city: update.city.unwrap_or(current.city),
-        postal_code: update.postal_code.unwrap_or(current.postal_code),
-    };
-    address.normalize_fields()
 }
 
 fn check_field(field: &str, value: &str, is_valid: fn(&str) -> bool) -> Result<(), FieldError> {

@@ -10,4 +10,5 @@ pub enum WorkshopErrorCode {
     MembershipRemoved,
     MembershipNotPending,
     CurrencyLocked,
+    CurrencyChanged,
 }

@@ -1,7 +1,6 @@
 use axum::Json;
 
 use super::countries::COUNTRY_PRESETS;
-use super::currency_change::is_currency_locked;
 use super::input::{TaxProfileUpdate, WorkshopInput};
 use super::models::{CountryList, CurrencyLock, Workshop};
 use super::queries::{load_workshop, mark_workshop_closed, replace_code};
@@ -69,10 +68,10 @@ pub async fn update_tax_profile(
 
 #[utoipa::path(get, path = "/workshop/currency-lock", tag = "workshops",
     responses((status = 200, description = "Whether currency and country are fixed", body = CurrencyLock)))]
-pub async fn get_currency_lock(staff: Staff<OWNER>) -> ApiResult<Json<CurrencyLock>> {
-    let mut connection = staff.acquire_connection().await?;
-    let is_locked = is_currency_locked(&mut connection, staff.workshop.id).await?;
-    Ok(Json(CurrencyLock { is_locked }))
+pub async fn get_currency_lock(staff: Staff<OWNER>) -> Json<CurrencyLock> {
+    Json(CurrencyLock {
+        is_locked: staff.workshop.is_currency_locked,
+    })
 }
 
 #[utoipa::path(post, path = "/workshop/code", tag = "workshops",

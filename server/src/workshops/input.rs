@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
 
+use super::address::AddressUpdate;
 use super::enums::OdometerUnit;
 use crate::accounts::enums::Locale;
 use crate::http::extractors::deserialize_nullable;
@@ -45,26 +46,6 @@ pub struct WorkshopInput {
     /// An upload of this workshop, from `POST /media`.
     #[serde(default, deserialize_with = "deserialize_nullable")]
     pub logo_media_id: Option<Option<Uuid>>,
-}
-
-/// An omitted field keeps its value, and null clears it.
-#[derive(Default, Deserialize, Validate, ToSchema)]
-pub struct AddressUpdate {
-    #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[validate(custom(function = "validate_line"))]
-    pub building_number: Option<Option<String>>,
-    #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[validate(custom(function = "validate_line"))]
-    pub street: Option<Option<String>>,
-    #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[validate(custom(function = "validate_line"))]
-    pub district: Option<Option<String>>,
-    #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[validate(custom(function = "validate_line"))]
-    pub city: Option<Option<String>>,
-    #[serde(default, deserialize_with = "deserialize_nullable")]
-    #[validate(custom(function = "validate_line"))]
-    pub postal_code: Option<Option<String>>,
 }
 
 /// The details that a tax invoice prints. An omitted field keeps its value.

@@ -4,7 +4,7 @@ pub mod address;
 pub mod calendar;
 pub mod counters;
 pub mod countries;
-mod currency_change;
+pub mod currency_change;
 pub mod details;
 pub mod enums;
 pub mod errors;

@@ -13,6 +13,7 @@ pub const WORKSHOP_CODE_LENGTH: usize = 8;
 
 pub struct StoredWorkshop {
     pub code: String,
+    pub is_currency_locked: bool,
     pub details: WorkshopDetails,
 }
 
@@ -147,6 +148,7 @@ pub async fn load_stored_workshop(
     };
     Ok(StoredWorkshop {
         code: row.code,
+        is_currency_locked: row.is_currency_locked,
         details,
     })
 }
@@ -157,7 +159,8 @@ pub async fn load_workshop(
     workshop_id: Uuid,
     includes_code: bool,
 ) -> sqlx::Result<Workshop> {
-    let StoredWorkshop { code, details } = load_stored_workshop(connection, workshop_id).await?;
+    let StoredWorkshop { code, details, .. } =
+        load_stored_workshop(connection, workshop_id).await?;
     Ok(Workshop {
         id: workshop_id,
         name: details.name,

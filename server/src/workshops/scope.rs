@@ -20,6 +20,7 @@ pub struct WorkshopContext {
     pub name: String,
     pub country: Option<String>,
     pub currency: Currency,
+    pub is_currency_locked: bool,
     pub tax_name: String,
     pub tax_rate: Decimal,
     pub calendar: Calendar,
@@ -88,7 +89,7 @@ pub async fn load_workshop_context(
     workshop_id: Uuid,
 ) -> ApiResult<WorkshopContext> {
     let row = sqlx::query!(
-        "SELECT name, country, currency, tax_name, tax_rate, time_zone, locale
+        "SELECT name, country, currency, is_currency_locked, tax_name, tax_rate, time_zone, locale
          FROM workshops WHERE id = $1",
         workshop_id,
     )
@@ -99,6 +100,7 @@ pub async fn load_workshop_context(
         name: row.name,
         country: row.country,
         currency: Currency::new(&row.currency),
+        is_currency_locked: row.is_currency_locked,
         tax_name: row.tax_name,
         tax_rate: row.tax_rate.normalize(),
         calendar: Calendar::new(&row.time_zone).map_err(ApiError::internal)?,

@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::currency_change::{is_currency_locked, round_stored_amounts};
+use super::currency_change::round_stored_amounts;
 use super::details::WorkshopDetails;
 use super::errors::WorkshopErrorCode;
 use super::input::WorkshopInput;
@@ -45,9 +45,8 @@ pub async fn change_details(
 ) -> ApiResult<()> {
     let workshop_id = scope.workshop.id;
     queries::lock_workshop(connection, workshop_id).await?;
-    let previous = queries::load_stored_workshop(connection, workshop_id)
-        .await?
-        .details;
+    let stored = queries::load_stored_workshop(connection, workshop_id).await?;
+    let previous = stored.details;
     let details = previous.apply_input(input)?;
     if !is_owner && !details.preserves_tax_profile(&previous) {
         return Err(ApiError::forbidden(
@@ -62,9 +61,7 @@ pub async fn change_details(
     }
 
     let changes_currency = details.currency != previous.currency;
-    if (changes_currency || details.country != previous.country)
-        && is_currency_locked(connection, workshop_id).await?
-    {
+    if (changes_currency || details.country != previous.country) && stored.is_currency_locked {
         return Err(ApiError::conflict(
             WorkshopErrorCode::CurrencyLocked,
             "currency and country are locked by a sent estimate, invoice, bill or payroll entry",

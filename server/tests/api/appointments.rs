@@ -132,7 +132,7 @@ async fn update_appointment_moves_it(pool: PgPool) {
     let path = book_vehicle(&owner, &vehicle, TODAY_MORNING).await;
 
     owner
-        .put(path, build_booking(&vehicle, TOMORROW_MORNING))
+        .patch(path, build_booking(&vehicle, TOMORROW_MORNING))
         .await
         .expect_ok();
 

@@ -203,7 +203,7 @@ async fn renaming_checklist_item_leaves_past_ratings_as_they_were(pool: PgPool) 
     save_ratings(&owner, &order, build_ratings(&item, "ok")).await;
 
     owner
-        .put(
+        .patch(
             build_checklist_path(&item),
             json!({ "section": "Brakes", "name": "Discs" }),
         )
@@ -248,4 +248,33 @@ async fn new_checklist_item_is_offered_last(pool: PgPool) {
         load_inspection(&owner, &order).await["unrated_items"][24]["name"],
         "Inverter"
     );
+}
+
+#[sqlx::test]
+async fn reorder_puts_listed_items_first_and_keeps_the_order_of_the_rest(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let mut ids = list_field_values(&owner.get("/checklist-items").await.expect_ok(), "id");
+
+    let order = json!({ "item_ids": [ids[2], ids[1], ids[0]] });
+    let checklist = owner.put("/checklist-order", order).await.expect_ok();
+
+    ids.swap(0, 2);
+    assert_eq!(list_field_values(&checklist, "id"), ids);
+}
+
+#[sqlx::test]
+async fn rated_item_follows_the_reordered_checklist(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let (order, item) = create_order_with_item(&owner).await;
+    let inspection = save_ratings(&owner, &order, build_ratings(&item, "ok")).await;
+    let moved_id = &inspection["unrated_items"][0]["checklist_item_id"];
+
+    owner
+        .put("/checklist-order", json!({ "item_ids": [moved_id] }))
+        .await
+        .expect_ok();
+
+    let inspection = load_inspection(&owner, &order).await;
+    let get_first_position = |list: &str| inspection[list][0]["position"].as_i64().unwrap();
+    assert!(get_first_position("unrated_items") < get_first_position("items"));
 }

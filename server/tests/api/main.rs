@@ -23,6 +23,7 @@ mod media;
 mod memberships;
 mod notifications;
 mod part_requests;
+mod partial_updates;
 mod parts;
 mod payments;
 mod payroll;

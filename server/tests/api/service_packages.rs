@@ -79,7 +79,7 @@ async fn update_package_replaces_its_lines(pool: PgPool) {
     let body = json!({ "name": "Polish", "lines": [build_labour_line("Wax", "20")] });
     let updated = workshop
         .owner
-        .put(format!("/service-packages/{}", get_id(&package)), body)
+        .patch(format!("/service-packages/{}", get_id(&package)), body)
         .await
         .expect_ok();
 

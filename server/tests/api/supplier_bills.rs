@@ -126,7 +126,7 @@ async fn paid_bill_cannot_be_paid_edited_or_deleted(pool: PgPool) {
 
     let responses = [
         post_action(&owner, &bill_id, "pay").await,
-        owner.put(&path, bill).await,
+        owner.patch(&path, bill).await,
         owner.delete(&path).await,
     ];
 
@@ -148,7 +148,7 @@ async fn update_bill_keeps_its_own_reference(pool: PgPool) {
     bill["amount"] = "120".into();
 
     owner
-        .put(format!("/supplier-bills/{bill_id}"), bill)
+        .patch(format!("/supplier-bills/{bill_id}"), bill)
         .await
         .expect_ok();
 

@@ -81,12 +81,12 @@ async fn update_replaces_lines_of_draft_only(pool: PgPool) {
     let line = json!({ "part_id": part_id, "qty": "1.5", "cost": "33.33" });
     let draft = json!({ "supplier_id": create_supplier(&owner).await, "lines": [line] });
 
-    let order = owner.put(&path, draft.clone()).await.expect_ok();
+    let order = owner.patch(&path, draft.clone()).await.expect_ok();
     post_action(&owner, &order_id, "submit").await.expect_ok();
 
     assert_eq!(order["total"], "50.00");
     owner
-        .put(&path, draft)
+        .patch(&path, draft)
         .await
         .expect_error(409, "supplier_order_status_changed");
 }

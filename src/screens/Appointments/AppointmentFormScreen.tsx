@@ -89,7 +89,11 @@ function AppointmentForm({ appointment, params }: AppointmentFormProps): ReactEl
     ...fields
   }: z.output<typeof appointmentSchema>): Promise<void> {
     const appointmentDetails = { ...fields, starts_at: toTimestamp(date, time, timeZone) };
-    if (appointment) await updateAppointment({ id: appointment.id, appointmentDetails }).unwrap();
+    if (appointment)
+      await updateAppointment({
+        id: appointment.id,
+        appointmentUpdate: appointmentDetails,
+      }).unwrap();
     else await createAppointment({ appointmentDetails }).unwrap();
     showToast(t('appointments.booked', { time: formatDateTime(appointmentDetails.starts_at) }));
     navigation.goBack();

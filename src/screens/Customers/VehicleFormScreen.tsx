@@ -47,7 +47,7 @@ function VehicleForm({
 
   const { submit, isSubmitting } = useSubmit(
     async ({ vehicle: vehicleDetails }: z.output<typeof formSchema>) => {
-      if (vehicle) await updateVehicle({ id: vehicle.id, vehicleDetails }).unwrap();
+      if (vehicle) await updateVehicle({ id: vehicle.id, vehicleUpdate: vehicleDetails }).unwrap();
       else
         await createVehicle({
           newVehicle: { ...vehicleDetails, customer_id: customerId },

@@ -49,7 +49,7 @@ function ServicePackageForm({ initialPackage }: { initialPackage?: ServicePackag
   const saving = useSubmit(
     async (servicePackageInput: ServicePackageInput) => {
       const request = servicePackage
-        ? updatePackage({ id: servicePackage.id, servicePackageInput })
+        ? updatePackage({ id: servicePackage.id, servicePackageUpdate: servicePackageInput })
         : createPackage({ servicePackageInput });
       await request.unwrap();
       navigation.goBack();

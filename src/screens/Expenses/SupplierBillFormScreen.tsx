@@ -92,7 +92,9 @@ function SupplierBillForm({ bill }: { bill: Partial<SupplierBill> }): ReactEleme
   const { submit, isSubmitting } = useSubmit(
     async (supplierBillInput: z.output<typeof schema>) => {
       await (
-        id ? updateBill({ id, supplierBillInput }) : createBill({ supplierBillInput })
+        id
+          ? updateBill({ id, supplierBillUpdate: supplierBillInput })
+          : createBill({ supplierBillInput })
       ).unwrap();
       navigation.goBack();
     },

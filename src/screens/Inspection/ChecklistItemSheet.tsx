@@ -40,7 +40,10 @@ export function ChecklistItemSheet({
       submitLabel={t('common.actions.save')}
       successMessage={t('common.states.saved')}
       onSubmit={checklistItemInput =>
-        (id ? updateItem({ id, checklistItemInput }) : createItem({ checklistItemInput })).unwrap()
+        (id
+          ? updateItem({ id, checklistItemUpdate: checklistItemInput })
+          : createItem({ checklistItemInput })
+        ).unwrap()
       }
     >
       {(form, submit) => (

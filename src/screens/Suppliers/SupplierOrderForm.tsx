@@ -68,7 +68,10 @@ export function SupplierOrderForm({
         lines: values.lines.map(({ part, qty, cost }) => ({ part_id: part.id, qty, cost })),
       };
       if (draftId) {
-        await updateSupplierOrder({ id: draftId, supplierOrderDraft }).unwrap();
+        await updateSupplierOrder({
+          id: draftId,
+          supplierOrderUpdate: supplierOrderDraft,
+        }).unwrap();
         navigation.goBack();
       } else {
         const order = await createSupplierOrder({ supplierOrderDraft }).unwrap();

@@ -52,8 +52,8 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.appointmentDetails,
+        method: "PATCH",
+        body: queryArg.appointmentUpdate,
       }),
     }),
     cancelAppointment: build.mutation<
@@ -182,16 +182,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.checklistItemInput,
       }),
     }),
-    updateChecklistItem: build.mutation<
-      UpdateChecklistItemApiResponse,
-      UpdateChecklistItemApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/checklist-items/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.checklistItemInput,
-      }),
-    }),
     deleteChecklistItem: build.mutation<
       DeleteChecklistItemApiResponse,
       DeleteChecklistItemApiArg
@@ -199,6 +189,26 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/checklist-items/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
+      }),
+    }),
+    updateChecklistItem: build.mutation<
+      UpdateChecklistItemApiResponse,
+      UpdateChecklistItemApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/checklist-items/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.checklistItemUpdate,
+      }),
+    }),
+    reorderChecklist: build.mutation<
+      ReorderChecklistApiResponse,
+      ReorderChecklistApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/checklist-order`,
+        method: "PUT",
+        body: queryArg.checklistOrder,
       }),
     }),
     listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>({
@@ -1038,16 +1048,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.servicePackageInput,
       }),
     }),
-    updateServicePackage: build.mutation<
-      UpdateServicePackageApiResponse,
-      UpdateServicePackageApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/service-packages/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.servicePackageInput,
-      }),
-    }),
     deleteServicePackage: build.mutation<
       DeleteServicePackageApiResponse,
       DeleteServicePackageApiArg
@@ -1055,6 +1055,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/service-packages/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
+      }),
+    }),
+    updateServicePackage: build.mutation<
+      UpdateServicePackageApiResponse,
+      UpdateServicePackageApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/service-packages/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.servicePackageUpdate,
       }),
     }),
     getStageCounts: build.query<
@@ -1095,16 +1105,6 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/supplier-bills/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
-    updateSupplierBill: build.mutation<
-      UpdateSupplierBillApiResponse,
-      UpdateSupplierBillApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/supplier-bills/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.supplierBillInput,
-      }),
-    }),
     deleteSupplierBill: build.mutation<
       DeleteSupplierBillApiResponse,
       DeleteSupplierBillApiArg
@@ -1112,6 +1112,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/supplier-bills/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
+      }),
+    }),
+    updateSupplierBill: build.mutation<
+      UpdateSupplierBillApiResponse,
+      UpdateSupplierBillApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/supplier-bills/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.supplierBillUpdate,
       }),
     }),
     paySupplierBill: build.mutation<
@@ -1170,8 +1180,8 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({
         url: `/supplier-orders/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.supplierOrderDraft,
+        method: "PATCH",
+        body: queryArg.supplierOrderUpdate,
       }),
     }),
     cancelSupplierOrder: build.mutation<
@@ -1328,16 +1338,6 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/vehicles/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
-    updateVehicle: build.mutation<
-      UpdateVehicleApiResponse,
-      UpdateVehicleApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/vehicles/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.vehicleDetails,
-      }),
-    }),
     deleteVehicle: build.mutation<
       DeleteVehicleApiResponse,
       DeleteVehicleApiArg
@@ -1345,6 +1345,16 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/vehicles/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
+      }),
+    }),
+    updateVehicle: build.mutation<
+      UpdateVehicleApiResponse,
+      UpdateVehicleApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicles/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PATCH",
+        body: queryArg.vehicleUpdate,
       }),
     }),
     listDeclinedLines: build.query<
@@ -1717,7 +1727,7 @@ export type UpdateAppointmentApiResponse =
   /** status 200 The updated appointment */ Appointment;
 export type UpdateAppointmentApiArg = {
   id: string;
-  appointmentDetails: AppointmentDetails;
+  appointmentUpdate: AppointmentUpdate;
 };
 export type CancelAppointmentApiResponse =
   /** status 200 The cancelled appointment */ Appointment;
@@ -1789,16 +1799,21 @@ export type CreateChecklistItemApiResponse =
 export type CreateChecklistItemApiArg = {
   checklistItemInput: ChecklistItemInput;
 };
-export type UpdateChecklistItemApiResponse =
-  /** status 200 The updated item */ ChecklistItem;
-export type UpdateChecklistItemApiArg = {
-  id: string;
-  checklistItemInput: ChecklistItemInput;
-};
 export type DeleteChecklistItemApiResponse =
   /** status 200 The item is off the checklist */ EmptyBody;
 export type DeleteChecklistItemApiArg = {
   id: string;
+};
+export type UpdateChecklistItemApiResponse =
+  /** status 200 The updated item */ ChecklistItem;
+export type UpdateChecklistItemApiArg = {
+  id: string;
+  checklistItemUpdate: ChecklistItemUpdate;
+};
+export type ReorderChecklistApiResponse =
+  /** status 200 The whole checklist, in its new order */ Checklist;
+export type ReorderChecklistApiArg = {
+  checklistOrder: ChecklistOrder;
 };
 export type ListCountriesApiResponse =
   /** status 200 The country presets */ CountryList;
@@ -2383,16 +2398,16 @@ export type CreateServicePackageApiResponse =
 export type CreateServicePackageApiArg = {
   servicePackageInput: ServicePackageInput;
 };
-export type UpdateServicePackageApiResponse =
-  /** status 200 The updated package */ ServicePackage;
-export type UpdateServicePackageApiArg = {
-  id: string;
-  servicePackageInput: ServicePackageInput;
-};
 export type DeleteServicePackageApiResponse =
   /** status 200 The package is deleted */ EmptyBody;
 export type DeleteServicePackageApiArg = {
   id: string;
+};
+export type UpdateServicePackageApiResponse =
+  /** status 200 The updated package */ ServicePackage;
+export type UpdateServicePackageApiArg = {
+  id: string;
+  servicePackageUpdate: ServicePackageUpdate;
 };
 export type GetStageCountsApiResponse =
   /** status 200 The open orders of each stage */ StageCounts;
@@ -2418,16 +2433,16 @@ export type GetSupplierBillApiResponse =
 export type GetSupplierBillApiArg = {
   id: string;
 };
-export type UpdateSupplierBillApiResponse =
-  /** status 200 The replaced bill */ SupplierBill;
-export type UpdateSupplierBillApiArg = {
-  id: string;
-  supplierBillInput: SupplierBillInput;
-};
 export type DeleteSupplierBillApiResponse =
   /** status 200 The unpaid bill is deleted */ EmptyBody;
 export type DeleteSupplierBillApiArg = {
   id: string;
+};
+export type UpdateSupplierBillApiResponse =
+  /** status 200 The updated bill */ SupplierBill;
+export type UpdateSupplierBillApiArg = {
+  id: string;
+  supplierBillUpdate: SupplierBillUpdate;
 };
 export type PaySupplierBillApiResponse =
   /** status 200 The paid bill */ SupplierBill;
@@ -2460,10 +2475,10 @@ export type GetSupplierOrderApiArg = {
   id: string;
 };
 export type UpdateSupplierOrderApiResponse =
-  /** status 200 The replaced draft */ SupplierOrderDetail;
+  /** status 200 The updated draft */ SupplierOrderDetail;
 export type UpdateSupplierOrderApiArg = {
   id: string;
-  supplierOrderDraft: SupplierOrderDraft;
+  supplierOrderUpdate: SupplierOrderUpdate;
 };
 export type CancelSupplierOrderApiResponse =
   /** status 200 The cancelled order */ SupplierOrderDetail;
@@ -2568,16 +2583,16 @@ export type GetVehicleApiResponse = /** status 200 The vehicle */ Vehicle;
 export type GetVehicleApiArg = {
   id: string;
 };
-export type UpdateVehicleApiResponse =
-  /** status 200 The updated vehicle */ Vehicle;
-export type UpdateVehicleApiArg = {
-  id: string;
-  vehicleDetails: VehicleDetails;
-};
 export type DeleteVehicleApiResponse =
   /** status 200 The vehicle is deleted */ EmptyBody;
 export type DeleteVehicleApiArg = {
   id: string;
+};
+export type UpdateVehicleApiResponse =
+  /** status 200 The updated vehicle */ Vehicle;
+export type UpdateVehicleApiArg = {
+  id: string;
+  vehicleUpdate: VehicleUpdate;
 };
 export type ListDeclinedLinesApiResponse =
   /** status 200 Declined work, newest first */ DeclinedLineList;
@@ -2839,7 +2854,8 @@ export type WorkshopErrorCode =
   | "last_owner"
   | "membership_removed"
   | "membership_not_pending"
-  | "currency_locked";
+  | "currency_locked"
+  | "currency_changed";
 export type CustomerErrorCode =
   | "customer_has_orders"
   | "customer_already_linked"
@@ -2974,6 +2990,12 @@ export type AppointmentDetails = {
   /** One of the customer's vehicles. */
   vehicle_id?: string | null;
 };
+export type AppointmentUpdate = {
+  customer_id?: string | null;
+  note?: string | null;
+  starts_at?: string | null;
+  vehicle_id?: string | null;
+};
 export type AssignmentKind = "inspection" | "task";
 export type TaskStatus = "todo" | "started" | "done" | "cancelled";
 export type Assignment = {
@@ -3077,6 +3099,16 @@ export type ChecklistItemInput = {
   section: string;
   section_ar?: string | null;
 };
+export type ChecklistItemUpdate = {
+  name?: string | null;
+  name_ar?: string | null;
+  section?: string | null;
+  section_ar?: string | null;
+};
+export type ChecklistOrder = {
+  /** The items in their new order. Items that are left out follow, in their current order. */
+  item_ids: string[];
+};
 export type OdometerUnit = "km" | "mi";
 export type CountryPreset = {
   country: string;
@@ -3177,8 +3209,15 @@ export type NewCustomer = {
   tax_number?: string | null;
   vehicle?: VehicleDetails | null;
 };
+export type AddressUpdate = {
+  building_number?: string | null;
+  city?: string | null;
+  district?: string | null;
+  postal_code?: string | null;
+  street?: string | null;
+};
 export type CustomerUpdate = {
-  address?: Address | null;
+  address?: AddressUpdate | null;
   email?: string | null;
   locale?: Locale | null;
   name?: string | null;
@@ -4286,6 +4325,12 @@ export type ServicePackageInput = {
   name: string;
   name_ar?: string | null;
 };
+export type ServicePackageUpdate = {
+  /** Replaces every line. */
+  lines?: NewEstimateLine[] | null;
+  name?: string | null;
+  name_ar?: string | null;
+};
 export type SupplierBillStatus = "unpaid" | "overdue" | "paid";
 export type SupplierBill = {
   amount: Money;
@@ -4315,6 +4360,13 @@ export type SupplierBillInput = {
   /** One of that supplier's orders. */
   supplier_order_id?: string | null;
 };
+export type SupplierBillUpdate = {
+  amount?: string | null;
+  due_date?: string | null;
+  reference?: string | null;
+  supplier_id?: string | null;
+  supplier_order_id?: string | null;
+};
 export type SupplierOrderLine = {
   /** The ordered unit cost. */
   cost: Money;
@@ -4336,6 +4388,11 @@ export type SupplierOrderDraftLine = {
 export type SupplierOrderDraft = {
   lines: SupplierOrderDraftLine[];
   supplier_id: string;
+};
+export type SupplierOrderUpdate = {
+  /** Replaces every line. */
+  lines?: SupplierOrderDraftLine[] | null;
+  supplier_id?: string | null;
 };
 export type SupplierReceiptLine = {
   /** The unit cost on delivery. The default is the ordered cost. */
@@ -4399,6 +4456,14 @@ export type NewVehicle = VehicleDetails & {
   customer_id: string;
   /** A client-chosen id. Repeating it returns the stored vehicle. */
   id?: string | null;
+};
+export type VehicleUpdate = {
+  colour?: string | null;
+  make?: string | null;
+  model?: string | null;
+  plate?: string | null;
+  vin?: string | null;
+  year?: number | null;
 };
 export type DeclinedLine = {
   declined_at: string;
@@ -4843,13 +4908,6 @@ export type NewTask = {
   /** The default is the order's technician. */
   technician_id?: string | null;
 };
-export type AddressUpdate = {
-  building_number?: string | null;
-  city?: string | null;
-  district?: string | null;
-  postal_code?: string | null;
-  street?: string | null;
-};
 export type WorkshopInput = {
   address?: AddressUpdate | null;
   commercial_registration?: string | null;
@@ -4904,8 +4962,9 @@ export const {
   useListChecklistItemsQuery,
   useLazyListChecklistItemsQuery,
   useCreateChecklistItemMutation,
-  useUpdateChecklistItemMutation,
   useDeleteChecklistItemMutation,
+  useUpdateChecklistItemMutation,
+  useReorderChecklistMutation,
   useListCountriesQuery,
   useLazyListCountriesQuery,
   useListCustomersQuery,
@@ -5047,8 +5106,8 @@ export const {
   useListServicePackagesQuery,
   useLazyListServicePackagesQuery,
   useCreateServicePackageMutation,
-  useUpdateServicePackageMutation,
   useDeleteServicePackageMutation,
+  useUpdateServicePackageMutation,
   useGetStageCountsQuery,
   useLazyGetStageCountsQuery,
   useListSupplierBillsQuery,
@@ -5056,8 +5115,8 @@ export const {
   useCreateSupplierBillMutation,
   useGetSupplierBillQuery,
   useLazyGetSupplierBillQuery,
-  useUpdateSupplierBillMutation,
   useDeleteSupplierBillMutation,
+  useUpdateSupplierBillMutation,
   usePaySupplierBillMutation,
   useReopenSupplierBillMutation,
   useListSupplierOrdersQuery,
@@ -5089,8 +5148,8 @@ export const {
   useCreateVehicleMutation,
   useGetVehicleQuery,
   useLazyGetVehicleQuery,
-  useUpdateVehicleMutation,
   useDeleteVehicleMutation,
+  useUpdateVehicleMutation,
   useListDeclinedLinesQuery,
   useLazyListDeclinedLinesQuery,
   useTransferVehicleMutation,

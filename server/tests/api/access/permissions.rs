@@ -38,7 +38,7 @@ const PERMISSIONS: &[(Permission, &str)] = &[
         "export_archive get_home update_workshop get_currency_lock regenerate_workshop_code close_workshop
          list_memberships get_membership update_membership reopen_payroll_entry
          create_service_package update_service_package delete_service_package
-         create_checklist_item update_checklist_item delete_checklist_item",
+         create_checklist_item update_checklist_item delete_checklist_item reorder_checklist",
     ),
     (
         Permission::Staff(&["reception"]),

@@ -117,7 +117,7 @@ async fn add_order_records(workshop: &TestWorkshop, ids: &mut RecordIds) {
         &packages["items"][0],
     );
     ids.add_record(
-        "checklist-items checklist_item_id",
+        "checklist-items checklist_item_id item_ids",
         &get("/checklist-items").await["items"][0],
     );
 

@@ -107,7 +107,7 @@ async fn search_forgets_replaced_plate(pool: PgPool) {
     let details = json!({ "plate": "907 KLA", "make": "Toyota", "model": "Camry" });
     workshop
         .owner
-        .put(format!("/vehicles/{}", get_id(&vehicle)), details)
+        .patch(format!("/vehicles/{}", get_id(&vehicle)), details)
         .await
         .expect_ok();
 

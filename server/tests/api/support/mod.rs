@@ -3,6 +3,7 @@
 pub mod accounts;
 mod app;
 pub mod check_in;
+pub mod concurrency;
 pub mod estimates;
 pub mod invoices;
 pub mod media;

@@ -1,10 +1,13 @@
-use serde_json::json;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::support::check_in::create_test_order;
-use crate::support::estimates::{build_labour_line, create_sent_estimate, save_draft};
-use crate::support::store::{create_part, create_supplier_bill};
-use crate::support::{ApiClient, create_test_workshop};
+use crate::support::concurrency::interleave_requests;
+use crate::support::estimates::{
+    build_estimates_path, build_labour_line, create_sent_estimate, save_draft,
+};
+use crate::support::store::{create_part, create_supplier, create_supplier_bill};
+use crate::support::{ApiClient, TestWorkshop, create_test_workshop, get_id};
 
 async fn expect_lock(owner: &ApiClient) {
     for update in [
@@ -27,6 +30,49 @@ async fn change_currency(owner: &ApiClient, currency: &str) {
         .patch("/workshop", json!({ "currency": currency }))
         .await
         .expect_ok();
+}
+
+/// Posts a first document while a currency change holds the workshop's lock.
+async fn expect_refusal_during_change(workshop: &TestWorkshop, path: &str, body: Value) {
+    let owner = &workshop.owner;
+    let change = owner.patch("/workshop", json!({ "currency": "JPY" }));
+
+    let (change, document) =
+        interleave_requests(&workshop.app, "parts", change, owner.post(path, body)).await;
+
+    change.expect_ok();
+    document.expect_error(409, "currency_changed");
+}
+
+async fn build_bill(owner: &ApiClient) -> Value {
+    json!({
+        "supplier_id": create_supplier(owner).await, "reference": "B-1", "amount": "10.50",
+        "due_date": "2027-02-01",
+    })
+}
+
+/// Saves a draft and returns its path.
+async fn create_draft(owner: &ApiClient) -> String {
+    let order = create_test_order(owner).await;
+    let draft = save_draft(
+        owner,
+        &order,
+        json!([build_labour_line("Service", "10.50")]),
+    )
+    .await;
+    format!("{}/{}", build_estimates_path(&order), get_id(&draft))
+}
+
+async fn create_workshop_with_base_pay(pool: PgPool) -> TestWorkshop {
+    let workshop = create_test_workshop(pool).await;
+    let member = workshop.add_member("technician").await;
+    let path = format!("/memberships/{}", member.membership_id);
+    workshop
+        .owner
+        .patch(path, json!({ "monthly_base": "4000" }))
+        .await
+        .expect_ok();
+    workshop
 }
 
 async fn read_stored_amounts(pool: &PgPool, query: &'static str) -> Vec<String> {
@@ -66,16 +112,7 @@ async fn supplier_bill_locks_currency_and_country(pool: PgPool) {
 
 #[sqlx::test]
 async fn payroll_entry_locks_currency_and_country(pool: PgPool) {
-    let workshop = create_test_workshop(pool).await;
-    let path = format!(
-        "/memberships/{}",
-        workshop.add_member("technician").await.membership_id
-    );
-    let owner = workshop.owner;
-    owner
-        .patch(path, json!({ "monthly_base": "4000" }))
-        .await
-        .expect_ok();
+    let owner = create_workshop_with_base_pay(pool).await.owner;
 
     owner
         .post("/payroll/generate", json!({ "month": "2027-01" }))
@@ -134,4 +171,80 @@ async fn draft_line_total_is_recalculated(pool: PgPool) {
 
     let query = "SELECT line_total::text FROM estimate_lines";
     assert_eq!(read_stored_amounts(&pool, query).await, ["17.000"]);
+}
+
+#[sqlx::test]
+async fn payroll_without_entries_leaves_currency_editable(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+
+    owner
+        .post("/payroll/generate", json!({ "month": "2027-01" }))
+        .await
+        .expect_ok();
+
+    assert_eq!(
+        owner.get("/workshop/currency-lock").await.expect_ok()["is_locked"],
+        false
+    );
+}
+
+#[sqlx::test]
+async fn currency_change_during_first_bill_is_refused(pool: PgPool) {
+    let TestWorkshop { app, owner, .. } = create_test_workshop(pool).await;
+    let bill = owner.post("/supplier-bills", build_bill(&owner).await);
+    let change = owner.patch("/workshop", json!({ "currency": "JPY" }));
+
+    let (bill, change) = interleave_requests(&app, "supplier_bills", bill, change).await;
+
+    bill.expect_ok();
+    change.expect_error(409, "currency_locked");
+}
+
+#[sqlx::test]
+async fn first_bill_during_currency_change_is_refused(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let bill = build_bill(&workshop.owner).await;
+
+    expect_refusal_during_change(&workshop, "/supplier-bills", bill).await;
+}
+
+#[sqlx::test]
+async fn first_payroll_during_currency_change_is_refused(pool: PgPool) {
+    let workshop = create_workshop_with_base_pay(pool).await;
+
+    expect_refusal_during_change(
+        &workshop,
+        "/payroll/generate",
+        json!({ "month": "2027-01" }),
+    )
+    .await;
+}
+
+#[sqlx::test]
+async fn first_sent_estimate_during_currency_change_is_refused(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let path = format!("{}/send", create_draft(&workshop.owner).await);
+
+    expect_refusal_during_change(&workshop, &path, json!({})).await;
+}
+
+#[sqlx::test]
+async fn first_recorded_response_during_currency_change_is_refused(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let path = format!("{}/response", create_draft(&workshop.owner).await);
+    let response = json!({ "signer_name": "Faisal", "approved_line_ids": [], "channel": "phone" });
+
+    expect_refusal_during_change(&workshop, &path, response).await;
+}
+
+#[sqlx::test]
+async fn first_quick_job_during_currency_change_is_refused(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let order = create_test_order(&workshop.owner).await;
+    let packages = workshop.owner.get("/service-packages").await.expect_ok();
+    let job =
+        json!({ "signer_name": "Faisal", "service_package_ids": [packages["items"][0]["id"]] });
+
+    let path = format!("/work-orders/{}/quick-job", get_id(&order));
+    expect_refusal_during_change(&workshop, &path, job).await;
 }

@@ -7,4 +7,5 @@ export const workshopErrors = {
   membership_removed: 'لم يعد هذا الشخص ضمن الفريق. يمكنه الانضمام مجددًا بالرمز.',
   membership_not_pending: 'تمت الموافقة على طلبك بالفعل.',
   currency_locked: 'لا يمكن تغيير الدولة والعملة بعد إصدار مستندات بهما.',
+  currency_changed: 'تغيّرت دولة الورشة أو عملتها للتو. راجع المبالغ وحاول مرة أخرى.',
 } satisfies Record<WorkshopErrorCode, string>;

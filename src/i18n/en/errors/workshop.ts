@@ -7,4 +7,6 @@ export const workshopErrors = {
   membership_removed: 'This person is no longer on the team. They can join again with the code.',
   membership_not_pending: 'Your request was already approved.',
   currency_locked: "The country and currency can't change, because documents already use them.",
+  currency_changed:
+    "The workshop's country or currency has just changed. Check the amounts and try again.",
 } satisfies Record<WorkshopErrorCode, string>;
