@@ -35,6 +35,12 @@ async function finishAnimations() {
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
+async function swipeSheetDown(translationY) {
+  await finishAnimations();
+  act(() => fireGestureHandler(getByGestureTestId('sheet-swipe'), [{ translationY }]));
+  await finishAnimations();
+}
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -132,6 +138,34 @@ describe('sheets', () => {
     pressButton('Discard');
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes a sheet on a long downward swipe', async () => {
+    const onClose = jest.fn();
+    renderComponent(<Sheet isVisible title="Note" onClose={onClose} />);
+
+    await swipeSheetDown(200);
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps a sheet open after a short swipe', async () => {
+    const onClose = jest.fn();
+    renderComponent(<Sheet isVisible title="Note" onClose={onClose} />);
+
+    await swipeSheetDown(30);
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('asks before a swipe discards typed input', async () => {
+    const onClose = jest.fn();
+    renderComponent(<Sheet isVisible isDirty title="Note" onClose={onClose} />);
+
+    await swipeSheetDown(200);
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
   });
 
   it('filters a long picker by normalized text', async () => {

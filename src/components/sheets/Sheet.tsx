@@ -1,16 +1,15 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, spacing } from '../../constants';
+import { spacing } from '../../constants';
 import { Button } from '../controls/Button';
-import { IconButton } from '../controls/IconButton';
 import { Notice } from '../feedback/Notice';
-import { AppText } from '../primitives/AppText';
-import { Row, Stack } from '../primitives/Stack';
+import { Row } from '../primitives/Stack';
 import { RootModal, type ModalProps } from './RootModal';
+import { SheetSurface } from './SheetSurface';
 
 export interface SheetProps extends ModalProps {
   title: string;
@@ -65,8 +64,6 @@ export function Sheet({
   testID,
   children,
 }: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   useEffect(() => setIsConfirmingDiscard(false), [isVisible]);
@@ -86,28 +83,13 @@ export function Sheet({
         pointerEvents="box-none"
         style={[styles.frame, { paddingTop: insets.top + spacing.xl }]}
       >
-        <View
+        <SheetSurface
+          title={title}
+          subtitle={subtitle}
+          isTall={!isScrollable}
           testID={testID}
-          onAccessibilityEscape={requestClose}
-          style={[
-            styles.sheet,
-            !isScrollable && styles.tall,
-            { paddingBottom: insets.bottom + spacing.md },
-          ]}
+          onDismiss={requestClose}
         >
-          <Row align="flex-start" style={styles.header}>
-            <Stack flex gap="none" style={styles.titles}>
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="caption" tone="secondary">
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </Stack>
-            <IconButton icon="close" label={t('common.actions.close')} onPress={requestClose} />
-          </Row>
           {isScrollable ? (
             <ScrollView
               alwaysBounceVertical={false}
@@ -121,29 +103,15 @@ export function Sheet({
             children
           )}
           {actions ? <View style={styles.footer}>{actions}</View> : null}
-        </View>
+        </SheetSurface>
       </KeyboardAvoidingView>
     </RootModal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end' },
-  sheet: {
-    flexShrink: 1,
-    borderTopStartRadius: radii.sheet,
-    borderTopEndRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  tall: { flex: 1 },
-  header: {
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
-    paddingStart: spacing.screen,
-    paddingEnd: spacing.sm,
-  },
-  titles: { paddingTop: spacing.sm },
   scroll: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
-}));
+});
