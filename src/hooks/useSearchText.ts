@@ -8,8 +8,8 @@ export interface SearchText {
   q: string | undefined;
 }
 
-export function useSearchText(): SearchText {
-  const [value, setValue] = useState('');
+export function useSearchText(initialText = ''): SearchText {
+  const [value, setValue] = useState(initialText);
   const text = value.trim();
   const settledText = useDebouncedValue(text);
 

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../constants';
@@ -6,16 +7,25 @@ import { Button, type Action } from '../controls/Button';
 import { AppText } from '../primitives/AppText';
 import { Row, Stack } from '../primitives/Stack';
 
-interface SectionProps {
+export interface SectionProps {
   title: string;
   /** Secondary text at the end of the title row, such as a count. */
   detail?: string;
   action?: Action & { accessibilityLabel?: string };
+  /** Shows "See all" unless there is an `action`. */
+  onSeeAll?: () => void;
   children?: ReactNode;
 }
 
-export function Section({ title, detail, action, children }: SectionProps): ReactElement {
+export function Section({ title, detail, action, onSeeAll, children }: SectionProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const seeAllAction = onSeeAll && {
+    label: t('common.actions.seeAll'),
+    accessibilityLabel: t('home.seeAllOf', { section: title }),
+    onPress: onSeeAll,
+  };
+  const titleAction = action ?? seeAllAction;
   return (
     <Stack>
       <Row style={styles.titleRow}>
@@ -28,7 +38,7 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
             {detail}
           </AppText>
         ) : null}
-        {action && <Button {...action} variant="text" isCompact style={styles.action} />}
+        {titleAction && <Button {...titleAction} variant="text" isCompact style={styles.action} />}
       </Row>
       {children}
     </Stack>

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen, type Action } from '../../components';
 import { PagedList } from '../../components/data';
 import { useSearchText } from '../../hooks';
-import { useAppNavigation, useCanOpen } from '../../navigation';
+import { useAppNavigation, useCanOpen, type RouteProps } from '../../navigation';
 import { CustomerRow } from './CustomerRow';
 import { useCustomerSearch } from './useCustomerSearch';
 
-export function CustomersScreen(): ReactElement {
+export function CustomersScreen({ route }: RouteProps<'Customers'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
-  const search = useSearchText();
+  const search = useSearchText(route.params?.searchText);
   const customers = useCustomerSearch(search.q);
 
   const addAction: Action | undefined = canOpen('CustomerForm')

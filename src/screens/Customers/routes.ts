@@ -6,7 +6,7 @@ import { VehicleDetailScreen } from './VehicleDetailScreen';
 import { VehicleFormScreen } from './VehicleFormScreen';
 
 export type CustomersParamList = {
-  Customers: undefined;
+  Customers: { searchText?: string } | undefined;
   CustomerDetail: { customerId: string };
   /** `searchText` is a search that found nobody. It fills the matching field of a new customer. */
   CustomerForm: { customerId?: string; searchText?: string } | undefined;

@@ -1,43 +1,29 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Children, type ReactElement } from 'react';
 import {
   Card,
   EmptyState,
   RowGroup,
   Section,
-  type Action,
   type EmptyStateProps,
+  type SectionProps,
 } from '../../components';
 
-interface HomeSectionProps {
-  title: string;
-  onSeeAll?: () => void;
-  /** Replaces "See all". */
-  action?: Action;
+interface HomeSectionProps extends SectionProps {
   /** `rows` joins the children in one card. */
   variant?: 'cards' | 'rows';
   /** Shown when there are no children. */
   empty?: EmptyStateProps;
-  children: ReactNode;
 }
 
 export function HomeSection({
-  title,
-  onSeeAll,
-  action,
   variant = 'cards',
   empty,
   children,
+  ...sectionProps
 }: HomeSectionProps): ReactElement {
-  const { t } = useTranslation();
-  const seeAllAction = onSeeAll && {
-    label: t('common.actions.seeAll'),
-    accessibilityLabel: t('home.seeAllOf', { section: title }),
-    onPress: onSeeAll,
-  };
   const content = variant === 'rows' ? <RowGroup>{children}</RowGroup> : children;
   return (
-    <Section title={title} action={action ?? seeAllAction}>
+    <Section {...sectionProps}>
       {empty && Children.toArray(children).length === 0 ? (
         <Card>
           <EmptyState isCompact tone="gray" {...empty} />

@@ -18,7 +18,7 @@ export function InvoicesScreen({ route }: RouteProps<'Invoices'>): ReactElement 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatShortDate } = useFormatters();
-  const search = useSearchText();
+  const search = useSearchText(route.params?.searchText);
   const periodFilter = usePeriodFilter({ from, to });
   const [status, setStatus] = useState<InvoiceListFilter | 'all'>(filter ?? 'all');
 

@@ -14,6 +14,7 @@ export type InvoicesParamList = {
     | {
         filter?: InvoiceListFilter;
         customerId?: string;
+        searchText?: string;
         from?: string;
         to?: string;
         dueFrom?: string;

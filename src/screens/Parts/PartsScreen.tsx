@@ -21,7 +21,7 @@ export function PartsScreen({ route }: RouteProps<'Parts'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
-  const search = useSearchText();
+  const search = useSearchText(route.params?.searchText);
   const [filter, setFilter] = useState<PartListFilter>(route.params?.filter ?? 'all');
   const parts = usePagedQuery(api.endpoints.listParts, {
     q: search.q,

@@ -6,7 +6,7 @@ import { PartRequestsScreen, type RequestListFilter } from './PartRequestsScreen
 import { PartsScreen, type PartListFilter } from './PartsScreen';
 
 export type PartsParamList = {
-  Parts: { filter?: PartListFilter } | undefined;
+  Parts: { filter?: PartListFilter; searchText?: string } | undefined;
   PartDetail: { partId: string };
   PartForm: { partId?: string } | undefined;
   PartRequests: { filter?: RequestListFilter } | undefined;

@@ -83,10 +83,7 @@ function HomeContent({ home }: { home: PortalHome }): ReactElement {
       {home.recent_invoices.length > 0 && (
         <Section
           title={t('portal.invoices.title')}
-          action={{
-            label: t('common.actions.seeAll'),
-            onPress: () => navigation.navigate('CustomerInvoices'),
-          }}
+          onSeeAll={() => navigation.navigate('CustomerInvoices')}
         >
           <RowGroup>
             {home.recent_invoices.map(invoice => (

@@ -35,6 +35,22 @@ it('opens the record of a result', async () => {
   });
 });
 
+it("opens a full group's list with the same query", async () => {
+  const customers = Array.from({ length: 8 }, (_, index) => ({ id: `${index}`, name: 'Maha' }));
+  const { server } = await searchFor('maha', { ...RESULTS, customers });
+
+  fireEvent.press(screen.getByRole('button', { name: 'See all: Customers' }));
+  await advanceTime();
+
+  expect(server.getRequests('GET /customers').map(({ params }) => params.q)).toContain('maha');
+});
+
+it('offers no "See all" for a group that is shown whole', async () => {
+  await searchFor('maha');
+
+  expect(screen.queryByText('See all')).toBeNull();
+});
+
 it('removes recent items at sign-out', async () => {
   const { store } = await openFirstResult();
   expect(JSON.stringify(store.getState().drafts)).toContain('Maha Saleh');

@@ -12,12 +12,21 @@ import {
 } from '../../components';
 import { QueryView } from '../../components/data';
 import { useHasRole, useMode, useSearchText } from '../../hooks';
+import { useAppNavigation, useCanOpen } from '../../navigation';
 import {
   useSearchOwnRecordsQuery,
   useSearchWorkshopQuery,
   type SearchResults,
 } from '../../services/api/generated';
-import { getMatchId, listMatches, SEARCH_GROUPS, type SearchMatch } from './matches';
+import {
+  getMatchId,
+  LIST_SCREENS,
+  listMatches,
+  MAX_GROUP_SIZE,
+  SEARCH_GROUPS,
+  type SearchGroup,
+  type SearchMatch,
+} from './matches';
 import { MatchRow } from './MatchRow';
 import { useOpenMatch } from './useOpenMatch';
 import { useRecentMatches } from './useRecentMatches';
@@ -32,6 +41,8 @@ function useAudience(): 'customer' | 'store' | 'office' | 'technician' {
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const canOpen = useCanOpen();
   const audience = useAudience();
   const { field, q } = useSearchText();
   const recent = useRecentMatches();
@@ -62,6 +73,13 @@ export function SearchScreen(): ReactElement {
     );
   }
 
+  function getSeeAllHandler(results: SearchResults, group: SearchGroup): (() => void) | undefined {
+    const listScreen = LIST_SCREENS[group];
+    const isFull = results[group].length === MAX_GROUP_SIZE;
+    if (!isFull || isCustomer || !canOpen(listScreen)) return undefined;
+    return () => navigation.navigate(listScreen, { searchText: q });
+  }
+
   function renderResults(results: SearchResults): ReactElement {
     const groups = SEARCH_GROUPS.filter(group => results[group].length > 0);
     if (groups.length === 0 && !results.is_partial) return <NoResultsState query={q ?? ''} />;
@@ -69,7 +87,11 @@ export function SearchScreen(): ReactElement {
       <>
         {results.is_partial && <Notice tone="blue" message={t('search.typeMore')} />}
         {groups.map(group => (
-          <Section key={group} title={t(`search.groups.${group}`)}>
+          <Section
+            key={group}
+            title={t(`search.groups.${group}`)}
+            onSeeAll={getSeeAllHandler(results, group)}
+          >
             {renderMatches(listMatches(results, group))}
           </Section>
         ))}

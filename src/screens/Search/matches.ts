@@ -4,6 +4,18 @@ export const SEARCH_GROUPS = ['work_orders', 'vehicles', 'customers', 'invoices'
 
 export type SearchGroup = (typeof SEARCH_GROUPS)[number];
 
+/** The server returns at most this many records per group. */
+export const MAX_GROUP_SIZE = 8;
+
+/** The list that holds all of a group's matches. Vehicles are listed under their customers. */
+export const LIST_SCREENS = {
+  work_orders: 'WorkOrders',
+  vehicles: 'Customers',
+  customers: 'Customers',
+  invoices: 'Invoices',
+  parts: 'Parts',
+} as const satisfies Record<SearchGroup, string>;
+
 export type SearchMatch = {
   [Group in SearchGroup]: { group: Group; record: SearchResults[Group][number] };
 }[SearchGroup];

@@ -15,7 +15,7 @@ export function WorkOrdersScreen({ route }: RouteProps<'WorkOrders'>): ReactElem
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
-  const search = useSearchText();
+  const search = useSearchText(route.params?.searchText);
   const [filter, setFilter] = useState<OrderFilter>(view ?? stage ?? 'open');
 
   // The orders of one customer are listed whole, without stage filters.

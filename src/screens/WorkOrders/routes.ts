@@ -4,7 +4,9 @@ import { WorkOrderDetailScreen, type OrderTab } from './WorkOrderDetailScreen';
 import { WorkOrdersScreen } from './WorkOrdersScreen';
 
 export type WorkOrdersParamList = {
-  WorkOrders: Pick<ListWorkOrdersApiArg, 'stage' | 'view' | 'customerId'> | undefined;
+  WorkOrders:
+    | (Pick<ListWorkOrdersApiArg, 'stage' | 'view' | 'customerId'> & { searchText?: string })
+    | undefined;
   WorkOrderDetail: { workOrderId: string; tab?: OrderTab };
 };
 
