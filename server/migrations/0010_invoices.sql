@@ -62,10 +62,11 @@ CREATE INDEX ON invoices (workshop_id, issued_at)
     INCLUDE (kind, total, reported_revenue, reported_tax, reported_parts_revenue);
 
 -- The filter of the invoice list and of every figure that opens it. A null argument matches all.
+-- _matching_customer_ids, where given, are the customers that _search_pattern matches.
 CREATE FUNCTION filter_invoices(
     _workshop_id uuid, _is_open boolean, _due_from date, _due_to date, _status invoice_status,
     _kind invoice_kind, _start timestamptz, _end timestamptz, _customer_id uuid,
-    _work_order_id uuid, _search_pattern text, _search_number int
+    _work_order_id uuid, _search_pattern text, _search_number int, _matching_customer_ids uuid[]
 ) RETURNS SETOF invoices LANGUAGE sql STABLE AS $$
     SELECT * FROM invoices
     WHERE workshop_id = _workshop_id
@@ -78,9 +79,10 @@ CREATE FUNCTION filter_invoices(
         AND (_end IS NULL OR issued_at < _end)
         AND (_customer_id IS NULL OR customer_id = _customer_id)
         AND (_work_order_id IS NULL OR work_order_id = _work_order_id)
-        AND (_search_pattern IS NULL OR sequence_number = _search_number OR customer_id = ANY (ARRAY(
-            SELECT id FROM customers
-            WHERE workshop_id = _workshop_id AND search_text LIKE _search_pattern)))
+        AND (_search_pattern IS NULL OR sequence_number = _search_number
+            OR CASE WHEN _matching_customer_ids IS NULL
+                THEN (SELECT search_text FROM customers c WHERE c.id = customer_id) LIKE _search_pattern
+                ELSE customer_id = ANY (_matching_customer_ids) END)
 $$;
 
 CREATE FUNCTION reject_invoice_change() RETURNS trigger LANGUAGE plpgsql AS $$

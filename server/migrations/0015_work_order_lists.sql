@@ -1,6 +1,6 @@
 CREATE TYPE work_order_view AS ENUM (
-    'open', 'delivered_today', 'late', 'stalled_estimate', 'unassigned_tasks', 'ready_to_invoice',
-    'delivered_without_invoice'
+    'open', 'delivered_today', 'late', 'awaiting_estimate', 'stalled_estimate', 'unassigned_tasks',
+    'ready_to_invoice', 'delivered_without_invoice'
 );
 CREATE TYPE estimate_state AS ENUM ('awaiting', 'approved', 'declined', 'expired', 'withdrawn');
 CREATE TYPE assignment_kind AS ENUM ('inspection', 'task');
@@ -27,11 +27,17 @@ RETURNS boolean LANGUAGE sql STABLE
 RETURN o.closed_at IS NULL AND o.stage <> 'ready' AND o.promised_at IS NOT NULL
     AND o.promised_at < at_time;
 
+CREATE FUNCTION is_awaiting_estimate(o work_orders) RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN o.stage = 'inspecting' AND o.inspection_finished_at IS NOT NULL;
+
 -- The one definition of each work order list and of its count. A null argument filters nothing.
 -- The planner inlines the function and keeps only the branch of the given view.
+-- p_matching_*_ids, where given, are the records that p_pattern matches.
 CREATE FUNCTION filter_work_orders(
-    p_workshop_id uuid, p_stage stage, p_view work_order_view, p_customer_id uuid,
-    p_vehicle_id uuid, p_pattern text, p_number int, p_now timestamptz, p_day_start timestamptz
+    p_workshop_id uuid, p_view work_order_view, p_now timestamptz, p_day_start timestamptz,
+    p_stage stage = NULL, p_customer_id uuid = NULL, p_vehicle_id uuid = NULL,
+    p_pattern text = NULL, p_number int = NULL,
+    p_matching_customer_ids uuid[] = NULL, p_matching_vehicle_ids uuid[] = NULL
 ) RETURNS TABLE (id uuid, number int) LANGUAGE sql STABLE
 BEGIN ATOMIC
     SELECT o.id, o.number FROM work_orders o
@@ -40,25 +46,26 @@ BEGIN ATOMIC
         AND (p_customer_id IS NULL OR o.customer_id = p_customer_id)
         AND (p_vehicle_id IS NULL OR o.vehicle_id = p_vehicle_id)
         AND (p_pattern IS NULL OR o.number = p_number
-            OR o.vehicle_id IN (
-                SELECT v.id FROM vehicles v
-                WHERE v.workshop_id = p_workshop_id AND v.search_text LIKE p_pattern)
-            OR o.customer_id IN (
-                SELECT c.id FROM customers c
-                WHERE c.workshop_id = p_workshop_id AND c.search_text LIKE p_pattern
-                    AND c.contact_search_text LIKE p_pattern))
+            OR CASE WHEN p_matching_vehicle_ids IS NULL
+                THEN (SELECT search_text FROM vehicles WHERE id = o.vehicle_id) LIKE p_pattern
+                ELSE o.vehicle_id = ANY (p_matching_vehicle_ids) END
+            OR CASE WHEN p_matching_customer_ids IS NULL
+                THEN (SELECT contact_search_text FROM customers WHERE id = o.customer_id) LIKE p_pattern
+                ELSE o.customer_id = ANY (p_matching_customer_ids) END)
         AND CASE p_view
             WHEN 'open' THEN o.closed_at IS NULL
             WHEN 'delivered_today' THEN o.stage = 'delivered' AND o.closed_at >= p_day_start
             WHEN 'late' THEN is_work_order_late(o, p_now)
+            WHEN 'awaiting_estimate' THEN is_awaiting_estimate(o)
             WHEN 'stalled_estimate' THEN o.closed_at IS NULL AND NOT o.has_invoice
                 AND o.stage >= 'awaiting_approval' AND EXISTS (
                     SELECT FROM find_latest_estimate(o, p_now) e
                     WHERE e.state = 'expired' OR (o.stage = 'awaiting_approval' AND e.state <> 'awaiting'))
-            WHEN 'unassigned_tasks' THEN o.closed_at IS NULL AND o.id IN (
-                SELECT t.work_order_id FROM tasks t
-                WHERE t.workshop_id = p_workshop_id AND t.technician_id IS NULL
-                    AND t.status IN ('todo', 'started'))
+            WHEN 'unassigned_tasks' THEN o.closed_at IS NULL AND (
+                (o.stage = 'checked_in' AND o.technician_id IS NULL) OR o.id IN (
+                    SELECT t.work_order_id FROM tasks t
+                    WHERE t.workshop_id = p_workshop_id AND t.technician_id IS NULL
+                        AND t.status IN ('todo', 'started')))
             WHEN 'ready_to_invoice' THEN o.stage = 'ready' AND NOT o.has_invoice
             WHEN 'delivered_without_invoice' THEN o.stage = 'delivered' AND NOT o.has_invoice
             ELSE true

@@ -10,6 +10,7 @@ use crate::estimates::models::EstimateResponse;
 use crate::http::{
     ApiResult, EmptyBody, OrNotFound, SignedIn, ValidJson, ValidPath, WriteTransaction,
 };
+use crate::infra::database::begin_keyed_read;
 use crate::state::AppState;
 
 /// Changes nothing, since messengers prefetch links. A link that no longer works gives 410.
@@ -21,6 +22,7 @@ pub async fn get_approval(
     ValidPath(token): ValidPath<String>,
 ) -> ApiResult<Json<Approval>> {
     let mut connection = state.pool.acquire().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let link = find_link(&mut connection, &state, &token)
         .await?
         .or_not_found("estimate")?;

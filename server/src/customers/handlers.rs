@@ -8,6 +8,7 @@ use crate::http::{
     ValidQuery,
 };
 use crate::infra::changes::ChangeSubject;
+use crate::infra::database::begin_keyed_read;
 
 #[utoipa::path(get, path = "/customers", tag = "customers", params(CustomerFilter, PageQuery),
     responses((status = 200, description = "Customers, most recently added or checked in first", body = CustomerPage)))]
@@ -48,6 +49,7 @@ pub async fn get_customer(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<Customer>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     Ok(Json(
         queries::load_customer(&mut connection, &staff, id).await?,
     ))

@@ -13,6 +13,7 @@ use super::queries::list_order_estimates;
 use super::sending::build_approval_url;
 use crate::accounts::enums::Locale;
 use crate::http::{ACCOUNTANT, ApiResult, OrNotFound, RECEPTION, Staff, ValidPath};
+use crate::infra::database::begin_keyed_read;
 use crate::inspections::enums::InspectionRating;
 use crate::vehicles::summary::VehicleSummary;
 use crate::work_orders::enums::Stage;
@@ -60,6 +61,7 @@ pub async fn list_estimates(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<EstimateOverview>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let order = sqlx::query!(
         r#"SELECT o.number, o.stage, o.technician_id, o.has_invoice, c.name, c.email, c.locale,
                build_vehicle_summary(v) AS "vehicle!: JsonColumn<VehicleSummary>",

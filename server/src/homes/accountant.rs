@@ -1,13 +1,15 @@
 use jiff_sqlx::Date;
 use rust_decimal::Decimal;
 use serde::Serialize;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 
-use super::money::{MoneyFigures, OpenBalance, load_money_figures, sum_bills, sum_payments};
+use super::money::{MoneyFigures, OpenBalance, load_money_figures, sum_bills};
 use crate::http::{ApiResult, PageQuery};
+use crate::infra::database::begin_keyed_read;
 use crate::money::Money;
 use crate::payments::enums::PaymentMethod;
+use crate::payments::lists::{DailyCollection, list_daily_collections};
 use crate::payroll::models::{PayrollFilter, PayrollSummary};
 use crate::payroll::queries::summarize_payroll;
 use crate::reports::models::MethodAmount;
@@ -49,52 +51,53 @@ pub struct DailyAmount {
 }
 
 pub async fn build_accountant_home(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     scope: &WorkshopScope,
 ) -> ApiResult<AccountantHome> {
-    let (money, recent_collections, order_views, ready_to_invoice_amount) = tokio::try_join!(
-        async { load_money_figures(&mut *pool.acquire().await?, scope).await },
-        async { load_recent_collections(&mut *pool.acquire().await?, scope).await },
-        async { count_views(&mut *pool.acquire().await?, scope).await },
-        async { sum_ready_to_invoice(&mut *pool.acquire().await?, scope).await },
-    )?;
-    let connection = &mut pool.acquire().await?;
     let today = scope.get_today();
-    let mut collected_by_method = Vec::new();
-    for method in [
+    let period = Period::ending_on(today, CHART_DAY_COUNT);
+    let dates: Vec<Date> = period
+        .split(ReportInterval::Day)
+        .iter()
+        .map(|day| day.from)
+        .collect();
+    let money = load_money_figures(connection, scope).await?;
+    let unpaid_bills = sum_bills(connection, scope, SupplierBillStatus::Unpaid).await?;
+    let ready_to_invoice_amount = sum_ready_to_invoice(connection, scope).await?;
+
+    let connection = &mut begin_keyed_read(connection).await?;
+    let collections = list_daily_collections(connection, scope, &dates).await?;
+    let sum_collections = |is_included: &dyn Fn(&DailyCollection) -> bool| {
+        let rows = collections.iter().filter(|row| is_included(row));
+        scope.to_money(rows.map(|row| row.amount).sum())
+    };
+    let methods = [
         PaymentMethod::Cash,
         PaymentMethod::Card,
         PaymentMethod::Transfer,
-    ] {
-        let amount = sum_payments(connection, scope, today, Some(method)).await?;
-        collected_by_method.push(MethodAmount { method, amount });
-    }
+    ];
+    let collected_by_method = methods.map(|method| MethodAmount {
+        method,
+        amount: sum_collections(&|row| row.date == today && row.method == method),
+    });
+    let days = dates.iter().map(|&date| DailyAmount {
+        date,
+        amount: sum_collections(&|row| row.date == date),
+    });
+    let recent_collections = RecentCollections {
+        period,
+        amount: sum_collections(&|_| true),
+        days: days.collect(),
+    };
     Ok(AccountantHome {
         today,
         money,
-        collected_by_method,
+        collected_by_method: collected_by_method.into(),
         recent_collections,
-        order_views,
+        order_views: count_views(connection, scope).await?,
         ready_to_invoice_amount,
-        unpaid_bills: sum_bills(connection, scope, SupplierBillStatus::Unpaid).await?,
+        unpaid_bills,
         payroll: summarize_payroll(connection, scope, &PayrollFilter::default()).await?,
-    })
-}
-
-async fn load_recent_collections(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-) -> ApiResult<RecentCollections> {
-    let period = Period::ending_on(scope.get_today(), CHART_DAY_COUNT);
-    let mut days = Vec::new();
-    for Period { from: date, .. } in period.split(ReportInterval::Day) {
-        let amount = sum_payments(connection, scope, date, None).await?;
-        days.push(DailyAmount { date, amount });
-    }
-    Ok(RecentCollections {
-        period,
-        amount: scope.to_money(days.iter().map(|day| day.amount.to_decimal()).sum()),
-        days,
     })
 }
 

@@ -35,20 +35,16 @@ pub async fn get_home(
     ValidQuery(HomeQuery { role }): ValidQuery<HomeQuery>,
 ) -> ApiResult<Json<Home>> {
     staff.member.require_any_role(1 << role as u8)?;
-    // The larger homes run their queries concurrently. Each query releases its connection before the
-    // request waits for another, so concurrent requests cannot deadlock on the pool.
-    let pool = &staff.user.state.pool;
+    let connection = &mut staff.acquire_connection().await?;
     Ok(Json(match role {
-        Role::Owner => Home::Owner(build_owner_home(pool, &staff).await?.into()),
-        Role::Reception => Home::Reception(build_reception_home(pool, &staff).await?.into()),
+        Role::Owner => Home::Owner(build_owner_home(connection, &staff).await?.into()),
+        Role::Reception => Home::Reception(build_reception_home(connection, &staff).await?.into()),
         Role::Technician => {
-            let connection = &mut pool.acquire().await?;
             Home::Technician(build_technician_home(connection, &staff, staff.member.id).await?)
         }
-        Role::Storekeeper => {
-            let connection = &mut pool.acquire().await?;
-            Home::Storekeeper(build_storekeeper_home(connection, &staff).await?)
+        Role::Storekeeper => Home::Storekeeper(build_storekeeper_home(connection, &staff).await?),
+        Role::Accountant => {
+            Home::Accountant(build_accountant_home(connection, &staff).await?.into())
         }
-        Role::Accountant => Home::Accountant(build_accountant_home(pool, &staff).await?.into()),
     }))
 }

@@ -8,7 +8,6 @@ use crate::invoices::enums::InvoiceStatusFilter;
 use crate::invoices::lists::summarize_invoices;
 use crate::invoices::models::InvoiceFilter;
 use crate::money::Money;
-use crate::payments::enums::PaymentMethod;
 use crate::payments::lists::summarize_payments;
 use crate::payments::models::PaymentFilter;
 use crate::supplier_bills::models::{SupplierBillFilter, SupplierBillStatus};
@@ -42,8 +41,15 @@ pub async fn load_money_figures(
         to: Some(today),
         ..Default::default()
     };
+    let received_today = PaymentFilter {
+        from: Some(today),
+        to: Some(today),
+        method: None,
+    };
     Ok(MoneyFigures {
-        collected_today: sum_payments(connection, scope, today, None).await?,
+        collected_today: summarize_payments(connection, scope, &received_today)
+            .await?
+            .amount,
         invoiced_today: summarize_invoices(connection, scope, &issued_today)
             .await?
             .amount,
@@ -51,20 +57,6 @@ pub async fn load_money_figures(
         overdue_invoices: sum_invoices(connection, scope, InvoiceStatusFilter::Overdue).await?,
         overdue_bills: sum_bills(connection, scope, SupplierBillStatus::Overdue).await?,
     })
-}
-
-pub async fn sum_payments(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-    date: Date,
-    method: Option<PaymentMethod>,
-) -> ApiResult<Money> {
-    let filter = PaymentFilter {
-        from: Some(date),
-        to: Some(date),
-        method,
-    };
-    Ok(summarize_payments(connection, scope, &filter).await?.amount)
 }
 
 pub async fn sum_bills(

@@ -1,11 +1,12 @@
 use jiff_sqlx::Date;
 use serde::Serialize;
-use sqlx::{PgConnection, PgPool};
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 
 use super::money::{MoneyFigures, load_money_figures};
 use super::orders::{OrderFigures, load_order_figures};
 use crate::http::ApiResult;
+use crate::infra::database::begin_keyed_read;
 use crate::invoices::parties::load_seller;
 use crate::memberships::enums::MembershipStatus;
 use crate::memberships::models::MembershipFilter;
@@ -34,7 +35,10 @@ pub struct GettingStarted {
     pub has_customers: bool,
 }
 
-pub async fn build_owner_home(pool: &PgPool, scope: &WorkshopScope) -> ApiResult<OwnerHome> {
+pub async fn build_owner_home(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+) -> ApiResult<OwnerHome> {
     let short = PartRequestFilter {
         short: true,
         ..Default::default()
@@ -42,16 +46,14 @@ pub async fn build_owner_home(pool: &PgPool, scope: &WorkshopScope) -> ApiResult
     let pending = MembershipFilter {
         status: Some(MembershipStatus::Pending),
     };
-    let (money, orders) = tokio::try_join!(
-        async { load_money_figures(&mut *pool.acquire().await?, scope).await },
-        async { load_order_figures(&mut *pool.acquire().await?, scope).await },
-    )?;
-    let connection = &mut pool.acquire().await?;
+    let money = load_money_figures(connection, scope).await?;
+    let shortage_count = summarize_part_requests(connection, scope, &short).await?;
+    let connection = &mut begin_keyed_read(connection).await?;
     Ok(OwnerHome {
         today: scope.get_today(),
         money,
-        orders,
-        shortage_count: summarize_part_requests(connection, scope, &short).await?,
+        orders: load_order_figures(connection, scope).await?,
+        shortage_count,
         join_request_count: summarize_memberships(connection, scope, &pending).await?,
         is_tax_profile_incomplete: is_tax_profile_incomplete(connection, scope).await?,
         getting_started: find_getting_started(connection, scope).await?,

@@ -1,6 +1,6 @@
 use jiff_sqlx::Date;
 use serde::Serialize;
-use sqlx::PgPool;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 
 use super::PREVIEW_ROW_COUNT;
@@ -10,6 +10,7 @@ use crate::appointments::{
     Appointment, AppointmentFilter, list_appointments, summarize_appointments,
 };
 use crate::http::{ApiResult, PageQuery};
+use crate::infra::database::begin_keyed_read;
 use crate::work_orders::enums::Stage;
 use crate::work_orders::{WorkOrderFilter, WorkOrderSummary, list_work_orders};
 use crate::workshops::scope::WorkshopScope;
@@ -27,7 +28,7 @@ pub struct ReceptionHome {
 }
 
 pub async fn build_reception_home(
-    pool: &PgPool,
+    connection: &mut PgConnection,
     scope: &WorkshopScope,
 ) -> ApiResult<ReceptionHome> {
     let today = scope.get_today();
@@ -43,17 +44,15 @@ pub async fn build_reception_home(
         ..Default::default()
     };
     let not_cancelled = build_day_filter(None);
-    let (appointment_count, appointments, ready_orders, orders) = tokio::try_join!(
-        async { summarize_appointments(&mut *pool.acquire().await?, scope, &not_cancelled).await },
-        async { list_appointments(&mut *pool.acquire().await?, scope, &booked, &page).await },
-        async { list_work_orders(&mut *pool.acquire().await?, scope, &ready, &page).await },
-        async { load_order_figures(&mut *pool.acquire().await?, scope).await },
-    )?;
+    let appointment_count = summarize_appointments(connection, scope, &not_cancelled).await?;
+    let appointments = list_appointments(connection, scope, &booked, &page).await?;
+    let ready_orders = list_work_orders(connection, scope, &ready, &page).await?;
+    let connection = &mut begin_keyed_read(connection).await?;
     Ok(ReceptionHome {
         today,
         appointment_count,
         appointments: appointments.items,
         ready_orders: ready_orders.items,
-        orders,
+        orders: load_order_figures(connection, scope).await?,
     })
 }

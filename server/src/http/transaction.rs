@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::error::{ApiError, ApiResult};
 use super::idempotency::IdempotentRequest;
 use crate::infra::changes::{Change, publish_change};
+use crate::infra::database::begin_write;
 
 /// The transaction of one write request. Its commit also stores the idempotent response and
 /// publishes the change. Dropping it rolls everything back.
@@ -21,7 +22,7 @@ impl WriteTransaction {
     /// Begins a transaction for a request that has no signed-in user.
     pub async fn begin_anonymous(pool: &PgPool) -> ApiResult<Self> {
         Ok(Self {
-            transaction: pool.begin().await?,
+            transaction: begin_write(pool).await?,
             idempotency: None,
         })
     }
@@ -32,7 +33,7 @@ impl WriteTransaction {
         request: Option<IdempotentRequest>,
         now: Timestamp,
     ) -> ApiResult<Self> {
-        let mut transaction = pool.begin().await?;
+        let mut transaction = begin_write(pool).await?;
         if let Some(request) = &request {
             request.reserve_key(&mut transaction, user_id, now).await?;
         }

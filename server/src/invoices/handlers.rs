@@ -20,6 +20,7 @@ use crate::http::{
     WriteTransaction,
 };
 use crate::infra::changes::ChangeSubject;
+use crate::infra::database::begin_keyed_read;
 use crate::payments::enums::PaymentKind;
 use crate::payments::models::NewPayment;
 use crate::workshops::scope::WorkshopScope;
@@ -43,6 +44,7 @@ pub async fn get_invoice_preview(
     ValidQuery(discount): ValidQuery<Discount>,
 ) -> ApiResult<Json<InvoicePreview>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     Ok(Json(
         load_invoice_preview(&mut connection, &staff, id, discount).await?,
     ))

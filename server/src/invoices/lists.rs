@@ -9,6 +9,7 @@ use super::enums::{InvoiceStatus, InvoiceStatusFilter};
 use super::models::{InvoiceFilter, InvoiceListItem, InvoicePage, InvoiceSummary};
 use super::rules::is_overdue;
 use crate::http::{ApiResult, PageQuery};
+use crate::search::matches::{CustomerFields, find_matching_customer_ids};
 use crate::text::{build_search_pattern, normalize_search_text};
 use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
@@ -82,7 +83,7 @@ pub async fn summarize_invoices(
     let row = sqlx::query!(
         r#"SELECT count(*) AS "count!", min(due_date) AS earliest_due_date,
                coalesce(sum(CASE WHEN $2 THEN balance ELSE billed_amount END), 0) AS "amount!"
-           FROM filter_invoices($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)"#,
+           FROM filter_invoices($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, NULL)"#,
         scope.workshop.id,
         arguments.is_open,
         filter.due_from,
@@ -113,6 +114,13 @@ pub async fn list_invoices(
     page: &PageQuery,
 ) -> ApiResult<InvoicePage> {
     let arguments = FilterArguments::new(scope, filter)?;
+    let matching_customer_ids = match &arguments.search_pattern {
+        Some(pattern) => {
+            let fields = CustomerFields::ContactAndVehicles;
+            find_matching_customer_ids(connection, scope, pattern, fields).await?
+        }
+        None => None,
+    };
     let mut rows = sqlx::query!(
         r#"SELECT i.id AS "id!", i.sequence_number AS "sequence_number!", i.number AS "number!",
                i.kind AS "kind!", i.status AS "status!", i.work_order_id AS "work_order_id!",
@@ -123,9 +131,9 @@ pub async fn list_invoices(
                (SELECT build_vehicle_summary(v) FROM work_orders o JOIN vehicles v ON v.id = o.vehicle_id
                 WHERE o.id = i.work_order_id) AS "vehicle!: Json<VehicleSummary>"
            FROM (
-               SELECT * FROM filter_invoices($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
-               WHERE $13::int IS NULL OR sequence_number < $13
-               ORDER BY sequence_number DESC LIMIT $14
+               SELECT * FROM filter_invoices($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+               WHERE $14::int IS NULL OR sequence_number < $14
+               ORDER BY sequence_number DESC LIMIT $15
            ) i
            ORDER BY i.sequence_number DESC"#,
         scope.workshop.id,
@@ -140,6 +148,7 @@ pub async fn list_invoices(
         filter.work_order_id,
         arguments.search_pattern,
         arguments.search_number,
+        matching_customer_ids.as_deref(),
         page.decode_cursor::<i32>()?,
         page.get_fetch_limit(),
     )

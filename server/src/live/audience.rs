@@ -1,5 +1,7 @@
 //! Decides who may hear of a change. It reads roles and assignments anew for each one.
 
+use std::collections::HashSet;
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -15,6 +17,18 @@ pub struct Audience {
     pub former_assignees: Vec<Uuid>,
     /// Users whose own membership changed.
     pub changed_members: Vec<Uuid>,
+}
+
+impl Audience {
+    pub fn list_user_ids(&self) -> HashSet<Uuid> {
+        let groups = [
+            &self.staff,
+            &self.customers,
+            &self.former_assignees,
+            &self.changed_members,
+        ];
+        groups.into_iter().flatten().copied().collect()
+    }
 }
 
 pub async fn load_audience(

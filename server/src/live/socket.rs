@@ -49,14 +49,14 @@ async fn stream_changes(
     let subscription = receive_subscription(socket).await?;
     let claims = verify_access_token(state, &subscription)?;
     // Subscribing first closes the gap in which a removal from the workshop would go unseen.
-    let mut announcements = hub.subscribe(&state.pool).await?;
+    let mut subscriber = hub.subscribe(&state.pool, claims.sub).await?;
     require_access(state, &subscription).await?;
     send_message(socket, ServerMessage::Ready).await?;
 
     let mut heartbeat = interval_at(Instant::now() + HEARTBEAT_INTERVAL, HEARTBEAT_INTERVAL);
     loop {
         let message = tokio::select! {
-            announcement = announcements.recv() => match announcement {
+            announcement = subscriber.announcements.recv() => match announcement {
                 Ok(announcement) => select_message(&announcement, claims.sub, &subscription)?,
                 Err(RecvError::Lagged(_)) => Some(ServerMessage::Refresh),
                 Err(RecvError::Closed) => return Err(CloseReason::Unavailable),

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::models::{PartRequest, PartRequestFilter, PartRequestPage};
 use crate::http::{ApiResult, OrNotFound, PageQuery};
+use crate::infra::database::begin_keyed_read;
 use crate::parts::models::PartSummary;
 use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
@@ -12,11 +13,8 @@ use crate::workshops::scope::WorkshopScope;
 #[derive(Default)]
 struct Selection<'a> {
     filter: PartRequestFilter,
-    ids: Option<&'a [Uuid]>,
     work_order_ids: Option<&'a [Uuid]>,
     is_newest_first: bool,
-    /// `None` selects every row.
-    page: Option<&'a PageQuery>,
 }
 
 /// Lists open requests oldest first, and any other selection newest first.
@@ -45,7 +43,7 @@ pub async fn summarize_part_requests(
     filter: &PartRequestFilter,
 ) -> ApiResult<i64> {
     Ok(sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM part_requests r JOIN parts p ON p.id = r.part_id
+        r#"SELECT count(*) AS "count!" FROM part_requests r LEFT JOIN parts p ON p.id = r.part_id
            WHERE r.workshop_id = $1 AND matches_part_request_filter(r, p, $2, $3)"#,
         scope.workshop.id,
         filter.status,
@@ -85,23 +83,14 @@ pub async fn list_order_requests(
     scope: &WorkshopScope,
     work_order_id: Uuid,
 ) -> ApiResult<Vec<PartRequest>> {
-    let selection = Selection {
-        work_order_ids: Some(&[work_order_id]),
-        ..Selection::default()
-    };
-    select_requests(connection, scope, selection).await
-}
-
-pub(super) async fn load_requests(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-    ids: &[Uuid],
-) -> ApiResult<Vec<PartRequest>> {
-    let selection = Selection {
-        ids: Some(ids),
-        ..Selection::default()
-    };
-    select_requests(connection, scope, selection).await
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM part_requests WHERE workshop_id = $1 AND work_order_id = $2",
+        scope.workshop.id,
+        work_order_id,
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    load_requests(connection, scope, &ids).await
 }
 
 pub(super) async fn load_request(
@@ -119,12 +108,34 @@ async fn select_page(
     selection: Selection<'_>,
     page: &PageQuery,
 ) -> ApiResult<PartRequestPage> {
-    let selection = Selection {
-        page: Some(page),
-        ..selection
-    };
-    let mut items = select_requests(connection, scope, selection).await?;
-    let next_cursor = page.truncate_rows(&mut items, |request| (request.created_at, request.id));
+    let (cursor_time, cursor_id) = page.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
+    let mut keys = sqlx::query!(
+        "SELECT r.id, r.created_at FROM part_requests r LEFT JOIN parts p ON p.id = r.part_id
+         WHERE r.workshop_id = $1 AND matches_part_request_filter(r, p, $2, $3)
+             AND ($4::uuid[] IS NULL OR r.work_order_id = ANY($4))
+             AND ($6::timestamptz IS NULL OR CASE WHEN $5
+                 THEN (r.created_at, r.id) < ($6, $7) ELSE (r.created_at, r.id) > ($6, $7) END)
+         ORDER BY CASE WHEN $5 THEN r.created_at END DESC, CASE WHEN $5 THEN r.id END DESC,
+             r.created_at, r.id
+         LIMIT $8",
+        scope.workshop.id,
+        selection.filter.status,
+        selection.filter.short,
+        selection.work_order_ids,
+        selection.is_newest_first,
+        cursor_time,
+        cursor_id,
+        page.get_fetch_limit(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let next_cursor = page.truncate_rows(&mut keys, |key| (key.created_at, key.id));
+    let ids: Vec<Uuid> = keys.iter().map(|key| key.id).collect();
+    let mut transaction = begin_keyed_read(connection).await?;
+    let mut items = load_requests(&mut transaction, scope, &ids).await?;
+    if selection.is_newest_first {
+        items.reverse();
+    }
     Ok(PartRequestPage {
         items,
         next_cursor,
@@ -132,51 +143,31 @@ async fn select_page(
     })
 }
 
-async fn select_requests(
+/// Loads the workshop's requests `ids`, oldest first.
+pub(super) async fn load_requests(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    selection: Selection<'_>,
+    ids: &[Uuid],
 ) -> ApiResult<Vec<PartRequest>> {
-    let cursor = match selection.page {
-        Some(page) => page.decode_cursor::<(Timestamp, Uuid)>()?,
-        None => None,
-    };
-    let (cursor_time, cursor_id) = cursor.unzip();
+    // The subquery hides the length of `ids` from the planner, so that one plan serves all.
     Ok(sqlx::query!(
         r#"SELECT r.id, r.work_order_id, r.part_id, r.line_id, r.qty, r.returned_qty, r.status,
                r.requested_by, r.rejection_reason, r.created_at, r.resolved_at,
-               r.sku, r.name, r.name_ar, r.unit, r.on_hand, r.is_short AS "is_short!",
-               coalesce(ordered.qty, 0) AS "on_order!", o.number,
+               p.sku, p.name, p.name_ar, p.unit, p.on_hand, o.number,
+               is_part_request_short(r, p) AS "is_short!",
+               coalesce(ordered.qty, 0) AS "on_order!",
                build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
-               u.display_name AS "recipient_name?"
-           FROM (SELECT r.*, p.sku, p.name, p.name_ar, p.unit, p.on_hand,
-                     is_part_request_short(r, p) AS is_short
-                 FROM part_requests r JOIN parts p ON p.id = r.part_id
-                 WHERE r.workshop_id = $1 AND matches_part_request_filter(r, p, $2, $3)
-                     AND ($4::uuid[] IS NULL OR r.id = ANY($4))
-                     AND ($5::uuid[] IS NULL OR r.work_order_id = ANY($5))
-                     AND ($7::timestamptz IS NULL OR CASE WHEN $6
-                         THEN (r.created_at, r.id) < ($7, $8)
-                         ELSE (r.created_at, r.id) > ($7, $8) END)
-                 ORDER BY CASE WHEN $6 THEN r.created_at END DESC, CASE WHEN $6 THEN r.id END DESC,
-                     r.created_at, r.id
-                 LIMIT $9) r
+               (SELECT u.display_name FROM memberships m JOIN users u ON u.id = m.user_id
+                WHERE m.id = coalesce(r.requested_by, o.technician_id)) AS recipient_name
+           FROM part_requests r
+           JOIN parts p ON p.id = r.part_id
            JOIN work_orders o ON o.id = r.work_order_id
            JOIN vehicles v ON v.id = o.vehicle_id
-           LEFT JOIN memberships m ON m.id = coalesce(r.requested_by, o.technician_id)
-           LEFT JOIN users u ON u.id = m.user_id
            LEFT JOIN parts_on_order ordered ON ordered.workshop_id = $1 AND ordered.part_id = r.part_id
-           ORDER BY CASE WHEN $6 THEN r.created_at END DESC, CASE WHEN $6 THEN r.id END DESC,
-               r.created_at, r.id"#,
+           WHERE r.workshop_id = $1 AND r.id = ANY (ARRAY(SELECT unnest($2::uuid[])))
+           ORDER BY r.created_at, r.id"#,
         scope.workshop.id,
-        selection.filter.status,
-        selection.filter.short,
-        selection.ids,
-        selection.work_order_ids,
-        selection.is_newest_first,
-        cursor_time,
-        cursor_id,
-        selection.page.map(PageQuery::get_fetch_limit),
+        ids,
     )
     .map(|row| PartRequest {
         id: row.id,

@@ -11,6 +11,7 @@ use crate::http::{
     ValidQuery, WriteTransaction,
 };
 use crate::infra::changes::ChangeSubject;
+use crate::infra::database::begin_keyed_read;
 
 #[utoipa::path(get, path = "/parts", tag = "parts", params(PartFilter, PageQuery),
     responses((status = 200, description = "Parts by name", body = PartPage)))]
@@ -105,6 +106,7 @@ pub async fn list_stock_movements(
     ValidQuery(page): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<StockMovementPage>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let part = queries::load_part(&mut connection, &staff, PartAudience::Store, id).await?;
     let history = movements::list_stock_movements(&mut connection, &staff, part.id, &page).await?;
     Ok(Json(history))

@@ -1,9 +1,11 @@
 //! The payment list and its totals. Both read the SQL function `filter_payments`.
 
-use jiff_sqlx::Timestamp;
+use jiff_sqlx::{Date, Timestamp};
+use rust_decimal::Decimal;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::enums::PaymentMethod;
 use super::models::{PaymentFilter, PaymentListItem, PaymentPage, PaymentSummary};
 use crate::http::{ApiResult, PageQuery};
 use crate::invoices::lists::get_time_bounds;
@@ -30,6 +32,40 @@ pub async fn summarize_payments(
         count: row.count,
         amount: scope.to_money(row.amount),
     })
+}
+
+pub struct DailyCollection {
+    pub date: Date,
+    pub method: PaymentMethod,
+    pub amount: Decimal,
+}
+
+/// Sums the collections of each of `dates` by method, leaving out those without a payment.
+pub async fn list_daily_collections(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    dates: &[Date],
+) -> ApiResult<Vec<DailyCollection>> {
+    let ranges = dates.iter().map(|&date| {
+        let range = scope.workshop.calendar.get_range(date, date)?;
+        Ok((range.start, range.end))
+    });
+    let (starts, ends): (Vec<_>, Vec<_>) = ranges.collect::<ApiResult<_>>()?;
+    Ok(sqlx::query_as!(
+        DailyCollection,
+        r#"SELECT day.date AS "date!", p.method AS "method!", p.amount AS "amount!"
+           FROM unnest($2::date[], $3::timestamptz[], $4::timestamptz[])
+               AS day (date, starts_at, ends_at),
+           LATERAL (
+               SELECT method, sum(amount) AS amount FROM filter_payments($1, NULL, NULL, NULL)
+               WHERE received_at >= starts_at AND received_at < ends_at GROUP BY method) p"#,
+        scope.workshop.id,
+        dates as _,
+        &starts,
+        &ends,
+    )
+    .fetch_all(connection)
+    .await?)
 }
 
 /// Lists payments, reversals and refunds, newest first.

@@ -11,6 +11,7 @@ use super::invoices::{PortalInvoice, list_invoices};
 use super::orders::{PortalOrder, PortalOrderFilter, list_orders};
 use super::workshops::{PortalAccount, PortalWorkshop};
 use crate::http::{ApiResult, PageQuery, SignedIn};
+use crate::infra::database::begin_keyed_read;
 use crate::vehicles::summary::VehicleSummary;
 
 const MAX_VEHICLE_COUNT: u16 = 50;
@@ -40,6 +41,7 @@ pub struct PortalVehicle {
     responses((status = 200, description = "The customer's home", body = PortalHome)))]
 pub async fn get_portal_home(user: SignedIn) -> ApiResult<Json<PortalHome>> {
     let mut connection = user.state.pool.acquire().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let account = PortalAccount::load(&mut connection, &user).await?;
     let order_filter = PortalOrderFilter {
         is_open_only: true,

@@ -11,6 +11,7 @@ use super::orders::{PortalOrder, PortalOrderFilter, list_orders};
 use super::workshops::PortalAccount;
 use crate::estimates::enums::LineKind;
 use crate::http::{ApiResult, OrNotFound, PageQuery, SignedIn, ValidPath};
+use crate::infra::database::begin_keyed_read;
 use crate::inspections::list_inspection_items;
 use crate::inspections::models::InspectionItem;
 use crate::money::{Money, PricedLine, Quantity, calculate_totals};
@@ -58,6 +59,7 @@ pub async fn get_portal_order(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<PortalOrderDetail>> {
     let mut connection = user.state.pool.acquire().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let account = PortalAccount::load(&mut connection, &user).await?;
     let page = PageQuery::default();
     let order_filter = PortalOrderFilter {

@@ -2,6 +2,7 @@
 
 mod customer_search;
 mod handlers;
+pub mod matches;
 pub mod models;
 mod queries;
 mod staff_search;

@@ -21,6 +21,7 @@ pub struct StageCounts {
 pub struct ViewCounts {
     pub delivered_today: i64,
     pub late: i64,
+    pub awaiting_estimate: i64,
     pub stalled_estimate: i64,
     pub unassigned_tasks: i64,
     pub ready_to_invoice: i64,
@@ -53,18 +54,20 @@ pub async fn count_views(
     Ok(sqlx::query_as!(
         ViewCounts,
         r#"SELECT
-               (SELECT count(*) FROM filter_work_orders($1, NULL, 'delivered_today',
-                   NULL, NULL, NULL, NULL, $2, $3)) AS "delivered_today!",
-               (SELECT count(*) FROM filter_work_orders($1, NULL, 'late',
-                   NULL, NULL, NULL, NULL, $2, $3)) AS "late!",
-               (SELECT count(*) FROM filter_work_orders($1, NULL, 'stalled_estimate',
-                   NULL, NULL, NULL, NULL, $2, $3)) AS "stalled_estimate!",
-               (SELECT count(*) FROM filter_work_orders($1, NULL, 'unassigned_tasks',
-                   NULL, NULL, NULL, NULL, $2, $3)) AS "unassigned_tasks!",
-               (SELECT count(*) FROM filter_work_orders($1, NULL, 'ready_to_invoice',
-                   NULL, NULL, NULL, NULL, $2, $3)) AS "ready_to_invoice!",
-               (SELECT count(*) FROM filter_work_orders($1, NULL, 'delivered_without_invoice',
-                   NULL, NULL, NULL, NULL, $2, $3)) AS "delivered_without_invoice!""#,
+               (SELECT count(*) FROM filter_work_orders($1, 'delivered_today', $2, $3))
+                   AS "delivered_today!",
+               (SELECT count(*) FROM filter_work_orders($1, 'late', $2, $3))
+                   AS "late!",
+               (SELECT count(*) FROM filter_work_orders($1, 'awaiting_estimate', $2, $3))
+                   AS "awaiting_estimate!",
+               (SELECT count(*) FROM filter_work_orders($1, 'stalled_estimate', $2, $3))
+                   AS "stalled_estimate!",
+               (SELECT count(*) FROM filter_work_orders($1, 'unassigned_tasks', $2, $3))
+                   AS "unassigned_tasks!",
+               (SELECT count(*) FROM filter_work_orders($1, 'ready_to_invoice', $2, $3))
+                   AS "ready_to_invoice!",
+               (SELECT count(*) FROM filter_work_orders($1, 'delivered_without_invoice', $2, $3))
+                   AS "delivered_without_invoice!""#,
         scope.workshop.id,
         scope.now,
         scope.get_today_range()?.start,

@@ -61,8 +61,11 @@ pub enum WorkOrderView {
     DeliveredToday,
     /// Past the promised time and not ready.
     Late,
+    /// The inspection is finished and no estimate has been sent.
+    AwaitingEstimate,
     /// The latest estimate expired, or left the order with nothing approved.
     StalledEstimate,
+    /// An open task, or the inspection of a vehicle just checked in, has no technician.
     UnassignedTasks,
     ReadyToInvoice,
     DeliveredWithoutInvoice,

@@ -14,6 +14,7 @@ use crate::http::{
     WriteTransaction,
 };
 use crate::infra::changes::ChangeSubject;
+use crate::infra::database::begin_keyed_read;
 
 #[utoipa::path(get, path = "/work-orders", tag = "work_orders", params(WorkOrderFilter, PageQuery),
     responses((status = 200, description = "Work orders, newest first", body = WorkOrderPage)))]
@@ -41,6 +42,7 @@ pub async fn get_work_order(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<WorkOrderDetail>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let audience = Audience::from_member(&staff.member);
     if let Audience::Technician(_) = audience {
         require_assignment(&mut connection, &staff, &staff.member, OFFICE_ROLES, id).await?;

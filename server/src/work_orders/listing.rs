@@ -1,22 +1,20 @@
 //! Work order lists and their counts. `filter_work_orders` in the schema defines both.
 
-use jiff_sqlx::Timestamp;
-use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
 
-use super::enums::{EstimateState, PaymentState, Stage, WorkOrderView};
-use super::rules::{calculate_approved_total, get_payment_state};
-use crate::accounts::enums::Locale;
+use super::enums::{Stage, WorkOrderView};
+use super::summaries::{WorkOrderSummary, load_summaries};
 use crate::http::validation::validate_line;
 use crate::http::{ApiResult, PageQuery};
-use crate::money::Money;
+use crate::infra::database::begin_keyed_read;
+use crate::search::matches::{
+    CustomerFields, find_matching_customer_ids, find_matching_vehicle_ids,
+};
 use crate::text::{build_search_pattern, normalize_search_text};
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 #[derive(Default, Deserialize, Validate, IntoParams)]
@@ -29,34 +27,6 @@ pub struct WorkOrderFilter {
     /// An order number, or part of a plate, VIN, make, model, customer name or phone.
     #[validate(custom(function = "validate_line"))]
     pub q: Option<String>,
-}
-
-#[derive(Serialize, ToSchema)]
-pub struct WorkOrderSummary {
-    pub id: Uuid,
-    pub number: i32,
-    pub stage: Stage,
-    pub vehicle: VehicleSummary,
-    pub customer_id: Uuid,
-    pub customer_name: String,
-    pub customer_locale: Locale,
-    pub odometer: i32,
-    pub complaint: String,
-    pub priority: i32,
-    pub promised_at: Option<Timestamp>,
-    pub created_at: Timestamp,
-    pub closed_at: Option<Timestamp>,
-    pub is_late: bool,
-    pub is_waiting_for_parts: bool,
-    pub is_possible_duplicate: bool,
-    pub estimate_state: Option<EstimateState>,
-    pub estimate_viewed_at: Option<Timestamp>,
-    pub payment_state: PaymentState,
-    /// The final invoice that stands, if any.
-    pub invoice_id: Option<Uuid>,
-    pub balance: Option<Money>,
-    /// What the approved lines come to with tax. Set only while a ready order awaits its invoice.
-    pub uninvoiced_total: Option<Money>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -80,6 +50,11 @@ impl WorkOrderFilter {
     }
 }
 
+struct OrderKey {
+    id: Uuid,
+    number: i32,
+}
+
 /// Lists the matching orders, newest first.
 pub async fn list_work_orders(
     connection: &mut PgConnection,
@@ -87,111 +62,65 @@ pub async fn list_work_orders(
     filter: &WorkOrderFilter,
     page: &PageQuery,
 ) -> ApiResult<WorkOrderPage> {
-    let mut items = sqlx::query!(
-        r#"SELECT o.id, o.number, o.stage, o.customer_id, o.odometer, o.complaint, o.priority,
-               o.promised_at, o.created_at, o.closed_at, o.is_possible_duplicate,
-               c.name AS customer_name, c.locale AS customer_locale, c.payment_terms_days,
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
-               is_work_order_late(o, $8) AS "is_late!",
-               (SELECT true FROM part_requests r
-                WHERE o.closed_at IS NULL AND r.workshop_id = $1 AND r.work_order_id = o.id
-                    AND r.status = 'requested' LIMIT 1) AS is_waiting_for_parts,
-               e.state AS "estimate_state?: EstimateState", e.viewed_at AS "estimate_viewed_at?",
-               i.id AS "invoice_id?", i.balance AS "balance?: Decimal",
-               l.subtotal, l.taxable_subtotal
-           FROM (SELECT id FROM filter_work_orders($1, $2, $3, $4, $5, $6, $7, $8, $9)
-                 WHERE $10::int IS NULL OR number < $10 ORDER BY number DESC LIMIT $11) page
-           JOIN work_orders o ON o.id = page.id
-           JOIN customers c ON c.id = o.customer_id
-           JOIN vehicles v ON v.id = o.vehicle_id
-           LEFT JOIN LATERAL (
-               SELECT * FROM find_latest_estimate(o, $8) WHERE o.closed_at IS NULL LIMIT 1
-           ) e ON true
-           LEFT JOIN LATERAL (
-               SELECT id, balance FROM invoices
-               WHERE o.has_invoice AND workshop_id = $1 AND work_order_id = o.id
-                   AND kind = 'final' AND status <> 'void' LIMIT 1
-           ) i ON true
-           CROSS JOIN LATERAL (
-               SELECT sum(line_total) AS subtotal,
-                   sum(line_total) FILTER (WHERE taxable) AS taxable_subtotal
-               FROM billable_lines
-               WHERE o.stage = 'ready' AND NOT o.has_invoice AND workshop_id = $1
-                   AND work_order_id = o.id
-           ) l
-           ORDER BY o.number DESC"#,
-        scope.workshop.id,
-        filter.stage,
-        filter.view as _,
-        filter.customer_id,
-        filter.vehicle_id,
-        build_search_pattern(filter.q.as_deref()),
-        filter.parse_order_number(),
-        scope.now,
-        scope.get_today_range()?.start,
-        page.decode_cursor::<i32>()?,
-        page.get_fetch_limit(),
-    )
-    .map(|row| WorkOrderSummary {
-        id: row.id,
-        number: row.number,
-        stage: row.stage,
-        vehicle: row.vehicle.0,
-        customer_id: row.customer_id,
-        customer_name: row.customer_name,
-        customer_locale: row.customer_locale,
-        odometer: row.odometer,
-        complaint: row.complaint,
-        priority: row.priority,
-        promised_at: row.promised_at,
-        created_at: row.created_at,
-        closed_at: row.closed_at,
-        is_late: row.is_late,
-        is_waiting_for_parts: row.is_waiting_for_parts.is_some(),
-        is_possible_duplicate: row.is_possible_duplicate,
-        estimate_state: row.estimate_state,
-        estimate_viewed_at: row.estimate_viewed_at,
-        payment_state: get_payment_state(row.balance, row.payment_terms_days),
-        invoice_id: row.invoice_id,
-        balance: row.balance.map(|balance| scope.to_money(balance)),
-        uninvoiced_total: calculate_approved_total(scope, row.subtotal, row.taxable_subtotal),
-    })
-    .fetch_all(&mut *connection)
-    .await?;
-    let next_cursor = page.truncate_rows(&mut items, |order| order.number);
-
-    let total_count = if !filter.is_bounded() {
-        None
-    } else if page.cursor.is_none() && next_cursor.is_none() {
-        Some(items.len() as i64)
+    let cursor = page.decode_cursor::<i32>()?;
+    let (mut keys, total_count) = if filter.is_bounded() {
+        // Reading all matches counts them, and keeps the planner from scanning the workshop's
+        // history in number order for a page that never fills.
+        let mut keys = select_keys(connection, scope, filter, None, None).await?;
+        let total_count = keys.len() as i64;
+        keys.retain(|key| cursor.is_none_or(|number| key.number < number));
+        (keys, Some(total_count))
     } else {
-        Some(summarize_work_orders(connection, scope, filter).await?)
+        let limit = Some(page.get_fetch_limit());
+        (
+            select_keys(connection, scope, filter, cursor, limit).await?,
+            None,
+        )
     };
+    let next_cursor = page.truncate_rows(&mut keys, |key| key.number);
+    let ids: Vec<Uuid> = keys.iter().map(|key| key.id).collect();
+    let mut transaction = begin_keyed_read(connection).await?;
     Ok(WorkOrderPage {
-        items,
+        items: load_summaries(&mut transaction, scope, &ids).await?,
         next_cursor,
         total_count,
     })
 }
 
-/// Counts the orders that `list_work_orders` returns for `filter`.
-pub async fn summarize_work_orders(
+async fn select_keys(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     filter: &WorkOrderFilter,
-) -> ApiResult<i64> {
-    Ok(sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM filter_work_orders($1, $2, $3, $4, $5, $6, $7, $8, $9)"#,
+    before_number: Option<i32>,
+    limit: Option<i64>,
+) -> ApiResult<Vec<OrderKey>> {
+    let pattern = build_search_pattern(filter.q.as_deref());
+    let (customer_ids, vehicle_ids) = match &pattern {
+        Some(pattern) if !filter.is_bounded() => (
+            find_matching_customer_ids(connection, scope, pattern, CustomerFields::Contact).await?,
+            find_matching_vehicle_ids(connection, scope, pattern).await?,
+        ),
+        _ => (None, None),
+    };
+    Ok(sqlx::query_as!(
+        OrderKey,
+        r#"SELECT id AS "id!", number AS "number!"
+           FROM filter_work_orders($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
+           WHERE $12::int IS NULL OR number < $12 ORDER BY number DESC LIMIT $13"#,
         scope.workshop.id,
-        filter.stage,
         filter.view as _,
-        filter.customer_id,
-        filter.vehicle_id,
-        build_search_pattern(filter.q.as_deref()),
-        filter.parse_order_number(),
         scope.now,
         scope.get_today_range()?.start,
+        filter.stage,
+        filter.customer_id,
+        filter.vehicle_id,
+        pattern,
+        filter.parse_order_number(),
+        customer_ids.as_deref(),
+        vehicle_ids.as_deref(),
+        before_number,
+        limit,
     )
-    .fetch_one(connection)
+    .fetch_all(connection)
     .await?)
 }

@@ -15,6 +15,7 @@ mod notes;
 mod office_view;
 mod rules;
 pub mod stages;
+mod summaries;
 pub mod visibility;
 
 use utoipa_axum::routes;
@@ -22,9 +23,8 @@ use utoipa_axum::routes;
 pub use counts::{StageCounts, ViewCounts, count_stages, count_views};
 pub use editing::assign_technician;
 pub use enums::WorkOrderView;
-pub use listing::{
-    WorkOrderFilter, WorkOrderPage, WorkOrderSummary, list_work_orders, summarize_work_orders,
-};
+pub use listing::{WorkOrderFilter, WorkOrderPage, list_work_orders};
+pub use summaries::WorkOrderSummary;
 
 use crate::router::ApiRouter;
 

@@ -11,6 +11,7 @@ export const workOrders: Translation<typeof english> = {
     late: 'متأخرة',
     stalled_estimate: 'عروض مرفوضة أو منتهية',
     unassigned_tasks: 'مهام بلا فني',
+    awaiting_estimate: 'بانتظار عرض السعر',
     ready_to_invoice: 'جاهزة للفوترة',
     delivered_without_invoice: 'سُلّمت بلا فاتورة',
   },

@@ -8,6 +8,7 @@ export const workOrders = {
     late: 'Late',
     stalled_estimate: 'Declined or expired',
     unassigned_tasks: 'Unassigned tasks',
+    awaiting_estimate: 'Needs an estimate',
     ready_to_invoice: 'Ready to invoice',
     delivered_without_invoice: 'Delivered, no invoice',
   },

@@ -3383,6 +3383,7 @@ export type StageCounts = {
   ready: number;
 };
 export type ViewCounts = {
+  awaiting_estimate: number;
   delivered_today: number;
   delivered_without_invoice: number;
   late: number;
@@ -3421,6 +3422,8 @@ export type WorkOrderSummary = {
   id: string;
   /** The final invoice that stands, if any. */
   invoice_id?: string | null;
+  /** The inspection is finished and no estimate has been sent. */
+  is_awaiting_estimate: boolean;
   is_late: boolean;
   is_possible_duplicate: boolean;
   is_waiting_for_parts: boolean;
@@ -4519,6 +4522,7 @@ export type WorkOrderView =
   | "open"
   | "delivered_today"
   | "late"
+  | "awaiting_estimate"
   | "stalled_estimate"
   | "unassigned_tasks"
   | "ready_to_invoice"

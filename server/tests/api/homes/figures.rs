@@ -16,9 +16,10 @@ const STAGES: [&str; 5] = [
     "in_progress",
     "ready",
 ];
-const ORDER_VIEWS: [&str; 6] = [
+const ORDER_VIEWS: [&str; 7] = [
     "delivered_today",
     "late",
+    "awaiting_estimate",
     "stalled_estimate",
     "unassigned_tasks",
     "ready_to_invoice",

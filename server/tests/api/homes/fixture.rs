@@ -14,8 +14,8 @@ use crate::support::store::{
     submit_supplier_order,
 };
 use crate::support::work_orders::{
-    add_finding, create_order_in_progress, create_ready_order, deliver_order, list_order_tasks,
-    send_task_action,
+    add_finding, build_order_path, create_order_in_progress, create_ready_order, deliver_order,
+    list_order_tasks, send_task_action,
 };
 use crate::support::{ApiClient, TestWorkshop, create_test_workshop, get_id};
 
@@ -49,6 +49,10 @@ async fn add_earlier_orders(owner: &ApiClient) {
 
 async fn add_open_orders(owner: &ApiClient) {
     add_finding(owner, &create_test_order(owner).await, "Tyres", "ok").await;
+    let inspected_order = create_test_order(owner).await;
+    add_finding(owner, &inspected_order, "Brakes", "urgent").await;
+    let path = build_order_path(&inspected_order, "/finish-inspection");
+    owner.post(path, json!({})).await.expect_ok();
     create_sent_estimate(owner).await;
     create_sent_estimate(owner).await.respond(owner, &[]).await;
     let tasks = list_order_tasks(owner, &create_order_in_progress(owner).await).await;

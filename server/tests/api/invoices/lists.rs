@@ -5,6 +5,7 @@ use crate::support::invoices::{
     create_order_with_lines, create_priced_order, create_test_invoice, get_invoice, issue_invoice,
     pay_invoice, record_prepayment, update_invoice_customer, void_invoice,
 };
+use crate::support::spreadsheets::import_namesakes;
 use crate::support::{ApiClient, create_test_workshop, list_field_values};
 
 async fn list_invoices(client: &ApiClient, query: &str) -> Value {
@@ -126,6 +127,17 @@ async fn list_invoices_finds_customer_name(pool: PgPool) {
     create_test_invoice(owner).await;
 
     assert_eq!(list_numbers(owner, "q=احمد").await, ["INV-000001"]);
+}
+
+#[sqlx::test]
+async fn list_invoices_finds_common_customer_name(pool: PgPool) {
+    let owner = &create_test_workshop(pool).await.owner;
+    import_namesakes(owner, "Nawaf", "Kia").await;
+    let invoice = create_test_invoice(owner).await;
+    update_invoice_customer(owner, &invoice, json!({ "name": "Nawaf" })).await;
+    create_test_invoice(owner).await;
+
+    assert_eq!(list_numbers(owner, "q=nawaf").await, ["INV-000001"]);
 }
 
 #[sqlx::test]

@@ -25,3 +25,11 @@ pub fn read_first_sheet(file: &[u8]) -> Vec<Vec<Data>> {
         .unwrap();
     sheet.rows().map(<[Data]>::to_vec).collect()
 }
+
+/// Imports so many customers named `name`, each with a vehicle of `make`, that a search for either
+/// counts as a common term.
+pub async fn import_namesakes(client: &ApiClient, name: &str, make: &str) {
+    let rows = (1000..2000).map(|index| format!("{name},050000{index},{index} ABD,{make},Rio\n"));
+    let file = format!("name,phone,plate,make,model\n{}", rows.collect::<String>());
+    import_file(client, "customers", file).await;
+}

@@ -5,9 +5,11 @@ use crate::support::check_in::{
     check_in_vehicle, create_customer, create_test_order, create_vehicle,
 };
 use crate::support::estimates::create_sent_estimate;
+use crate::support::spreadsheets::import_namesakes;
 use crate::support::store::{create_part, create_part_request};
 use crate::support::work_orders::{
-    create_order_in_progress, create_ready_order, deliver_order, update_order,
+    add_finding, build_order_path, create_order_in_progress, create_ready_order, deliver_order,
+    update_order,
 };
 use crate::support::{ApiClient, create_test_workshop, get_id, list_field_values};
 
@@ -87,6 +89,58 @@ async fn search_by_plate_skips_orders_of_the_customers_other_vehicle(pool: PgPoo
     owner.post("/vehicles", vehicle).await.expect_ok();
 
     assert!(list_numbers(&owner, "q=907KLA").await.is_empty());
+}
+
+#[sqlx::test]
+async fn search_finds_order_by_common_name_or_make(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    import_namesakes(&owner, "Nawaf", "Kia").await;
+    create_test_order(&owner).await;
+    let customer = create_customer(&owner, json!({ "name": "Nawaf" })).await;
+    let vehicle =
+        json!({ "customer_id": customer["id"], "plate": "907 KLA", "make": "Kia", "model": "Rio" });
+    let vehicle = owner.post("/vehicles", vehicle).await.expect_ok();
+    let order = check_in_vehicle(&owner, &vehicle, json!({})).await;
+
+    for query in ["q=nawaf", "q=kia"] {
+        assert_eq!(
+            list_numbers(&owner, query).await,
+            [order["number"].clone()],
+            "{query}"
+        );
+    }
+}
+
+#[sqlx::test]
+async fn awaiting_estimate_view_holds_order_whose_inspection_is_finished(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    add_finding(&owner, &create_test_order(&owner).await, "Tyres", "ok").await;
+    let order = create_test_order(&owner).await;
+    add_finding(&owner, &order, "Brakes", "urgent").await;
+
+    let path = build_order_path(&order, "/finish-inspection");
+    owner.post(path, json!({})).await.expect_ok();
+
+    let page = list_orders(&owner, "view=awaiting_estimate").await;
+    assert_eq!(
+        list_field_values(&page, "number"),
+        [order["number"].clone()]
+    );
+    assert_eq!(list_field_values(&page, "is_awaiting_estimate"), [true]);
+}
+
+#[sqlx::test]
+async fn unassigned_view_holds_check_in_without_technician(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    create_test_order(&owner).await;
+    let order = create_test_order(&owner).await;
+
+    update_order(&owner, &order, json!({ "technician_id": null })).await;
+
+    assert_eq!(
+        list_numbers(&owner, "view=unassigned_tasks").await,
+        [order["number"].clone()]
+    );
 }
 
 #[sqlx::test]
