@@ -120,3 +120,21 @@ test('a booking becomes a check-in with its details filled in', async ({ worksho
 
   await expect(getVisibleText(page, 'Arrived')).toBeVisible();
 });
+
+test('an edited note keeps the time that another phone just saved', async ({
+  workshop,
+  openApp,
+}) => {
+  const { owner } = workshop;
+  const { id } = await bookToday(owner);
+  const page = await openApp(owner);
+  await openScreen(page, 'AppointmentForm', { appointmentId: id });
+  await getField(page, 'Note').fill('AC is noisy');
+  await owner.patch(`/appointments/${id}`, { starts_at: '2099-01-31T06:00:00Z' });
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.get(`/appointments/${id}`))
+    .toMatchObject({ note: 'AC is noisy', starts_at: '2099-01-31T06:00:00Z' });
+});

@@ -177,3 +177,45 @@ test('asks before discarding a typed customer', async ({ workshop, openApp }) =>
 
   await expect(getField(page, 'Name')).toHaveValue('Maha Saleh');
 });
+
+test('an edit keeps the fields that another phone just saved', async ({ workshop, openApp }) => {
+  const { owner } = workshop;
+  const { id } = await owner.post('/customers', { name: 'Najd', address: { city: 'Riyadh' } });
+  const page = await openApp(owner);
+  await openScreen(page, 'CustomerForm', { customerId: id });
+  await getField(page, 'Name').fill('Najd Logistics');
+  await getField(page, 'Street').fill('King Fahd Road');
+  await owner.patch(`/customers/${id}`, { phone: '+966501234567', address: { city: 'Jeddah' } });
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.get(`/customers/${id}`))
+    .toMatchObject({
+      name: 'Najd Logistics',
+      phone: '+966501234567',
+      address: { city: 'Jeddah', street: 'King Fahd Road' },
+    });
+});
+
+test('switching off Business customer clears the tax number and the address', async ({
+  workshop,
+  openApp,
+}) => {
+  const { owner } = workshop;
+  const { id } = await owner.post('/customers', {
+    name: 'Najd',
+    tax_number: '311111111111113',
+    address: { city: 'Riyadh' },
+  });
+  const page = await openApp(owner);
+  await openScreen(page, 'CustomerForm', { customerId: id });
+
+  await page.getByRole('switch', { name: 'Business customer' }).click();
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.get(`/customers/${id}`))
+    .toMatchObject({ tax_number: null, address: { city: null } });
+});

@@ -44,3 +44,18 @@ test('a transferred vehicle keeps its history under the previous owner', async (
   await expect(getButton(page, 'Maha Saleh, Owner')).toBeVisible();
   await expect(getButton(page, /84,200.km.*then owned by .?Faisal Al Harbi/)).toBeVisible();
 });
+
+test('an edit keeps the colour that another phone just saved', async ({ workshop, openApp }) => {
+  const { owner } = workshop;
+  const vehicle = await createVehicle(owner);
+  const page = await openApp(owner);
+  await openScreen(page, 'VehicleForm', { customerId: vehicle.customer_id, vehicleId: vehicle.id });
+  await getField(page, 'Year').fill('2022');
+  await owner.patch(`/vehicles/${vehicle.id}`, { colour: 'White' });
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.get(`/vehicles/${vehicle.id}`))
+    .toMatchObject({ year: 2022, colour: 'White' });
+});

@@ -86,6 +86,7 @@ export const customers: Translation<typeof english> = {
     year: 'سنة الصنع',
     colour: 'اللون',
     vin: 'رقم الهيكل',
+    examples: { make: 'مثال: تويوتا', model: 'مثال: كامري', colour: 'مثال: أبيض' },
     identifierRequired: 'أدخل رقم اللوحة أو رقم الهيكل.',
     duplicatePlate: 'هذه اللوحة مسجّلة لسيارة {{vehicle, isolate}} باسم {{name, isolate}}.',
     chooseExisting: 'استخدام السيارة المسجّلة',

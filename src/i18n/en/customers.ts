@@ -79,6 +79,7 @@ export const customers = {
     year: 'Year',
     colour: 'Colour',
     vin: 'VIN',
+    examples: { make: 'e.g. Toyota', model: 'e.g. Camry', colour: 'e.g. White' },
     identifierRequired: 'Enter the plate or the VIN.',
     duplicatePlate: 'This plate is already on the {{vehicle, isolate}} of {{name, isolate}}.',
     chooseExisting: 'Use that vehicle',

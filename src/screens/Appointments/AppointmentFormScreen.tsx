@@ -12,6 +12,7 @@ import {
   FormTextField,
   noteSchema,
   optional,
+  pickChangedFields,
   textSchema,
   useZodForm,
 } from '../../forms';
@@ -83,21 +84,26 @@ function AppointmentForm({ appointment, params }: AppointmentFormProps): ReactEl
     form.setValue('vehicle_id', onlyVehicle?.id ?? '');
   }
 
-  async function saveAppointment({
-    date,
-    time,
-    ...fields
-  }: z.output<typeof appointmentSchema>): Promise<void> {
-    const appointmentDetails = { ...fields, starts_at: toTimestamp(date, time, timeZone) };
-    if (appointment)
-      await updateAppointment({
-        id: appointment.id,
-        appointmentUpdate: appointmentDetails,
-      }).unwrap();
-    else await createAppointment({ appointmentDetails }).unwrap();
-    showToast(t('appointments.booked', { time: formatDateTime(appointmentDetails.starts_at) }));
+  async function saveAppointment(values: z.output<typeof appointmentSchema>): Promise<void> {
+    const { date, time, ...fields } = values;
+    const startsAt = toTimestamp(date, time, timeZone);
+    if (appointment) {
+      const {
+        date: changedDate,
+        time: changedTime,
+        ...changedFields
+      } = pickChangedFields(form, values);
+      const isMoved = Boolean(changedDate ?? changedTime);
+      const appointmentUpdate = { ...changedFields, starts_at: isMoved ? startsAt : undefined };
+      await updateAppointment({ id: appointment.id, appointmentUpdate }).unwrap();
+      showToast(t('common.states.saved'));
+    } else {
+      await createAppointment({ appointmentDetails: { ...fields, starts_at: startsAt } }).unwrap();
+      showToast(t('appointments.booked', { time: formatDateTime(startsAt) }));
+    }
     navigation.goBack();
   }
+
   const { submit, isSubmitting } = useSubmit(saveAppointment, { form });
 
   return (

@@ -38,15 +38,16 @@ export function AppointmentsScreen({ route }: RouteProps<'Appointments'>): React
     label: t('appointments.book'),
     onPress: () => navigation.navigate('AppointmentForm', { date: date < today ? today : date }),
   };
-  const headerActions: HeaderAction[] = [
-    {
-      icon: 'today-outline',
-      label: t('common.time.today'),
-      isDisabled: date === today,
-      onPress: () => setChosenDate(undefined),
-    },
-    { icon: 'calendar-outline', label: t('appointments.chooseDate'), onPress: datePicker.open },
-  ];
+  const todayAction: HeaderAction = {
+    icon: 'today-outline',
+    label: t('common.time.today'),
+    onPress: () => setChosenDate(undefined),
+  };
+  const dateAction: HeaderAction = {
+    icon: 'calendar-outline',
+    label: t('appointments.chooseDate'),
+    onPress: datePicker.open,
+  };
   const renderRow = (appointment: Appointment): ReactElement => (
     <AppointmentRow
       key={appointment.id}
@@ -58,7 +59,7 @@ export function AppointmentsScreen({ route }: RouteProps<'Appointments'>): React
   return (
     <Screen
       title={t('appointments.title')}
-      actions={headerActions}
+      actions={date === today ? [dateAction] : [todayAction, dateAction]}
       toolbar={<WeekStrip date={date} onChange={setChosenDate} />}
       floatingAction={count === 0 ? undefined : bookAction}
       isScrollable={false}

@@ -9,6 +9,7 @@ import {
   DiscardGuard,
   FormChoiceField,
   FormTextField,
+  pickChangedFields,
   useZodForm,
 } from '../../forms';
 import { useHasRole, useSubmit, useWorkshop } from '../../hooks';
@@ -18,10 +19,16 @@ import {
   useGetCustomerQuery,
   useUpdateCustomerMutation,
   type Customer,
+  type CustomerUpdate,
   type NewCustomer,
 } from '../../services/api/generated';
 import { ContactFields } from './ContactFields';
-import { buildCustomerSchema, hasBuyerDetails, toCustomerValues } from './customerForm';
+import {
+  buildCustomerSchema,
+  hasBuyerDetails,
+  NO_BUYER_DETAILS,
+  toCustomerValues,
+} from './customerForm';
 import { VehicleFields } from './VehicleFields';
 
 interface CustomerFormProps {
@@ -52,15 +59,23 @@ function CustomerForm({ customer, searchText }: CustomerFormProps): ReactElement
   const isSaudi = workshop.country === 'SA';
   const defaultValues = toCustomerValues(customer, workshop.locale, searchText);
   const [hasVehicle, setHasVehicle] = useState(defaultValues.vehicle.plate !== '');
-  const [isBusiness, setIsBusiness] = useState(customer !== undefined && hasBuyerDetails(customer));
+  const [wasBusiness] = useState(customer !== undefined && hasBuyerDetails(customer));
+  const [isBusiness, setIsBusiness] = useState(wasBusiness);
   const form = useZodForm(buildCustomerSchema({ hasVehicle, isBusiness, isSaudi }), defaultValues);
+
+  function buildUpdate({ address, ...fields }: Omit<NewCustomer, 'vehicle'>): CustomerUpdate {
+    const changedFields = pickChangedFields(form, fields);
+    if (wasBusiness && !isBusiness) return { ...changedFields, ...NO_BUYER_DETAILS };
+    return { ...changedFields, address: pickChangedFields(form, address ?? {}, 'address') };
+  }
 
   async function saveCustomer({ vehicle, ...values }: NewCustomer): Promise<void> {
     const fields = {
       ...values,
       payment_terms_days: isOwner ? (values.payment_terms_days ?? 0) : undefined,
     };
-    if (customer) await updateCustomer({ id: customer.id, customerUpdate: fields }).unwrap();
+    if (customer)
+      await updateCustomer({ id: customer.id, customerUpdate: buildUpdate(fields) }).unwrap();
     else await createCustomer({ newCustomer: { ...fields, vehicle } }).unwrap();
     navigation.goBack();
   }
@@ -137,7 +152,9 @@ function CustomerForm({ customer, searchText }: CustomerFormProps): ReactElement
           />
         )}
       </FormProvider>
-      <DiscardGuard isDirty={form.formState.isDirty && !isSubmitting} />
+      <DiscardGuard
+        isDirty={(form.formState.isDirty || isBusiness !== wasBusiness) && !isSubmitting}
+      />
     </Screen>
   );
 }

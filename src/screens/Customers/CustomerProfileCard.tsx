@@ -1,22 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Avatar,
-  Card,
-  DashedRule,
-  IconButton,
-  KeyValueRow,
-  Row,
-  Stack,
-} from '../../components';
-import { useDeviceServices } from '../../device';
+import { AppText, Avatar, Card, DashedRule, KeyValueRow, Row, Stack } from '../../components';
 import type { Customer } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
+import { PhoneButtons } from './PhoneButtons';
 
 export function CustomerProfileCard({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
-  const { links } = useDeviceServices();
   const { name, phone, email, tax_number: taxNumber, payment_terms_days: termsDays } = customer;
   const { building_number, street, district, city, postal_code } = customer.address;
   const address = joinDetails(building_number, street, district, city, postal_code);
@@ -24,19 +14,14 @@ export function CustomerProfileCard({ customer }: { customer: Customer }): React
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={name} size={52} />
+        <Avatar name={name} />
         <Stack flex gap="none">
           <AppText variant="heading">{name}</AppText>
-          <AppText tone="secondary">{phone ?? t('customers.noPhone')}</AppText>
+          <AppText tone="secondary" selectable>
+            {phone ?? t('customers.noPhone')}
+          </AppText>
         </Stack>
-        {phone && (
-          <IconButton
-            icon="call-outline"
-            variant="tinted"
-            label={t('common.actions.call')}
-            onPress={() => links.dialPhoneNumber(phone)}
-          />
-        )}
+        {phone ? <PhoneButtons phone={phone} /> : null}
       </Row>
       <DashedRule />
       {email && <KeyValueRow label={t('common.labels.email')} value={email} />}

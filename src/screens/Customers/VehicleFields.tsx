@@ -70,6 +70,7 @@ export function VehicleFields({
           kind="name"
           flex
           label={t('customers.vehicle.make')}
+          placeholder={t('customers.vehicle.examples.make')}
           next="vehicle.model"
         />
         <FormTextField
@@ -78,6 +79,7 @@ export function VehicleFields({
           kind="name"
           flex
           label={t('customers.vehicle.model')}
+          placeholder={t('customers.vehicle.examples.model')}
           next="vehicle.year"
         />
       </Row>
@@ -98,6 +100,7 @@ export function VehicleFields({
           flex
           isOptional
           label={t('customers.vehicle.colour')}
+          placeholder={t('customers.vehicle.examples.colour')}
           next="vehicle.vin"
         />
       </Row>

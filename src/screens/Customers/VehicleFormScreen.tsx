@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Screen } from '../../components';
 import { QueryScreen } from '../../components/data';
-import { DiscardGuard, useZodForm } from '../../forms';
+import { DiscardGuard, pickChangedFields, useZodForm } from '../../forms';
 import { useSubmit } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import {
@@ -47,11 +47,13 @@ function VehicleForm({
 
   const { submit, isSubmitting } = useSubmit(
     async ({ vehicle: vehicleDetails }: z.output<typeof formSchema>) => {
-      if (vehicle) await updateVehicle({ id: vehicle.id, vehicleUpdate: vehicleDetails }).unwrap();
-      else
-        await createVehicle({
-          newVehicle: { ...vehicleDetails, customer_id: customerId },
-        }).unwrap();
+      const request = vehicle
+        ? updateVehicle({
+            id: vehicle.id,
+            vehicleUpdate: pickChangedFields(form, vehicleDetails, 'vehicle'),
+          })
+        : createVehicle({ newVehicle: { ...vehicleDetails, customer_id: customerId } });
+      await request.unwrap();
       navigation.goBack();
     },
     { form, successMessage: t(vehicle ? 'common.states.saved' : 'customers.vehicle.added') },

@@ -32,6 +32,12 @@ interface SchemaOptions {
   isSaudi: boolean;
 }
 
+/** The update that makes a business customer a private one. */
+export const NO_BUYER_DETAILS = {
+  tax_number: null,
+  address: { building_number: null, street: null, district: null, city: null, postal_code: null },
+};
+
 const MAX_PAYMENT_TERMS_DAYS = 365;
 const SAUDI_TAX_NUMBER_DIGIT_COUNT = 15;
 
