@@ -243,7 +243,8 @@ test('a wrong price is withdrawn and corrected after a void', async ({ workshop,
   const page = await openApp(owner);
   await openMoneyTab(page, workOrderId);
 
-  await getButton(page, /^Withdraw .?Wash/).click();
+  await getButton(page, 'Withdraw a line').click();
+  await getButton(page.getByRole('dialog'), /^Wash/).click();
   await getField(page, 'Reason').fill('Typed 2000 for 200');
   await getButton(page, 'Withdraw line').click();
   await getButton(page, 'Add a corrected line').click();
@@ -261,7 +262,8 @@ test('a quick job approves a package and assigns it in one step', async ({ works
   const page = await openApp(workshop.owner);
   await openScreen(page, 'QuickJob', { workOrderId: order.id });
 
-  await page.getByRole('radio', { name: 'Yusuf Rahman' }).click();
+  await getButton(page, /^Technician/).click();
+  await getButton(page, /^Yusuf Rahman/).click();
   await getButton(page, /^Oil change/).click();
   await getButton(page, 'Approve and start').click();
 
@@ -270,10 +272,7 @@ test('a quick job approves a package and assigns it in one step', async ({ works
   expect(tasks).toMatchObject([{ technician_id: technician.membershipId }]);
 });
 
-test('the owner adds a service package in Settings and deletes it', async ({
-  workshop,
-  openApp,
-}) => {
+test('the owner adds a service package under More', async ({ workshop, openApp }) => {
   const page = await openApp(workshop.owner);
   await openTab(page, 'More');
   await getButton(page, /^Service packages/).click();
@@ -282,10 +281,52 @@ test('the owner adds a service package in Settings and deletes it', async ({
   await getField(page, 'Name').fill('Polish');
   await addLabourLine(page, 'Machine polish', '400');
   await getButton(page, 'Save').click();
-  await getButton(page, /^Polish.*460\.00/).click();
+
+  await expect(getButton(page, /^Polish.*460\.00/)).toBeVisible();
+});
+
+test('the owner deletes a service package', async ({ workshop, openApp }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'ServicePackages');
+  await getButton(page, /^Oil change/).click();
+
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete package').click();
 
-  await expect(getButton(page, /^Oil change/)).toBeVisible();
-  await expect(getButton(page, /^Polish/)).toHaveCount(0);
+  await expect(getButton(page, /^Front brake pads/)).toBeVisible();
+  await expect(getButton(page, /^Oil change/)).toHaveCount(0);
+});
+
+test('a renamed package keeps the lines that another phone just saved', async ({
+  workshop,
+  openApp,
+}) => {
+  const { owner } = workshop;
+  const loadPackages = async () => (await owner.get('/service-packages')).items;
+  const [{ id }] = await loadPackages();
+  const page = await openApp(owner);
+  await openScreen(page, 'ServicePackageForm', { packageId: id });
+  await getField(page, 'Name').fill('Oil service');
+  await owner.patch(`/service-packages/${id}`, { lines: [buildLabourLine('Oil', '90')] });
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(async () => (await loadPackages()).find(item => item.id === id))
+    .toMatchObject({ name: 'Oil service', lines: [{ description: 'Oil' }] });
+});
+
+test("an Arabic user's description replaces the line's Arabic text", async ({
+  workshop,
+  openApp,
+}) => {
+  const { workOrderId } = await createSentEstimate(workshop.owner);
+  const page = await openApp(workshop.owner, { language: 'ar' });
+  await openScreen(page, 'EstimateEditor', { workOrderId });
+  await getButton(page, /^وزن الأذرعة/).click();
+
+  await getField(page, 'الوصف').fill('وزن الأذرعة الأمامية');
+
+  await expect(getButton(page, /^وزن الأذرعة الأمامية/)).toBeVisible();
+  await expect(getField(page, 'الوصف بالإنجليزية')).toHaveValue('Wheel alignment');
 });

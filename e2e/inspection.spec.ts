@@ -73,6 +73,20 @@ test('a note keeps the rating that another phone set meanwhile', async ({ worksh
     .toMatchObject([{ rating: 'attention', note: '4 mm left' }]);
 });
 
+test('marks the unchecked items OK while finishing', async ({ workshop, openApp }) => {
+  const order = await checkInVehicle(workshop.owner);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'Inspection', { workOrderId: order.id });
+  await rateItem(page, 'Front pads', 'Urgent');
+
+  await getButton(page, 'Finish inspection').click();
+  await getButton(page, 'Mark the rest OK and finish').click();
+
+  await expect
+    .poll(() => workshop.owner.get(`/work-orders/${order.id}/inspection`))
+    .toMatchObject({ finished_at: expect.any(String), unrated_items: [] });
+});
+
 test('marks the rest of one section OK', async ({ workshop, openApp }) => {
   const order = await checkInVehicle(workshop.owner);
   const page = await openApp(workshop.owner);
@@ -144,4 +158,45 @@ test('offers the edited checklist to the next inspection', async ({ workshop, op
 
   await expect(page.getByTestId('inspection-item').nth(3)).toContainText('Brake discs');
   await expect(page.getByRole('radiogroup', { name: 'Front pads' })).toBeHidden();
+});
+
+test.describe('a reordered checklist', () => {
+  for (const [movedName, expectedFirstItem] of [
+    ['Rear pads', 'Rear pads'],
+    ['Engine', 'Engine oil'],
+  ]) {
+    test(`starts with ${expectedFirstItem} after ${movedName} moves up`, async ({
+      workshop,
+      openApp,
+    }) => {
+      const order = await checkInVehicle(workshop.owner);
+      const page = await openApp(workshop.owner);
+      await openScreen(page, 'ChecklistSettings');
+
+      await getButton(page, 'Change the order').click();
+      await getButton(page, `Move ${movedName} up`).click();
+      await getButton(page, 'Save').click();
+      await expect(getButton(page, 'Save')).toBeHidden();
+      await openScreen(page, 'Inspection', { workOrderId: order.id });
+
+      await expect(page.getByTestId('inspection-item').first()).toContainText(expectedFirstItem);
+    });
+  }
+});
+
+test('a renamed checklist item keeps the Arabic name that another phone just saved', async ({
+  workshop,
+  openApp,
+}) => {
+  const { owner } = workshop;
+  const loadFirstItem = async () => (await owner.get('/checklist-items')).items[0];
+  const page = await openApp(owner);
+  await openScreen(page, 'ChecklistSettings');
+  await getButton(page, 'Front pads').click();
+  await getField(page, 'Name').fill('Pads');
+  await owner.patch(`/checklist-items/${(await loadFirstItem()).id}`, { name_ar: 'فحمات' });
+
+  await getButton(page, 'Save').click();
+
+  await expect.poll(loadFirstItem).toMatchObject({ name: 'Pads', name_ar: 'فحمات' });
 });

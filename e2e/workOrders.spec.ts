@@ -11,7 +11,7 @@ import {
   waitForOutput,
 } from './support';
 import { checkInVehicle, createVehicle, fillDetails, registerVehicle } from './support/checkIn';
-import { createSentEstimate } from './support/estimates';
+import { createSentEstimate, sendEstimate } from './support/estimates';
 import { createOrderInProgress, createReadyOrder, requestPart } from './support/workOrders';
 
 const getOrderCards = (page: Page) => page.getByRole('button', { name: /, #\d+, / });
@@ -135,6 +135,25 @@ test('tells the customer that the car is ready and what is due', async ({ worksh
   expect((await waitForOutput(page, 'shareText')).text).toMatch(/Toyota Camry.*230\.00/s);
 });
 
+test("offers to record the answer to a ready car's extra work", async ({ workshop, openApp }) => {
+  const order = await createReadyOrder(workshop.owner);
+  await sendEstimate(workshop.owner, order.id);
+
+  const page = await openApp(await workshop.addMember('reception'));
+
+  await expect(getButton(page, 'Record answer')).toBeVisible();
+  await expect(getButton(page, 'Tell customer')).toBeHidden();
+});
+
+test('opens an order on its Money tab for the accountant', async ({ workshop, openApp }) => {
+  const order = await createOrderInProgress(workshop.owner);
+  const page = await openApp(await workshop.addMember('accountant'));
+
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id });
+
+  await expect(getVisibleText(page, 'Estimates')).toBeVisible();
+});
+
 test('returns issued parts to stock when the order is cancelled', async ({ workshop, openApp }) => {
   const order = await createOrderInProgress(workshop.owner);
   const request = await requestPart(workshop.owner, order.id);
@@ -255,4 +274,23 @@ test('lists a car that was checked in offline as pending', async ({ workshop, op
   await setOnline(page, true);
   await expect(getOrderCards(page)).toHaveCount(2);
   await expect(getButton(page, /Uploads when online$/)).toBeHidden();
+});
+
+test('a new priority keeps the promised time that another phone just saved', async ({
+  workshop,
+  openApp,
+}) => {
+  const { owner } = workshop;
+  const { id } = await checkInVehicle(owner);
+  const page = await openApp(owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: id });
+  await chooseMenuAction(page, 'Priority and promised time');
+  await page.getByRole('radio', { name: 'High' }).click();
+  await owner.patch(`/work-orders/${id}`, { promised_at: '2099-01-31T06:00:00Z' });
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.get(`/work-orders/${id}`))
+    .toMatchObject({ priority: 1, promised_at: '2099-01-31T06:00:00Z' });
 });

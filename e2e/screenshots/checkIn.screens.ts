@@ -32,7 +32,7 @@ test('check-in of a returning car', async ({ openApp, workshop, t }) => {
   await getButton(page, t('checkIn.topics.oilChange')).click();
   await capture(page, 'check-in-details');
   await page.getByRole('radio', { name: t('workOrders.priorities.high') }).click();
-  await getButton(page, t('common.roles.technician')).scrollIntoViewIfNeeded();
+  await getButton(page, t('tasks.technician')).scrollIntoViewIfNeeded();
   await capture(page, 'check-in-plan');
 
   await getButton(page, t('common.actions.next')).click();

@@ -25,7 +25,7 @@ test('new inspection', async ({ openApp, workshop, t }) => {
 
   await getButton(page, t('inspection.finish')).click();
   await capture(page, 'inspection-unfinished');
-  await getButton(page, t('inspection.keepChecking')).click();
+  await getButton(page, t('common.actions.close')).last().click();
 
   await getButton(page, t('common.actions.more')).click();
   await capture(page, 'inspection-menu');
@@ -39,8 +39,10 @@ test('checklist', async ({ openApp, getSeededUser, t }) => {
   await openScreen(page, 'ChecklistSettings');
   await capture(page, 'checklist');
 
-  await getButton(page, /Front pads/)
-    .first()
-    .click();
+  await getButton(page, /^(Front pads|الفحمات الأمامية)/).click();
   await capture(page, 'checklist-item');
+  await getButton(page, t('common.actions.close')).last().click();
+
+  await getButton(page, t('inspection.checklist.reorder')).click();
+  await capture(page, 'checklist-order');
 });

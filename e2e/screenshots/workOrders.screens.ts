@@ -41,7 +41,7 @@ test('work order', async ({ openApp, getSeededUser, t }) => {
   await capture(page, 'work-order-cancel');
 });
 
-test('new work order', async ({ openApp, getSeededUser }) => {
+test('new work order', async ({ openApp, getSeededUser, t }) => {
   const owner = await getSeededUser('owner');
   const page = await openApp(owner);
   await openScreen(page, 'WorkOrderDetail', {
@@ -49,7 +49,7 @@ test('new work order', async ({ openApp, getSeededUser }) => {
   });
   await capture(page, 'work-order-checked-in');
 
-  await getButton(page, new RegExp(t('common.roles.technician'))).click();
+  await getButton(page, new RegExp(t('tasks.technician'))).click();
   await capture(page, 'work-order-technician');
   await getButton(page, t('common.actions.close')).last().click();
 

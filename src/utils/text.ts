@@ -18,6 +18,10 @@ export function formatVehicleTitle(vehicle: {
   return title || (vehicle.plate ?? vehicle.vin ?? '');
 }
 
+export function hasArabicLetters(text: string): boolean {
+  return /[\u0621-\u064A]/.test(text);
+}
+
 /** Folds case, digits, diacritics, punctuation and Arabic letter variants for local filtering. */
 export function normalizeSearchText(text: string): string {
   return toLatinDigits(text.normalize('NFKD').toLowerCase())

@@ -1,4 +1,5 @@
 // These components read the store, so they stay out of the design system's index.
+export * from './BilingualField';
 export * from './ConfirmWriteSheet';
 export * from './FormSheet';
 export * from './PagedList';

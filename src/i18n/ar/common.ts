@@ -50,6 +50,8 @@ export const common: Translation<typeof english> = {
     total: 'الإجمالي',
     step: 'الخطوة {{current}} من {{total}}',
     progress: '{{current}} من {{total}}',
+    inArabic: '{{label}} بالعربية',
+    inEnglish: '{{label}} بالإنجليزية',
     withCount: '{{label}}، {{value}}',
   },
   states: {

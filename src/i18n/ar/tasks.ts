@@ -43,6 +43,7 @@ export const tasks: Translation<typeof english> = {
   inspect: 'افحص',
   requestPart: 'طلب قطعة',
   assign: 'إسناد إلى فني',
+  technician: 'الفني',
   chooseTechnician: 'اختر الفني',
   unassigned: 'بلا فني',
   openTaskCount_zero: 'لا مهام مفتوحة',

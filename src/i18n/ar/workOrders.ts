@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const workOrders: Translation<typeof english> = {
   title: 'السيارات',
   historyTitle: 'أوامر العمل',
-  searchPlaceholder: 'اللوحة أو الاسم أو الجوال أو رقم الأمر',
+  searchPlaceholder: 'لوحة أو اسم أو جوال أو رقم أمر',
   forApproval: 'بانتظار الموافقة',
   views: {
     delivered_today: 'سُلّمت اليوم',
@@ -26,6 +26,7 @@ export const workOrders: Translation<typeof english> = {
   checkInRefused: 'يحتاج إلى تصحيح',
   arrived: 'وصلت {{time}}',
   promised: 'التسليم {{time}}',
+  closed: 'أُغلق {{time}}',
   viewed: 'شوهد {{time}}',
   late: 'متأخرة {{duration}}',
   waitingForParts: 'بانتظار القطع',
@@ -52,6 +53,7 @@ export const workOrders: Translation<typeof english> = {
     history: 'السجل',
   },
   approved: 'المعتمد',
+  invoice: 'الفاتورة',
   balanceDue: 'المبلغ المستحق',
   nextTask: 'التالي: {{title, isolate}}',
   currentTask: 'قيد التنفيذ: {{title, isolate}}',

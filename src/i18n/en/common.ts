@@ -47,6 +47,8 @@ export const common = {
     total: 'Total',
     step: 'Step {{current}} of {{total}}',
     progress: '{{current}} of {{total}}',
+    inArabic: '{{label}} in Arabic',
+    inEnglish: '{{label}} in English',
     withCount: '{{label}}, {{value}}',
   },
   states: {

@@ -41,7 +41,6 @@ export const estimates = {
       package: 'Add package',
     },
     description: 'Description',
-    arabicDescription: 'Arabic description',
     arabicHint: 'Saudi invoices are in Arabic. Add Arabic text for this line.',
     noArabicText: 'No Arabic text',
     hours: 'Hours or quantity',
@@ -111,6 +110,7 @@ export const estimates = {
     message: "Its link stops working and the customer can't answer it.",
   },
   withdrawLine: {
+    choose: 'Withdraw a line',
     action: 'Withdraw {{title, isolate}}',
     message: "It won't be billed. Its open task and part request are cancelled.",
     confirm: 'Withdraw line',
@@ -189,7 +189,6 @@ export const estimates = {
     choose: 'Choose a package',
     add: 'New package',
     edit: 'Edit package',
-    arabicName: 'Arabic name',
     saved: 'Package saved',
     delete: 'Delete package',
     deleted: 'Package deleted',

@@ -36,6 +36,7 @@ export const tasks = {
   inspect: 'Inspect',
   requestPart: 'Request part',
   assign: 'Assign to a technician',
+  technician: 'Technician',
   chooseTechnician: 'Choose a technician',
   unassigned: 'Unassigned',
   openTaskCount_one: '{{count}} open task',

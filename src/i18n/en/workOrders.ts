@@ -1,7 +1,7 @@
 export const workOrders = {
   title: 'Cars',
   historyTitle: 'Work orders',
-  searchPlaceholder: 'Plate, name, phone or order number',
+  searchPlaceholder: 'Plate, name, phone or order',
   forApproval: 'For approval',
   views: {
     delivered_today: 'Delivered today',
@@ -23,6 +23,7 @@ export const workOrders = {
   checkInRefused: 'Needs fixing',
   arrived: 'Arrived {{time}}',
   promised: 'Promised {{time}}',
+  closed: 'Closed {{time}}',
   viewed: 'Viewed {{time}}',
   late: '{{duration}} late',
   waitingForParts: 'Waiting for parts',
@@ -49,6 +50,7 @@ export const workOrders = {
     history: 'History',
   },
   approved: 'Approved',
+  invoice: 'Invoice',
   balanceDue: 'Balance due',
   nextTask: 'Next: {{title, isolate}}',
   currentTask: 'Working on: {{title, isolate}}',

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FilterChips, Notice, Section } from '../../components';
-import { FormSelectField, FormTextField } from '../../forms';
+import { FormTextField } from '../../forms';
 import { useFormatters, useWorkshop } from '../../hooks';
-import { useGetVehicleQuery, useListTechniciansQuery } from '../../services/api/generated';
+import { useGetVehicleQuery } from '../../services/api/generated';
 import { VehicleCard } from '../Customers/VehicleCard';
+import { TechnicianField } from '../Tasks/TechnicianField';
 import { ScheduleFields } from '../WorkOrders/ScheduleFields';
 import { DeclinedWork } from './DeclinedWork';
 import {
@@ -38,7 +39,6 @@ export function DetailsStep(props: StepProps): ReactElement {
   const { formatOdometer } = useFormatters();
   const odometerUnit = useWorkshop().odometer_unit;
   const form = useDraftForm(props, 'details', detailsSchema);
-  const technicians = useListTechniciansQuery().currentData?.items ?? [];
   const vehicleQuery = useGetVehicleQuery(draft.vehicle ? { id: draft.vehicle.id } : skipToken);
   const vehicle = vehicleQuery.currentData ?? draft.vehicle;
 
@@ -124,20 +124,7 @@ export function DetailsStep(props: StepProps): ReactElement {
       <FormProvider {...form}>
         <ScheduleFields />
       </FormProvider>
-      {technicians.length > 1 && (
-        <FormSelectField
-          form={form}
-          name="technician_id"
-          isOptional
-          icon="construct-outline"
-          label={t('common.roles.technician')}
-          options={technicians.map(technician => ({
-            value: technician.id,
-            label: technician.display_name,
-            description: t('tasks.openTaskCount', { count: technician.open_task_count }),
-          }))}
-        />
-      )}
+      <TechnicianField form={form} name="technician_id" />
     </StepScreen>
   );
 }

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { AppText, Field, IconButton, useFieldBoxStyle, useIsRtl } from '../../components';
-import { createThemedStyles, sizes, spacing, useTheme } from '../../constants';
+import { sizes, spacing } from '../../constants';
 import { useDeviceServices } from '../../device';
+import { FuelBars } from './FuelBars';
 import { formatFuelLevel, FULL_FUEL_LEVEL } from './fuelLevel';
 
 interface FuelGaugeProps {
@@ -13,19 +14,13 @@ interface FuelGaugeProps {
   onChange: (level: number) => void;
 }
 
-const BAR_LEVELS = Array.from({ length: FULL_FUEL_LEVEL }, (_, index) => index + 1);
-const LOW_FUEL_LEVEL = 2;
-
 /** Eight bars that a tap sets directly, between buttons that step by one. */
 export function FuelGauge({ level, onChange }: FuelGaugeProps): ReactElement {
   const { t } = useTranslation();
-  const { tones } = useTheme();
   const { haptics } = useDeviceServices();
-  const styles = useStyles();
   const boxStyle = useFieldBoxStyle({ hasError: false });
   const isRtl = useIsRtl();
   const [width, setWidth] = useState(1);
-  const fill = { backgroundColor: tones[level <= LOW_FUEL_LEVEL ? 'amber' : 'green'].foreground };
 
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
@@ -51,9 +46,7 @@ export function FuelGauge({ level, onChange }: FuelGaugeProps): ReactElement {
             style={styles.bars}
             onLayout={event => setWidth(event.nativeEvent.layout.width)}
           >
-            {BAR_LEVELS.map(barLevel => (
-              <View key={barLevel} style={[styles.bar, barLevel <= level && fill]} />
-            ))}
+            <FuelBars level={level} height={22} />
           </View>
         </GestureDetector>
         <AppText variant="bodyStrong" isCentered aria-live="polite" style={styles.levelText}>
@@ -70,9 +63,8 @@ export function FuelGauge({ level, onChange }: FuelGaugeProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   box: { gap: spacing.xs, paddingHorizontal: spacing.xs },
-  bars: { flex: 1, height: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  bar: { flex: 1, height: 22, borderRadius: 5, backgroundColor: colors.track },
+  bars: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
   levelText: { minWidth: 48 },
-}));
+});

@@ -71,7 +71,7 @@ it('drops the Arabic text hint once the line has Arabic text', async () => {
   await pressButton(/^Job 0,/);
   expect(screen.getByText(/^Saudi invoices are in Arabic/)).toBeOnTheScreen();
 
-  await enterText('Arabic description', 'غسيل');
+  await enterText('Description in Arabic', 'غسيل');
 
   expect(screen.queryByText(/^Saudi invoices are in Arabic/)).toBeNull();
 });

@@ -8,16 +8,11 @@ import {
   Row,
   Section,
   SkeletonGroup,
-  useRecordDisclosure,
 } from '../../components';
 import { QueryView } from '../../components/data';
 import { useHasRole } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
-import {
-  useListEstimatesQuery,
-  type EstimateLine,
-  type EstimateOverview,
-} from '../../services/api/generated';
+import { useListEstimatesQuery, type EstimateOverview } from '../../services/api/generated';
 import {
   canAddEstimate,
   findOpenEstimate,
@@ -28,7 +23,7 @@ import { EarlierVersions } from './order/EarlierVersions';
 import { EstimateCard } from './order/EstimateCard';
 import { OpenEstimateActions } from './order/OpenEstimateActions';
 import { SignatureButton } from './order/SignatureButton';
-import { WithdrawLineSheet } from './order/WithdrawLineSheet';
+import { WithdrawLineButton } from './order/WithdrawLineButton';
 
 interface EstimateListProps {
   workOrderId: string;
@@ -67,7 +62,6 @@ function EstimateList(props: EstimateListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canEdit = useHasRole()('reception');
-  const withdrawalSheet = useRecordDisclosure<EstimateLine>();
   const canAdd = canEdit && canAddEstimate(overview) && !findOpenEstimate(overview);
   const canWithdrawLines = canEdit && !overview.has_invoice && overview.stage !== 'cancelled';
 
@@ -86,17 +80,15 @@ function EstimateList(props: EstimateListProps): ReactElement {
       {overview.items
         .filter(estimate => !estimate.expiry_reason)
         .map(estimate => (
-          <EstimateCard
-            key={estimate.id}
-            overview={overview}
-            estimate={estimate}
-            onWithdrawLine={canWithdrawLines ? withdrawalSheet.open : undefined}
-          >
+          <EstimateCard key={estimate.id} overview={overview} estimate={estimate}>
             {canEdit && isOpenEstimate(estimate) && (
               <OpenEstimateActions {...props} estimate={estimate} />
             )}
             {estimate.has_signature && (
               <SignatureButton workOrderId={workOrderId} estimate={estimate} />
+            )}
+            {canWithdrawLines && (
+              <WithdrawLineButton workOrderId={workOrderId} estimate={estimate} />
             )}
           </EstimateCard>
         ))}
@@ -109,13 +101,6 @@ function EstimateList(props: EstimateListProps): ReactElement {
           icon="add"
           label={t('estimates.correction.add')}
           onPress={() => navigation.navigate('LineCorrection', { workOrderId })}
-        />
-      )}
-      {withdrawalSheet.record && (
-        <WithdrawLineSheet
-          {...withdrawalSheet.sheetProps}
-          workOrderId={workOrderId}
-          line={withdrawalSheet.record}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import {
   Button,
   FieldError,
+  Icon,
   ListRow,
   RowGroup,
   RowsSkeleton,
@@ -13,18 +14,18 @@ import {
   SkeletonGroup,
 } from '../../components';
 import { QueryView } from '../../components/data';
-import { FormChoiceField, FormTextField, optional, textSchema, useZodForm } from '../../forms';
+import { FormTextField, optional, textSchema, useZodForm } from '../../forms';
 import { useSubmit, useWorkshop } from '../../hooks';
 import { i18n } from '../../i18n';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import {
   useListServicePackagesQuery,
-  useListTechniciansQuery,
   useStartQuickJobMutation,
   type EstimateOverview,
   type QuickJob,
 } from '../../services/api/generated';
 import { calculateTotals } from '../../utils';
+import { TechnicianField } from '../Tasks/TechnicianField';
 import { PackagesEmptyState } from './lines/PackagesEmptyState';
 import { usePackageSummary } from './lines/usePackageSummary';
 import { describeEstimateOrder } from './order/describeEstimate';
@@ -50,7 +51,6 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
   const workshop = useWorkshop();
   const summarizePackage = usePackageSummary();
   const packages = useListServicePackagesQuery();
-  const technicians = useListTechniciansQuery().data?.items ?? [];
   const [startQuickJob] = useStartQuickJobMutation();
   const form = useZodForm(quickJobSchema, {
     service_package_ids: [],
@@ -94,14 +94,6 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
         </>
       }
     >
-      {technicians.length > 1 && (
-        <FormChoiceField
-          form={form}
-          name="technician_id"
-          label={t('common.roles.technician')}
-          options={technicians.map(({ id, display_name }) => ({ value: id, label: display_name }))}
-        />
-      )}
       <Section title={t('estimates.packages.title')}>
         <QueryView
           isCompact
@@ -123,8 +115,11 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
                     {...summarizePackage(item)}
                     hasChevron={false}
                     isSelected={isSelected(item.id)}
-                    icon="albums-outline"
-                    tone={isSelected(item.id) ? 'accent' : 'gray'}
+                    trailing={
+                      !isSelected(item.id) && (
+                        <Icon name="ellipse-outline" size={22} tone="secondary" />
+                      )
+                    }
                     onPress={() => togglePackage(item.id)}
                   />
                 ))}
@@ -133,6 +128,7 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
           }
         </QueryView>
       </Section>
+      <TechnicianField form={form} name="technician_id" />
       <FormTextField
         form={form}
         name="signer_name"

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Card, EmptyState, Screen, Section, Summary } from '../../components';
+import { Button, Card, EmptyState, Screen, Section } from '../../components';
 import {
   choiceSchema,
   DiscardGuard,
@@ -21,6 +21,7 @@ import { DecisionButtons } from './approval/DecisionButtons';
 import { DecisionTotals } from './approval/DecisionTotals';
 import { useLineDecisions } from './approval/useLineDecisions';
 import { findOpenEstimate } from './estimateStatus';
+import { LineSummary } from './lines/LineSummary';
 import { describeLine, getLineTitle } from './lines/lineText';
 import { describeEstimateOrder } from './order/describeEstimate';
 import { OverviewLoader } from './OverviewLoader';
@@ -110,10 +111,10 @@ function ResponseForm({ workOrderId, overview, estimate }: ResponseFormProps): R
       >
         {estimate.lines.map(line => (
           <Card key={line.id}>
-            <Summary
+            <LineSummary
               title={getLineTitle(line)}
-              subtitle={describeLine(line, formatters)}
-              value={formatters.formatAmount(line.line_total)}
+              detail={describeLine(line, formatters)}
+              amount={formatters.formatAmount(line.line_total)}
             />
             <DecisionButtons line={line} decisions={decisions} />
           </Card>

@@ -3,8 +3,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, ConfirmSheet, Screen, useDisclosure } from '../../components';
-import { QueryScreen } from '../../components/data';
-import { FormTextField, optional, textSchema, useZodForm } from '../../forms';
+import { BilingualField, QueryScreen } from '../../components/data';
+import { optional, pickChangedFields, textSchema, useZodForm } from '../../forms';
 import { useSubmit, useWorkshop } from '../../hooks';
 import { getLocalizedName } from '../../i18n';
 import { useAppNavigation, type RouteProps } from '../../navigation';
@@ -49,7 +49,10 @@ function ServicePackageForm({ initialPackage }: { initialPackage?: ServicePackag
   const saving = useSubmit(
     async (servicePackageInput: ServicePackageInput) => {
       const request = servicePackage
-        ? updatePackage({ id: servicePackage.id, servicePackageUpdate: servicePackageInput })
+        ? updatePackage({
+            id: servicePackage.id,
+            servicePackageUpdate: pickChangedFields(form, servicePackageInput),
+          })
         : createPackage({ servicePackageInput });
       await request.unwrap();
       navigation.goBack();
@@ -89,12 +92,11 @@ function ServicePackageForm({ initialPackage }: { initialPackage?: ServicePackag
           </>
         }
       >
-        <FormTextField form={form} name="name" next="name_ar" label={t('common.labels.name')} />
-        <FormTextField
+        <BilingualField
           form={form}
-          name="name_ar"
-          isOptional
-          label={t('estimates.packages.arabicName')}
+          name="name"
+          arabicName="name_ar"
+          label={t('common.labels.name')}
         />
         <LineEditor />
         {servicePackage && (

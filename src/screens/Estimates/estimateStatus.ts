@@ -1,4 +1,4 @@
-import type { Estimate, EstimateOverview } from '../../services/api/generated';
+import type { Estimate, EstimateLine, EstimateOverview } from '../../services/api/generated';
 import { isOrderOpen } from '../WorkOrders/orderState';
 
 /** True for a draft, and for a sent estimate without an answer, even if its link timed out. */
@@ -12,6 +12,10 @@ export function findOpenEstimate(overview: EstimateOverview): Estimate | undefin
 
 export function canAddEstimate(overview: EstimateOverview): boolean {
   return isOrderOpen(overview) && !overview.has_invoice;
+}
+
+export function isBilledLine(line: EstimateLine): boolean {
+  return line.decision === 'approved' && !line.withdrawal_reason;
 }
 
 export function hasApprovedLine(estimate: Estimate): boolean {

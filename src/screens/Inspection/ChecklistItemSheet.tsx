@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { Disclosure } from '../../components';
-import { FormSheet } from '../../components/data';
-import { FormTextField, optional, textSchema } from '../../forms';
+import { BilingualField, FormSheet } from '../../components/data';
+import { optional, textSchema } from '../../forms';
 import {
   useCreateChecklistItemMutation,
   useUpdateChecklistItemMutation,
@@ -39,35 +39,25 @@ export function ChecklistItemSheet({
       }}
       submitLabel={t('common.actions.save')}
       successMessage={t('common.states.saved')}
-      onSubmit={checklistItemInput =>
-        (id
-          ? updateItem({ id, checklistItemUpdate: checklistItemInput })
-          : createItem({ checklistItemInput })
-        ).unwrap()
+      onSubmit={(checklistItemInput, checklistItemUpdate) =>
+        (id ? updateItem({ id, checklistItemUpdate }) : createItem({ checklistItemInput })).unwrap()
       }
     >
       {(form, submit) => (
         <>
-          <FormTextField form={form} name="name" next="name_ar" label={t('common.labels.name')} />
-          <FormTextField
+          <BilingualField
             form={form}
-            name="name_ar"
-            next="section"
-            isOptional
-            label={t('inspection.checklist.arabicName')}
+            name="name"
+            arabicName="name_ar"
+            onSubmit={submit}
+            label={t('common.labels.name')}
           />
-          <FormTextField
+          <BilingualField
             form={form}
             name="section"
-            next="section_ar"
-            label={t('inspection.checklist.section')}
-          />
-          <FormTextField
-            form={form}
-            name="section_ar"
+            arabicName="section_ar"
             onSubmit={submit}
-            isOptional
-            label={t('inspection.checklist.arabicSection')}
+            label={t('inspection.checklist.section')}
           />
         </>
       )}

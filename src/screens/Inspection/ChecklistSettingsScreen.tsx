@@ -11,9 +11,11 @@ import {
   Section,
   useRecordDisclosure,
   type Action,
+  type HeaderAction,
 } from '../../components';
 import { ConfirmWriteSheet, QueryView } from '../../components/data';
 import { getLocalizedName } from '../../i18n';
+import { useAppNavigation } from '../../navigation';
 import {
   useDeleteChecklistItemMutation,
   useListChecklistItemsQuery,
@@ -24,6 +26,7 @@ import { groupBySection } from './inspectionRows';
 
 export function ChecklistSettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const query = useListChecklistItemsQuery();
   const editor = useRecordDisclosure<Partial<ChecklistItem>>();
   const removalSheet = useRecordDisclosure<ChecklistItem>();
@@ -34,6 +37,12 @@ export function ChecklistSettingsScreen(): ReactElement {
     icon: 'add',
     label: t('inspection.checklist.add'),
     onPress: () => editor.open({}),
+  };
+
+  const reorderAction: HeaderAction = {
+    icon: 'swap-vertical',
+    label: t('inspection.checklist.reorder'),
+    onPress: () => navigation.navigate('ChecklistOrder'),
   };
 
   function renderSection([title, items]: [string, ChecklistItem[]]): ReactElement {
@@ -51,9 +60,6 @@ export function ChecklistSettingsScreen(): ReactElement {
               <ListRow
                 key={item.id}
                 title={name}
-                subtitle={[item.name, item.name_ar].find(
-                  translation => translation && translation !== name,
-                )}
                 onPress={() => editor.open(item)}
                 action={
                   <IconButton
@@ -74,6 +80,7 @@ export function ChecklistSettingsScreen(): ReactElement {
     <Screen
       title={t('inspection.checklist.title')}
       subtitle={count ? t('inspection.checklist.itemCount', { count }) : undefined}
+      actions={count ? [reorderAction] : undefined}
       floatingAction={count ? addAction : undefined}
       onRefresh={query.refetch}
     >

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionSheet,
   Button,
-  ConfirmSheet,
   EmptyState,
   Notice,
   PendingUploadChip,
   Row,
   Screen,
   useDisclosure,
+  useRecordDisclosure,
 } from '../../components';
 import { QueryScreen } from '../../components/data';
 import { useIsOnline, useQueuedWrites, useSubmit } from '../../hooks';
@@ -18,6 +18,7 @@ import { useGetInspectionQuery, type Inspection } from '../../services/api/gener
 import { formatVehicleTitle, joinDetails } from '../../utils';
 import { isOrderOpen } from '../WorkOrders/orderState';
 import { FindingSheet } from './FindingSheet';
+import { FinishSheet } from './FinishSheet';
 import { buildRows } from './inspectionRows';
 import { InspectionSections } from './InspectionSections';
 import { RatingCounts } from './RatingCounts';
@@ -61,10 +62,7 @@ function OpenInspection({
   const writes = useInspectionWrites(inspection);
   const menu = useDisclosure();
   const findingSheet = useDisclosure();
-  const finishSheet = useDisclosure();
-  const finish = useSubmit(() => writes.finish().then(navigation.goBack), {
-    successMessage: t('inspection.finished'),
-  });
+  const finishSheet = useRecordDisclosure<number>();
 
   const rows = buildRows(inspection, queuedWrites);
   const unratedRows = rows.filter(row => !row.rating);
@@ -72,6 +70,14 @@ function OpenInspection({
   const isFinished =
     Boolean(inspection.finished_at) ||
     queuedWrites.some(({ summary, refusal }) => summary.isFinished && !refusal);
+  const finish = useSubmit(
+    async (unratedRating?: 'ok') => {
+      if (unratedRating) await writes.rateRows(unratedRows, unratedRating);
+      await writes.finish();
+      navigation.goBack();
+    },
+    { successMessage: t('inspection.finished') },
+  );
   const findingAction = {
     icon: 'add',
     label: t('inspection.addFinding'),
@@ -98,7 +104,9 @@ function OpenInspection({
             label={t('inspection.finish')}
             isDisabled={progress.current === 0}
             isLoading={finish.isSubmitting}
-            onPress={unratedRows.length > 0 ? finishSheet.open : () => finish.submit()}
+            onPress={() =>
+              unratedRows.length > 0 ? finishSheet.open(unratedRows.length) : finish.submit()
+            }
           />
         )
       }
@@ -138,16 +146,10 @@ function OpenInspection({
         ]}
       />
       <FindingSheet {...findingSheet.sheetProps} rateRows={writes.rateRows} />
-      <ConfirmSheet
+      <FinishSheet
         {...finishSheet.sheetProps}
-        title={t('inspection.unratedTitle', { count: unratedRows.length })}
-        message={t('inspection.unratedMessage')}
-        confirmLabel={t('inspection.finishAnyway')}
-        cancelLabel={t('inspection.keepChecking')}
-        onConfirm={() => {
-          finishSheet.close();
-          void finish.submit();
-        }}
+        unratedCount={finishSheet.record ?? 0}
+        onFinish={finish.submit}
       />
     </Screen>
   );

@@ -166,7 +166,6 @@ function StartedContent({ assignment, title, subtitle, onOpen }: CardContentProp
       <Row>
         {isTask && (
           <Button
-            flex
             variant="outline"
             icon="cube-outline"
             label={t('tasks.requestPart')}

@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, PickerSheet, type Disclosure } from '../../components';
+import { PickerSheet, type Disclosure } from '../../components';
 import { QueryError } from '../../components/data';
 import { useListTechniciansQuery } from '../../services/api/generated';
+import { buildTechnicianOption } from './technicianOption';
 
 type TechnicianPickerProps = Disclosure['sheetProps'] & {
   /** The membership id of the current technician. */
@@ -21,13 +22,7 @@ export function TechnicianPicker({
 }: TechnicianPickerProps): ReactElement {
   const { t } = useTranslation();
   const query = useListTechniciansQuery(sheetProps.isVisible ? undefined : skipToken);
-  const technicians = query.data?.items ?? [];
-  const options = technicians.map(({ id, display_name: name, open_task_count: count }) => ({
-    value: id,
-    label: name,
-    description: count > 0 ? t('tasks.openTaskCount', { count }) : t('tasks.noOpenTasks'),
-    leading: <Avatar name={name} />,
-  }));
+  const options = query.data?.items.map(buildTechnicianOption) ?? [];
   const unassigned = {
     value: UNASSIGNED,
     label: t('tasks.unassigned'),

@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Card,
-  KeyValueRow,
-  PhotoStrip,
-  ProgressSegments,
-  Section,
-  Stack,
-} from '../../components';
+import { AppText, Card, KeyValueRow, PhotoStrip, Section, Stack } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { WorkOrderDetail } from '../../services/api/generated';
-import { formatFuelLevel, FULL_FUEL_LEVEL } from '../CheckIn/fuelLevel';
+import { FuelBars } from '../CheckIn/FuelBars';
+import { formatFuelLevel } from '../CheckIn/fuelLevel';
 import { InspectionResults } from '../Inspection/InspectionResults';
 import { useOrderPhotos } from '../Inspection/useOrderPhotos';
 import { DamageCard } from './DamageCard';
@@ -40,7 +33,7 @@ export function ConditionTab({ order }: { order: WorkOrderDetail }): ReactElemen
         <Card>
           <KeyValueRow label={t('checkIn.odometer')} value={formatOdometer(order.odometer)} />
           <KeyValueRow label={t('checkIn.fuel.label')} value={formatFuelLevel(order.fuel_level)} />
-          <ProgressSegments current={order.fuel_level} total={FULL_FUEL_LEVEL} />
+          <FuelBars level={order.fuel_level} height={10} />
           {order.vehicle.vin ? (
             <KeyValueRow label={t('customers.vehicle.vin')} value={order.vehicle.vin} />
           ) : null}

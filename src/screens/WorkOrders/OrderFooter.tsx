@@ -51,12 +51,18 @@ function OrderAmount({ office }: { office: OfficeView }): ReactElement | null {
   const amount = office.balance ?? office.approved_total;
   if (!amount) return null;
   const isPaid = office.payment_state === 'paid';
+  const unpaidLabel = t(office.balance ? 'workOrders.balanceDue' : 'workOrders.approved');
   return (
     <Stack gap="none" style={styles.amount}>
       <AppText variant="caption" tone="secondary">
-        {t(office.balance ? 'workOrders.balanceDue' : 'workOrders.approved')}
+        {isPaid ? t('workOrders.invoice') : unpaidLabel}
       </AppText>
-      <AppText variant="title" tone={isPaid ? 'green' : 'primary'}>
+      <AppText
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        tone={isPaid ? 'green' : 'primary'}
+      >
         {isPaid ? t('common.invoiceStatuses.paid') : formatMoney(amount)}
       </AppText>
     </Stack>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   DashedRule,
-  IconButton,
   LicensePlate,
   PressableScale,
   Row,
@@ -12,11 +11,11 @@ import {
   StageChip,
   Summary,
 } from '../../components';
-import { useDeviceServices } from '../../device';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { WorkOrderDetail } from '../../services/api/generated';
 import { formatVehicleTitle, joinDetails } from '../../utils';
+import { PhoneButtons } from '../Customers/PhoneButtons';
 import { PriorityChip, WaitingForPartsChip } from './chips';
 import { countOpenPartRequests, isOrderOpen } from './orderState';
 import { OrderTiming } from './OrderTiming';
@@ -53,7 +52,6 @@ export function OrderHeaderCard({ order }: { order: WorkOrderDetail }): ReactEle
 function CustomerRow({ order }: { order: WorkOrderDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { links } = useDeviceServices();
   const { complaint, office } = order;
   const summary = (
     <Summary
@@ -74,22 +72,7 @@ function CustomerRow({ order }: { order: WorkOrderDetail }): ReactElement {
           {summary}
         </PressableScale>
       </Stack>
-      {phone ? (
-        <>
-          <IconButton
-            variant="muted"
-            icon="call-outline"
-            label={t('common.actions.call')}
-            onPress={() => links.dialPhoneNumber(phone)}
-          />
-          <IconButton
-            variant="muted"
-            icon="chatbubble-outline"
-            label={t('common.actions.message')}
-            onPress={() => links.openUrl(`sms:${phone.replace(/[^\d+]/g, '')}`)}
-          />
-        </>
-      ) : null}
+      {phone ? <PhoneButtons phone={phone} /> : null}
     </Row>
   );
 }

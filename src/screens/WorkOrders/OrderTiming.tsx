@@ -30,7 +30,7 @@ export function OrderTiming({
   }
 
   function describeTiming(): string | undefined {
-    if (order.closed_at) return formatDateTime(order.closed_at);
+    if (order.closed_at) return t('workOrders.closed', { time: formatDateTime(order.closed_at) });
     if (order.estimate_state === 'awaiting' && viewedAt) {
       return t('workOrders.viewed', { time: formatDateTime(viewedAt) });
     }

@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, Card, PressableScale, Row, useDisclosure } from '../../components';
+import {
+  Button,
+  Card,
+  PressableScale,
+  Row,
+  StageChip,
+  useDisclosure,
+  type Action,
+} from '../../components';
 import { useAppNavigation } from '../../navigation';
 import type { WorkOrderSummary } from '../../services/api/generated';
 import { PaymentChip } from './chips';
 import { HandoverSheet } from './HandoverSheet';
 import { isClearedForHandover } from './orderState';
+import { buildStepAction } from './stepActions';
 import { useReadyMessage } from './useReadyMessage';
 import { describeOrder, OrderSummary } from './WorkOrderCard';
 
-/** A ready car with reception's next action: hand it over, or tell the customer who has yet to pay. */
+/** A ready order with reception's next action. */
 export function ReadyOrderCard({ order }: { order: WorkOrderSummary }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const handover = useDisclosure();
   const shareReadyMessage = useReadyMessage();
-  const action = isClearedForHandover(order)
-    ? ({
-        icon: 'key-outline',
-        label: t('workOrders.steps.handOver'),
-        onPress: handover.open,
-      } as const)
-    : ({
-        icon: 'chatbubble-outline',
-        label: t('workOrders.steps.tellCustomer'),
-        onPress: () => shareReadyMessage(order),
-      } as const);
+  const isAwaitingResponse = order.estimate_state === 'awaiting';
+
+  function getNextAction(): Action {
+    if (isAwaitingResponse)
+      return buildStepAction('recordAnswer', () =>
+        navigation.navigate('RecordResponse', { workOrderId: order.id }),
+      );
+    if (isClearedForHandover(order)) return buildStepAction('handOver', handover.open);
+    return buildStepAction('tellCustomer', () => shareReadyMessage(order));
+  }
 
   return (
     <Card>
@@ -35,9 +41,13 @@ export function ReadyOrderCard({ order }: { order: WorkOrderSummary }): ReactEle
       >
         <OrderSummary order={order} />
       </PressableScale>
-      <Row justify="space-between">
-        <PaymentChip payment={order} />
-        <Button {...action} variant="tinted" isCompact />
+      <Row wrap justify="space-between">
+        {isAwaitingResponse ? (
+          <StageChip stage="awaiting_approval" />
+        ) : (
+          <PaymentChip payment={order} />
+        )}
+        <Button {...getNextAction()} variant="tinted" isCompact />
       </Row>
       <HandoverSheet {...handover.sheetProps} workOrderId={order.id} />
     </Card>

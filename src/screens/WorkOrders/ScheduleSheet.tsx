@@ -23,7 +23,9 @@ export function ScheduleSheet({
         promised_at: order.promised_at ?? '',
       }}
       submitLabel={t('common.actions.save')}
-      onSubmit={workOrderUpdate => updateWorkOrder({ id: order.id, workOrderUpdate }).unwrap()}
+      onSubmit={(_values, workOrderUpdate) =>
+        updateWorkOrder({ id: order.id, workOrderUpdate }).unwrap()
+      }
     >
       {form => (
         <FormProvider {...form}>

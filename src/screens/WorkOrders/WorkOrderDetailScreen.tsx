@@ -30,6 +30,7 @@ export type OrderTab = (typeof TABS)[number];
 
 export function WorkOrderDetailScreen({ route }: RouteProps<'WorkOrderDetail'>): ReactElement {
   const { t } = useTranslation();
+  const defaultTab = useHasRole()('reception', 'technician') ? 'work' : 'money';
   const query = useGetWorkOrderQuery({ id: route.params.workOrderId });
   return (
     <QueryScreen title={t('workOrders.loadingTitle')} query={query}>
@@ -37,7 +38,7 @@ export function WorkOrderDetailScreen({ route }: RouteProps<'WorkOrderDetail'>):
         <OrderScreen
           key={order.id}
           serverOrder={order}
-          initialTab={route.params.tab ?? 'work'}
+          initialTab={route.params.tab ?? defaultTab}
           onRefresh={query.refetch}
         />
       )}

@@ -35,7 +35,7 @@ export function WorkTab({ order, sheets }: WorkTabProps): ReactElement {
               icon="person-outline"
               tone="teal"
               title={order.technician_name ?? t('tasks.unassigned')}
-              subtitle={t('common.roles.technician')}
+              subtitle={t('tasks.technician')}
               onPress={sheets.technician.open}
             />
             <ListRow

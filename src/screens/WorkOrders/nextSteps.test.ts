@@ -54,6 +54,14 @@ it("prefers the owner's own task to a colleague's started one", () => {
   expect(findSteps('owner', 'in_progress', APPROVED, { tasks })?.task).toBe(tasks[1]);
 });
 
+it.each([
+  ['assign', null],
+  ['inspect', 'colleague'],
+])('offers reception %s for a new order whose technician is %s', (expected, technicianId) => {
+  const steps = findSteps('reception', 'checked_in', {}, { technician_id: technicianId });
+  expect(steps?.primary).toBe(expected);
+});
+
 it('asks reception to assign an unassigned task', () => {
   const tasks = [buildTask('todo', null)];
   expect(findSteps('reception', 'in_progress', APPROVED, { tasks })?.primary).toBe('assign');

@@ -60,6 +60,10 @@ function findIntakeSteps(order: DisplayedOrder, { hasRole }: Viewer): NextSteps 
   const { office, inspectionStatus } = order;
   const estimateStep = office && hasRole('reception') ? findEstimateStep(office) : undefined;
   const secondary = estimateStep && 'quickJob';
+  const awaitsTechnician = inspectionStatus === 'todo' && !order.technician_id;
+  if (awaitsTechnician && estimateStep === 'writeEstimate' && !hasRole('technician')) {
+    return { primary: 'assign', secondary };
+  }
   if (
     inspectionStatus !== 'done' &&
     estimateStep !== 'continueEstimate' &&

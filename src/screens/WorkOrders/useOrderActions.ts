@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { useDisclosure, type Action, type Disclosure, type IconName } from '../../components';
+import { useDisclosure, type Action, type Disclosure } from '../../components';
 import { useSubmit } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { useUpdateWorkOrderMutation, type Task } from '../../services/api/generated';
 import { useTaskProgress } from '../Tasks/useTaskProgress';
 import type { Step } from './nextSteps';
 import type { DisplayedOrder } from './orderState';
+import { buildStepAction } from './stepActions';
 import { useReadyMessage } from './useReadyMessage';
 
 export interface OrderActions {
@@ -16,29 +16,8 @@ export interface OrderActions {
   sheets: Record<'addTask' | 'cancel' | 'handover' | 'schedule' | 'technician', Disclosure>;
 }
 
-const STEP_ICONS: Record<Step, IconName> = {
-  inspect: 'search-outline',
-  continueInspection: 'search-outline',
-  writeEstimate: 'document-text-outline',
-  continueEstimate: 'document-text-outline',
-  newEstimate: 'document-text-outline',
-  addExtraWork: 'add',
-  quickJob: 'flash-outline',
-  recordAnswer: 'create-outline',
-  assign: 'person-outline',
-  addTask: 'add',
-  startTask: 'play',
-  completeTask: 'checkmark',
-  invoice: 'receipt-outline',
-  takePayment: 'card-outline',
-  tellCustomer: 'chatbubble-outline',
-  handOver: 'key-outline',
-  cancel: 'close-circle-outline',
-};
-
 /** Binds each step of an order to its screen, sheet or write. */
 export function useOrderActions(order: DisplayedOrder): OrderActions {
-  const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const progress = useTaskProgress(order.vehicle);
   const shareReadyMessage = useReadyMessage();
@@ -79,11 +58,7 @@ export function useOrderActions(order: DisplayedOrder): OrderActions {
   };
 
   return {
-    getAction: (step, task) => ({
-      icon: STEP_ICONS[step],
-      label: t(`workOrders.steps.${step}`),
-      onPress: () => handlers[step](task),
-    }),
+    getAction: (step, task) => buildStepAction(step, () => handlers[step](task)),
     isTaskSubmitting: progress.isSubmitting,
     assignTechnician: assignment.submit,
     sheets,

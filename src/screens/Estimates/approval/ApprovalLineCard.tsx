@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, RatingChip, Row, Stack, Summary } from '../../../components';
+import { AppText, Card, RatingChip, Row, Stack } from '../../../components';
 import { useFormatters } from '../../../hooks';
 import type { ApprovalLine, PortalWorkshop } from '../../../services/api/generated';
 import { ServerPhotoStrip } from '../../Portal/ServerPhotoStrip';
+import { LineSummary } from '../lines/LineSummary';
 import { describeLine, getLineTitle } from '../lines/lineText';
 
 interface ApprovalLineCardProps {
@@ -23,20 +24,14 @@ export function ApprovalLineCard({
   const { finding, line_total_with_tax: amountWithTax } = line;
   return (
     <Card>
-      <Summary
+      <LineSummary
         title={getLineTitle(line)}
-        subtitle={describeLine(line, formatters)}
-        trailing={
-          <Stack gap="none" align="flex-end">
-            <AppText variant="bodyStrong">{formatters.formatAmount(line.line_total)}</AppText>
-            {amountWithTax ? (
-              <AppText variant="caption" tone="secondary">
-                {t('estimates.approval.withTax', {
-                  amount: formatters.formatAmount(amountWithTax),
-                })}
-              </AppText>
-            ) : null}
-          </Stack>
+        detail={describeLine(line, formatters)}
+        amount={formatters.formatAmount(line.line_total)}
+        amountDetail={
+          amountWithTax
+            ? t('estimates.approval.withTax', { amount: formatters.formatAmount(amountWithTax) })
+            : undefined
         }
       />
       {finding && (

@@ -1,16 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, SelectField, Stack, useDisclosure } from '../../../components';
+import { BilingualField } from '../../../components/data';
 import { spacing } from '../../../constants';
 import { FormMoneyField, FormSwitchRow, FormTextField } from '../../../forms';
 import { useCurrencyFormat, useWorkshop } from '../../../hooks';
-import { getLanguage } from '../../../i18n';
 import type { Part } from '../../../services/api/generated';
 import { PartPicker } from '../../Parts/PartPicker';
 import type { LinesFormValues, LineValues } from './lineForm';
-import { hasArabicText } from './lineText';
 import { useLineValues } from './useLineValues';
 
 interface LineFieldsProps {
@@ -27,10 +26,6 @@ export function LineFields({ index, onDone, onRemove }: LineFieldsProps): ReactE
   const form = useFormContext<LinesFormValues>();
   const path = `lines.${index}` as const;
   const line = useLineValues(index);
-  const isSaudi = workshop.country === 'SA';
-  const [hasArabicField] = useState(
-    isSaudi || getLanguage() === 'ar' || line.description_ar !== '',
-  );
 
   function updateLine(changes: Partial<LineValues>): void {
     const shouldValidate = form.formState.isSubmitted;
@@ -63,11 +58,14 @@ export function LineFields({ index, onDone, onRemove }: LineFieldsProps): ReactE
           <PartPicker {...partPicker.sheetProps} onSelect={selectPart} />
         </>
       )}
-      <FormTextField
+      <BilingualField
+        key={line.part_id}
         form={form}
         name={`${path}.description`}
+        arabicName={`${path}.description_ar`}
         next={`${path}.qty`}
         label={t('estimates.lines.description')}
+        missingArabicHint={workshop.country === 'SA' ? t('estimates.lines.arabicHint') : undefined}
       />
       <Row align="flex-start">
         <FormTextField
@@ -87,16 +85,6 @@ export function LineFields({ index, onDone, onRemove }: LineFieldsProps): ReactE
           label={t('estimates.lines.unitPrice')}
         />
       </Row>
-      {hasArabicField && (
-        <FormTextField
-          isOptional
-          form={form}
-          name={`${path}.description_ar`}
-          onSubmit={onDone}
-          label={t('estimates.lines.arabicDescription')}
-          hint={isSaudi && !hasArabicText(line) ? t('estimates.lines.arabicHint') : undefined}
-        />
-      )}
       {Number(workshop.tax_rate) > 0 && (
         <FormSwitchRow form={form} name={`${path}.taxable`} title={t('estimates.lines.taxable')} />
       )}

@@ -3,7 +3,7 @@ import { limits } from '../../../constants';
 import { amountSchema, optional, quantitySchema, textSchema } from '../../../forms';
 import { i18n } from '../../../i18n';
 import type { LineKind, NewEstimateLine } from '../../../services/api/generated';
-import { parseDecimalInput, type PricedLine } from '../../../utils';
+import { parseTypedNumber, type PricedLine } from '../../../utils';
 
 /** A line as it is typed. */
 export interface LineValues {
@@ -59,8 +59,10 @@ export function buildLinesSchema(minorUnits: number): z.ZodType<NewEstimateLine[
 
 /** Returns null while the quantity or the price is not a valid number. */
 export function parsePricedLine(line: LineValues, minorUnits: number): PricedLine | null {
-  const qty = parseDecimalInput(line.qty, limits.quantityDecimals);
-  const unitPrice = parseDecimalInput(line.unit_price, minorUnits);
-  if (qty.status !== 'valid' || unitPrice.status !== 'valid') return null;
-  return { qty: qty.value, unit_price: unitPrice.value, taxable: line.taxable };
+  const qty = parseTypedNumber(line.qty, limits.quantityDecimals);
+  const unitPrice = parseTypedNumber(line.unit_price, minorUnits);
+  return (
+    qty &&
+    unitPrice && { qty: qty.toFixed(), unit_price: unitPrice.toFixed(), taxable: line.taxable }
+  );
 }

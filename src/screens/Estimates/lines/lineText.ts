@@ -3,7 +3,7 @@ import type { Tone } from '../../../constants';
 import type { Formatters } from '../../../hooks';
 import { getLocalizedName, i18n } from '../../../i18n';
 import type { LineKind } from '../../../services/api/generated';
-import { formatNumber, joinDetails, type PricedLine } from '../../../utils';
+import { formatNumber, hasArabicLetters, joinDetails, type PricedLine } from '../../../utils';
 
 export interface DescribedLine {
   description: string;
@@ -20,7 +20,7 @@ export function getLineTitle(line: DescribedLine): string {
 }
 
 export function hasArabicText(line: DescribedLine): boolean {
-  return /[\u0621-\u064A]/.test(`${line.description}${line.description_ar ?? ''}`);
+  return hasArabicLetters(`${line.description}${line.description_ar ?? ''}`);
 }
 
 /** `Labour · 1.5 × 120.00`, followed by `extraDetails`. */

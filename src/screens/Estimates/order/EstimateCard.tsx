@@ -5,7 +5,6 @@ import {
   Card,
   DashedRule,
   Icon,
-  IconButton,
   Row,
   Stack,
   StatusChip,
@@ -14,70 +13,47 @@ import {
 import { useFormatters, useWorkshop } from '../../../hooks';
 import type { Estimate, EstimateLine, EstimateOverview } from '../../../services/api/generated';
 import { joinDetails } from '../../../utils';
+import { isBilledLine } from '../estimateStatus';
+import { LineSummary } from '../lines/LineSummary';
 import { describeLine, getLineTitle } from '../lines/lineText';
 import { TotalsSummary } from '../TotalsSummary';
 import { describeEstimate, getEstimateChip, getEstimateTitle } from './describeEstimate';
 
-interface EstimateLineRowProps {
-  line: EstimateLine;
-  /** Offered on approved lines. */
-  onWithdrawLine?(line: EstimateLine): void;
-}
-
-interface EstimateCardProps extends Pick<EstimateLineRowProps, 'onWithdrawLine'> {
+interface EstimateCardProps {
   overview: EstimateOverview;
   estimate: Estimate;
   /** The estimate's buttons. */
   children?: ReactNode;
 }
 
-function EstimateLineRow({ line, onWithdrawLine }: EstimateLineRowProps): ReactElement {
+function EstimateLineRow({ line }: { line: EstimateLine }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const title = getLineTitle(line);
-  const amount = formatters.formatAmount(line.line_total);
-
-  if (line.decision === 'declined' || line.withdrawal_reason) {
-    const status = t(
-      line.withdrawal_reason ? 'estimates.decisions.withdrawn' : 'estimates.decisions.declined',
-    );
-    return (
-      <Summary
-        leading={<Icon name="close-circle-outline" size={20} tone="secondary" />}
-        title={title}
-        titleTone="secondary"
-        subtitle={joinDetails(status, amount, line.withdrawal_reason)}
-      />
-    );
-  }
-  const isApproved = line.decision === 'approved';
+  const isExcluded = line.decision !== 'pending' && !isBilledLine(line);
+  const exclusion = t(
+    line.withdrawal_reason ? 'estimates.decisions.withdrawn' : 'estimates.decisions.declined',
+  );
   return (
-    <Row gap="xs">
+    <Row>
+      {isBilledLine(line) && <Icon name="checkmark-circle" size={20} tone="green" />}
+      {isExcluded && <Icon name="close-circle-outline" size={20} tone="secondary" />}
       <Stack flex>
-        <Summary
-          leading={isApproved ? <Icon name="checkmark-circle" size={20} tone="green" /> : undefined}
-          title={title}
-          subtitle={describeLine(line, formatters)}
-          value={amount}
+        <LineSummary
+          title={getLineTitle(line)}
+          amount={formatters.formatAmount(line.line_total)}
+          detail={
+            isExcluded
+              ? joinDetails(exclusion, line.withdrawal_reason)
+              : describeLine(line, formatters)
+          }
+          isExcluded={isExcluded}
         />
       </Stack>
-      {isApproved && onWithdrawLine && (
-        <IconButton
-          icon="remove-circle-outline"
-          label={t('estimates.withdrawLine.action', { title })}
-          onPress={() => onWithdrawLine(line)}
-        />
-      )}
     </Row>
   );
 }
 
-export function EstimateCard({
-  overview,
-  estimate,
-  onWithdrawLine,
-  children,
-}: EstimateCardProps): ReactElement {
+export function EstimateCard({ overview, estimate, children }: EstimateCardProps): ReactElement {
   const workshop = useWorkshop();
   const formatters = useFormatters();
   return (
@@ -93,7 +69,7 @@ export function EstimateCard({
       </Stack>
       <DashedRule />
       {estimate.lines.map(line => (
-        <EstimateLineRow key={line.id} line={line} onWithdrawLine={onWithdrawLine} />
+        <EstimateLineRow key={line.id} line={line} />
       ))}
       <DashedRule />
       <TotalsSummary isCompact totals={estimate} workshop={workshop} taxRate={estimate.tax_rate} />

@@ -42,7 +42,6 @@ export function OpenEstimateActions({
   return (
     <Row>
       <Button
-        flex
         isCompact
         variant="outline"
         label={t('estimates.record.title')}
