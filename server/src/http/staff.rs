@@ -95,9 +95,10 @@ async fn load_member(parts: &Parts, user: &SignedIn) -> ApiResult<(Member, Works
     let row = sqlx::query!(
         r#"SELECT m.id AS "id?", m.roles AS "roles?", m.status AS "status?"
            FROM sessions s
-           LEFT JOIN memberships m ON m.user_id = s.user_id AND m.workshop_id = $2
+           LEFT JOIN memberships m ON m.user_id = $2 AND m.workshop_id = $3
            WHERE s.id = $1"#,
         user.session_id,
+        user.user_id,
         workshop_id,
     )
     .fetch_optional(&mut *connection)

@@ -149,7 +149,8 @@ pub(super) async fn load_requests(
     scope: &WorkshopScope,
     ids: &[Uuid],
 ) -> ApiResult<Vec<PartRequest>> {
-    // The subquery hides the length of `ids` from the planner, so that one plan serves all.
+    // The WHERE clause hides the length of `ids` and the workshop's indexes from the planner, so
+    // that one cached plan, a lookup by id, serves every call.
     Ok(sqlx::query!(
         r#"SELECT r.id, r.work_order_id, r.part_id, r.line_id, r.qty, r.returned_qty, r.status,
                r.requested_by, r.rejection_reason, r.created_at, r.resolved_at,
@@ -164,7 +165,8 @@ pub(super) async fn load_requests(
            JOIN work_orders o ON o.id = r.work_order_id
            JOIN vehicles v ON v.id = o.vehicle_id
            LEFT JOIN parts_on_order ordered ON ordered.workshop_id = $1 AND ordered.part_id = r.part_id
-           WHERE r.workshop_id = $1 AND r.id = ANY (ARRAY(SELECT unnest($2::uuid[])))
+           WHERE r.id = ANY (ARRAY(SELECT unnest($2::uuid[])))
+               AND r.workshop_id IS NOT DISTINCT FROM $1
            ORDER BY r.created_at, r.id"#,
         scope.workshop.id,
         ids,

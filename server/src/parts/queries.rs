@@ -27,7 +27,23 @@ pub async fn list_parts(
     filter: &PartFilter,
     page: &PageQuery,
 ) -> ApiResult<PartPage> {
-    let mut items = select_parts(connection, scope, audience, None, filter, page).await?;
+    let (after_name, after_id) = page.decode_cursor::<(String, Uuid)>()?.unzip();
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM parts p
+         WHERE workshop_id = $1 AND matches_part_filter(p, $2, $3, $4)
+             AND ($5::text IS NULL OR (name, id) > ($5, $6))
+         ORDER BY name, id LIMIT $7",
+        scope.workshop.id,
+        build_search_pattern(filter.q.as_deref()),
+        filter.low_stock,
+        filter.archived,
+        after_name,
+        after_id,
+        page.get_fetch_limit(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let mut items = select_parts(connection, scope, audience, &ids).await?;
     let next_cursor = page.truncate_rows(&mut items, |part| (part.name.clone(), part.id));
     let total_count = if filter.low_stock {
         Some(summarize_parts(connection, scope, filter).await?)
@@ -65,41 +81,26 @@ pub async fn load_part(
     audience: PartAudience,
     id: Uuid,
 ) -> ApiResult<Part> {
-    let (filter, page) = (PartFilter::default(), PageQuery::default());
-    let mut parts = select_parts(connection, scope, audience, Some(id), &filter, &page).await?;
+    let mut parts = select_parts(connection, scope, audience, &[id]).await?;
     parts.pop().or_not_found("part")
 }
 
-/// Selects the part `id`, or else a page of `filter`.
 async fn select_parts(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     audience: PartAudience,
-    id: Option<Uuid>,
-    filter: &PartFilter,
-    page: &PageQuery,
+    ids: &[Uuid],
 ) -> ApiResult<Vec<Part>> {
-    let (after_name, after_id) = page.decode_cursor::<(String, Uuid)>()?.unzip();
     Ok(sqlx::query!(
         r#"SELECT p.id, p.sku, p.name, p.name_ar, p.unit, p.on_hand, p.min_level, p.cost, p.price,
                p.archived_at, coalesce(o.qty, 0) AS "on_order!",
                p.on_hand <= p.min_level AS "is_low_stock!"
-           FROM (SELECT * FROM parts p
-                 WHERE workshop_id = $1
-                     AND CASE WHEN $2::uuid IS NULL THEN matches_part_filter(p, $3, $4, $5)
-                         ELSE id = $2 END
-                     AND ($6::text IS NULL OR (name, id) > ($6, $7))
-                 ORDER BY name, id LIMIT $8) p
+           FROM parts p
            LEFT JOIN parts_on_order o ON o.workshop_id = $1 AND o.part_id = p.id
+           WHERE p.workshop_id = $1 AND p.id = ANY ($2)
            ORDER BY p.name, p.id"#,
         scope.workshop.id,
-        id,
-        build_search_pattern(filter.q.as_deref()),
-        filter.low_stock,
-        filter.archived,
-        after_name,
-        after_id,
-        page.get_fetch_limit(),
+        ids,
     )
     .map(|row| Part {
         id: row.id,

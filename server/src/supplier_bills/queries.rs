@@ -15,7 +15,26 @@ pub async fn list_supplier_bills(
     filter: &SupplierBillFilter,
     page: &PageQuery,
 ) -> ApiResult<SupplierBillPage> {
-    let mut items = select_bills(connection, scope, None, filter, page).await?;
+    let (cursor_date, cursor_id) = page.decode_cursor::<(Date, Uuid)>()?.unzip();
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM supplier_bills b
+         WHERE workshop_id = $1 AND matches_supplier_bill_filter(b, $2, $3, $4)
+             AND ($5::date IS NULL OR CASE WHEN NOT $2
+                 THEN (due_date, id) > ($5, $6) ELSE (due_date, id) < ($5, $6) END)
+         ORDER BY CASE WHEN NOT $2 THEN due_date END, CASE WHEN NOT $2 THEN id END,
+             due_date DESC, id DESC
+         LIMIT $7",
+        scope.workshop.id,
+        filter.get_is_paid(),
+        filter.get_due_before(scope.get_today()),
+        filter.supplier_id,
+        cursor_date,
+        cursor_id,
+        page.get_fetch_limit(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let mut items = select_bills(connection, scope, &ids).await?;
     let next_cursor = page.truncate_rows(&mut items, |bill| (bill.due_date, bill.id));
     let summary = match filter.get_is_paid() {
         Some(false) => Some(summarize_supplier_bills(connection, scope, filter).await?),
@@ -59,19 +78,15 @@ pub async fn load_supplier_bill(
     scope: &WorkshopScope,
     id: Uuid,
 ) -> ApiResult<SupplierBill> {
-    let (filter, page) = (SupplierBillFilter::default(), PageQuery::default());
-    let mut bills = select_bills(connection, scope, Some(id), &filter, &page).await?;
+    let mut bills = select_bills(connection, scope, &[id]).await?;
     bills.pop().or_not_found("supplier bill")
 }
 
 async fn select_bills(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    id: Option<Uuid>,
-    filter: &SupplierBillFilter,
-    page: &PageQuery,
+    ids: &[Uuid],
 ) -> ApiResult<Vec<SupplierBill>> {
-    let (cursor_date, cursor_id) = page.decode_cursor::<(Date, Uuid)>()?.unzip();
     let today = scope.get_today();
     Ok(sqlx::query!(
         r#"SELECT b.id, b.supplier_id, b.supplier_order_id, b.reference, b.amount, b.due_date,
@@ -79,21 +94,10 @@ async fn select_bills(
            FROM supplier_bills b
            JOIN suppliers s ON s.id = b.supplier_id
            LEFT JOIN supplier_orders o ON o.id = b.supplier_order_id
-           WHERE b.workshop_id = $1 AND ($2::uuid IS NULL OR b.id = $2)
-               AND matches_supplier_bill_filter(b, $3, $4, $5)
-               AND ($6::date IS NULL OR CASE WHEN NOT $3
-                   THEN (b.due_date, b.id) > ($6, $7) ELSE (b.due_date, b.id) < ($6, $7) END)
-           ORDER BY CASE WHEN NOT $3 THEN b.due_date END, CASE WHEN NOT $3 THEN b.id END,
-               b.due_date DESC, b.id DESC
-           LIMIT $8"#,
+           WHERE b.workshop_id = $1 AND b.id = ANY ($2)
+           ORDER BY array_position($2, b.id)"#,
         scope.workshop.id,
-        id,
-        filter.get_is_paid(),
-        filter.get_due_before(today),
-        filter.supplier_id,
-        cursor_date,
-        cursor_id,
-        page.get_fetch_limit(),
+        ids,
     )
     .map(|row| SupplierBill {
         id: row.id,

@@ -16,7 +16,20 @@ pub async fn list_supplier_orders(
     filter: &SupplierOrderFilter,
     page: &PageQuery,
 ) -> ApiResult<SupplierOrderPage> {
-    let mut items = select_orders(connection, scope, None, filter, page).await?;
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM supplier_orders o
+         WHERE workshop_id = $1 AND matches_supplier_order_filter(o, $2, $3)
+             AND ($4::int IS NULL OR number < $4)
+         ORDER BY number DESC LIMIT $5",
+        scope.workshop.id,
+        filter.status,
+        filter.supplier_id,
+        page.decode_cursor::<i32>()?,
+        page.get_fetch_limit(),
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let mut items = select_orders(connection, scope, &ids).await?;
     let next_cursor = page.truncate_rows(&mut items, |order| order.number);
     let total_count = match filter.status {
         Some(SupplierOrderStatus::Draft | SupplierOrderStatus::Ordered) => {
@@ -53,8 +66,7 @@ pub async fn load_supplier_order(
     scope: &WorkshopScope,
     id: Uuid,
 ) -> ApiResult<SupplierOrderDetail> {
-    let (filter, page) = (SupplierOrderFilter::default(), PageQuery::default());
-    let mut orders = select_orders(connection, scope, Some(id), &filter, &page).await?;
+    let mut orders = select_orders(connection, scope, &[id]).await?;
     let order = orders.pop().or_not_found("supplier order")?;
     let lines = sqlx::query!(
         r#"SELECT l.id, l.part_id, l.qty, l.received_qty, l.cost, p.sku, p.name, p.name_ar, p.unit,
@@ -89,32 +101,23 @@ pub async fn load_supplier_order(
 async fn select_orders(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    id: Option<Uuid>,
-    filter: &SupplierOrderFilter,
-    page: &PageQuery,
+    ids: &[Uuid],
 ) -> ApiResult<Vec<SupplierOrder>> {
     Ok(sqlx::query!(
         r#"SELECT o.id, o.number, o.supplier_id, o.status, o.created_at, o.ordered_at, o.closed_at,
                s.name AS "supplier_name!", s.phone, lines.count AS "line_count!",
                lines.total AS "total!", lines.is_partly_received AS "is_partly_received!"
-           FROM (SELECT * FROM supplier_orders o
-                 WHERE workshop_id = $1 AND ($2::uuid IS NULL OR id = $2)
-                     AND matches_supplier_order_filter(o, $3, $4)
-                     AND ($5::int IS NULL OR number < $5)
-                 ORDER BY number DESC LIMIT $6) o
+           FROM supplier_orders o
            JOIN suppliers s ON s.id = o.supplier_id
            CROSS JOIN LATERAL (
-               SELECT count(*), sum(calculate_supplier_line_total(l, o.status, $7)) AS total,
+               SELECT count(*), sum(calculate_supplier_line_total(l, o.status, $3)) AS total,
                    bool_or(l.received_qty > 0) AND bool_or(l.received_qty < l.qty) AS is_partly_received
                FROM supplier_order_lines l
                WHERE l.workshop_id = $1 AND l.supplier_order_id = o.id) lines
+           WHERE o.workshop_id = $1 AND o.id = ANY ($2)
            ORDER BY o.number DESC"#,
         scope.workshop.id,
-        id,
-        filter.status,
-        filter.supplier_id,
-        page.decode_cursor::<i32>()?,
-        page.get_fetch_limit(),
+        ids,
         scope.workshop.currency.minor_units.cast_signed(),
     )
     .map(|row| SupplierOrder {

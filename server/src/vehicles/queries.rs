@@ -60,8 +60,7 @@ async fn select_vehicles(
                        ORDER BY o.number) FILTER (WHERE o.closed_at IS NULL) -> 0 AS open_order
                FROM work_orders o WHERE o.workshop_id = v.workshop_id AND o.vehicle_id = v.id
            ) visits
-           WHERE v.workshop_id = $1 AND ($2::uuid IS NULL OR v.id = $2)
-               AND ($3::uuid[] IS NULL OR v.customer_id = ANY($3))
+           WHERE v.workshop_id = $1 AND (v.id = $2 OR v.customer_id = ANY($3))
            ORDER BY greatest(visits.last_visit_at, v.created_at) DESC, v.id DESC"#,
         scope.workshop.id,
         id,

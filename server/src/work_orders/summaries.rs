@@ -51,7 +51,8 @@ pub async fn load_summaries(
     scope: &WorkshopScope,
     ids: &[Uuid],
 ) -> sqlx::Result<Vec<WorkOrderSummary>> {
-    // The subquery hides the length of `ids` from the planner, so that one plan serves all.
+    // The WHERE clause hides the length of `ids` and the workshop's indexes from the planner, so
+    // that one cached plan, a lookup by id, serves every call.
     sqlx::query!(
         r#"SELECT o.id, o.number, o.stage, o.customer_id, o.odometer, o.complaint, o.priority,
                o.promised_at, o.created_at, o.closed_at, o.is_possible_duplicate,
@@ -83,7 +84,8 @@ pub async fn load_summaries(
                WHERE o.stage = 'ready' AND NOT o.has_invoice AND workshop_id = $1
                    AND work_order_id = o.id
            ) l
-           WHERE o.workshop_id = $1 AND o.id = ANY (ARRAY(SELECT unnest($2::uuid[])))
+           WHERE o.id = ANY (ARRAY(SELECT unnest($2::uuid[])))
+               AND o.workshop_id IS NOT DISTINCT FROM $1
            ORDER BY o.number DESC"#,
         scope.workshop.id,
         ids,
