@@ -67,7 +67,7 @@ CREATE TABLE used_nonces (
 CREATE TABLE apple_refresh_tokens (
     subject text NOT NULL,
     client_id text NOT NULL,
-    refresh_token text NOT NULL,
+    encrypted_token bytea NOT NULL,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (subject, client_id)
 );

@@ -37,6 +37,17 @@ CREATE FUNCTION matches_part_request_filter(
 ) RETURNS boolean LANGUAGE sql IMMUTABLE
 RETURN (status IS NULL OR r.status = status) AND (NOT is_short OR is_part_request_short(r, p));
 
+-- Per order and part, the quantity that is requested or issued less the quantity that is approved.
+CREATE VIEW unbilled_part_quantities AS
+SELECT workshop_id, work_order_id, part_id, sum(qty) AS qty
+FROM (
+    SELECT workshop_id, work_order_id, part_id, qty - returned_qty AS qty FROM part_requests
+    WHERE status IN ('requested', 'issued')
+    UNION ALL
+    SELECT workshop_id, work_order_id, part_id, -qty FROM billable_lines WHERE part_id IS NOT NULL
+) quantities
+GROUP BY workshop_id, work_order_id, part_id;
+
 CREATE TABLE stock_movements (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     workshop_id uuid NOT NULL,

@@ -1,5 +1,6 @@
 CREATE TYPE notification_kind AS ENUM (
-    'job_assigned', 'estimate_sent', 'estimate_answered',
+    'job_assigned', 'inspection_finished',
+    'estimate_sent', 'estimate_approved', 'estimate_partly_approved', 'estimate_declined',
     'part_requested', 'part_issued', 'part_rejected', 'part_short',
     'vehicle_ready', 'join_requested'
 );

@@ -8,6 +8,7 @@ use crate::auth::access_tokens::AccessTokenKeys;
 use crate::auth::providers::client::ProviderConnections;
 use crate::config::Settings;
 use crate::infra::clock::Clock;
+use crate::infra::encryption::Cipher;
 use crate::infra::mail::Mailer;
 use crate::media::signing::MediaSigner;
 
@@ -27,6 +28,7 @@ pub struct SharedState {
     pub settings: Settings,
     pub services: Services,
     pub access_token_keys: AccessTokenKeys,
+    pub cipher: Cipher,
     pub media_signer: MediaSigner,
     pub provider_connections: ProviderConnections,
 }
@@ -35,6 +37,7 @@ impl AppState {
     pub fn new(pool: PgPool, settings: Settings, services: Services) -> anyhow::Result<Self> {
         Ok(Self(Arc::new(SharedState {
             access_token_keys: AccessTokenKeys::new(&settings.jwt_secret)?,
+            cipher: Cipher::new(&settings.jwt_secret)?,
             media_signer: MediaSigner::new(&settings.jwt_secret),
             provider_connections: ProviderConnections::default(),
             pool,

@@ -48,7 +48,7 @@ pub async fn delete_user(
              revoked_access AS (DELETE FROM work_order_access WHERE user_id = $1),
              stored_responses AS (DELETE FROM idempotency_keys WHERE user_id = $1),
              codes AS (DELETE FROM email_codes WHERE email = $2)
-         UPDATE users SET email = id || '@deleted.invalid', email_verified_at = NULL,
+         UPDATE users SET email = gen_random_uuid() || '@deleted.invalid', email_verified_at = NULL,
              display_name = $3, deleted_at = $4
          WHERE id = $1",
         user.id,

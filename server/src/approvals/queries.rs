@@ -10,6 +10,7 @@ use super::service::ApprovalLink;
 use crate::estimates::models::{Estimate, EstimateLine};
 use crate::estimates::queries::load_estimate;
 use crate::http::ApiResult;
+use crate::inspections::list_inspection_items;
 use crate::money::{Money, PricedLine, calculate_totals};
 use crate::portal::workshops::load_portal_workshop;
 use crate::vehicles::summary::VehicleSummary;
@@ -109,32 +110,15 @@ async fn list_findings(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     work_order_id: Uuid,
-) -> sqlx::Result<HashMap<Uuid, ApprovalFinding>> {
-    let rows = sqlx::query!(
-        r#"SELECT i.id, i.rating, i.note, ARRAY(
-               SELECT p.id FROM photos p
-               WHERE p.workshop_id = $1 AND p.work_order_id = $2 AND p.inspection_item_id = i.id
-               ORDER BY p.taken_at, p.id) AS "photo_ids!"
-           FROM inspection_items i WHERE i.workshop_id = $1 AND i.work_order_id = $2"#,
-        scope.workshop.id,
-        work_order_id,
-    )
-    .fetch_all(connection)
-    .await?;
-    let findings = rows.into_iter().map(|row| {
-        let photos = row
-            .photo_ids
-            .into_iter()
-            .map(|id| scope.sign_media_urls(id))
-            .collect();
-        (
-            row.id,
-            ApprovalFinding {
-                rating: row.rating,
-                note: row.note,
-                photos,
-            },
-        )
+) -> ApiResult<HashMap<Uuid, ApprovalFinding>> {
+    let items = list_inspection_items(connection, scope, work_order_id).await?;
+    let findings = items.into_iter().map(|item| {
+        let finding = ApprovalFinding {
+            rating: item.rating,
+            note: item.note,
+            photos: item.photos,
+        };
+        (item.id, finding)
     });
     Ok(findings.collect())
 }

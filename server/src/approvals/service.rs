@@ -11,7 +11,7 @@ use crate::estimates::lifecycle::{
     get_expiry_error_code, load_open_estimate, require_no_final_invoice, resolve_status,
 };
 use crate::estimates::models::EstimateResponse;
-use crate::estimates::responses::apply_response;
+use crate::estimates::responses::{apply_response, is_stored_response};
 use crate::http::{ApiError, ApiResult, OrNotFound};
 use crate::infra::changes::{Change, ChangeSubject};
 use crate::state::AppState;
@@ -137,6 +137,7 @@ pub async fn record_view(connection: &mut PgConnection, link: &ApprovalLink) -> 
     Ok(is_first_view)
 }
 
+/// Repeating the stored answer changes nothing, so a client can retry after a lost response.
 pub async fn respond_by_token(
     connection: &mut PgConnection,
     state: &AppState,
@@ -145,6 +146,9 @@ pub async fn respond_by_token(
     channel: ResponseChannel,
 ) -> ApiResult<ApprovalLink> {
     let (link, mut order) = lock_link(connection, state, token).await?;
+    if is_stored_response(connection, &link.scope, link.estimate_id, response).await? {
+        return Ok(link);
+    }
     load_open_estimate(connection, &link.scope, &order, link.estimate_id).await?;
     order.require_open()?;
     require_no_final_invoice(&order)?;

@@ -16,6 +16,10 @@ const IPV6_NETWORK_MASK: u128 = u128::MAX << 64;
 pub struct ClientAddress(IpAddr);
 
 impl ClientAddress {
+    pub fn is_loopback(self) -> bool {
+        self.0.is_loopback()
+    }
+
     /// Each trusted proxy appends its peer to `X-Forwarded-For`; the client writes what is before.
     fn resolve(peer: IpAddr, headers: &HeaderMap, trusted_proxy_count: usize) -> Self {
         let values = headers.get_all("x-forwarded-for").iter();
@@ -24,7 +28,7 @@ impl ClientAddress {
             .checked_sub(1)
             .and_then(|index| parse_address(entries.nth_back(index)?));
         match forwarded_address.unwrap_or(peer).to_canonical() {
-            IpAddr::V6(address) => {
+            IpAddr::V6(address) if !address.is_loopback() => {
                 Self(Ipv6Addr::from_bits(address.to_bits() & IPV6_NETWORK_MASK).into())
             }
             address => Self(address),
@@ -79,6 +83,11 @@ mod tests {
     #[test]
     fn invalid_entry_falls_back_to_the_peer() {
         assert_eq!(resolve_address("unknown", 1), "192.0.2.1");
+    }
+
+    #[test]
+    fn ipv6_loopback_stays_loopback() {
+        assert_eq!(resolve_address("::1", 1), "::1");
     }
 
     #[test]

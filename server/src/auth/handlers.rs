@@ -1,6 +1,7 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::StatusCode;
+use jiff::SignedDuration;
 
 use super::attempt_limits::PASSWORD_LIMIT;
 use super::client_address::ClientAddress;
@@ -11,16 +12,31 @@ use crate::accounts::enums::{AuthProvider, Locale};
 use crate::accounts::errors::AccountErrorCode;
 use crate::accounts::queries::{NewUser, find_user_by_email, insert_user};
 use crate::http::{ApiError, ApiResult, EmptyBody, ValidJson, WriteTransaction};
+use crate::infra::rate_limits::RateLimit;
 use crate::state::AppState;
 use crate::text::normalize_email;
+
+/// Bounds the password hashes that one address can queue ahead of everyone's sign-ins.
+const REGISTRATION_LIMIT: RateLimit = RateLimit {
+    name: "registration",
+    max_hit_count: 100,
+    window: SignedDuration::from_hours(1),
+};
 
 #[utoipa::path(post, path = "/auth/register", tag = "auth", security(()),
     request_body = Registration,
     responses((status = 200, description = "The new user's session", body = TokenPair)))]
 pub async fn register_user(
     State(state): State<AppState>,
+    address: ClientAddress,
     ValidJson(body): ValidJson<Registration>,
 ) -> ApiResult<Json<TokenPair>> {
+    // A client on the server's own host is its operator, who may create accounts in bulk.
+    if !address.is_loopback() {
+        REGISTRATION_LIMIT
+            .record_hit(&state.pool, address, state.get_current_time())
+            .await?;
+    }
     let user = NewUser {
         email: normalize_email(&body.email),
         display_name: body.display_name.trim().to_owned(),

@@ -1,14 +1,12 @@
-//! The app's typeface, as WOFF2.
+//! A subset of the app's typeface, as WOFF2.
 
 use std::sync::LazyLock;
 
 use base64::Engine;
 use base64::prelude::BASE64_STANDARD;
 
-pub const REGULAR_FONT: &[u8] =
-    include_bytes!("../../assets/fonts/IBMPlexSansArabic-Regular.woff2");
-pub const SEMIBOLD_FONT: &[u8] =
-    include_bytes!("../../assets/fonts/IBMPlexSansArabic-SemiBold.woff2");
+pub const REGULAR_FONT: &[u8] = include_bytes!("../../assets/fonts/Document-Regular.woff2");
+pub const SEMIBOLD_FONT: &[u8] = include_bytes!("../../assets/fonts/Document-SemiBold.woff2");
 
 /// The `@font-face` rules of the family `Document`, with the fonts inline.
 pub(super) static EMBEDDED_FONT_RULES: LazyLock<String> = LazyLock::new(|| {

@@ -14,8 +14,9 @@ use crate::infra::rate_limits::RateLimit;
 use crate::work_orders::locking::LockedWorkOrder;
 use crate::workshops::scope::WorkshopScope;
 
-const WORKSHOP_MAIL_LIMIT: RateLimit = RateLimit {
-    name: "workshop_mail",
+/// Applies to the workshop, and to the sender, who can create any number of workshops.
+const MAIL_LIMIT: RateLimit = RateLimit {
+    name: "estimate_mail",
     max_hit_count: 200,
     window: SignedDuration::from_hours(24),
 };
@@ -55,9 +56,11 @@ pub async fn enqueue_estimate_email(
         ));
     };
 
-    WORKSHOP_MAIL_LIMIT
-        .record_hit(&mut *connection, scope.workshop.id, scope.now)
-        .await?;
+    for subject in [scope.workshop.id].into_iter().chain(scope.actor_user_id) {
+        MAIL_LIMIT
+            .record_hit(&mut *connection, subject, scope.now)
+            .await?;
+    }
     let email = build_content(scope, &recipient, estimate).render_email(address)?;
     Ok(enqueue_job(connection, BackgroundJob::SendEmail(email), scope.now).await?)
 }

@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::enums::{EstimateExpiryReason, EstimateStatus};
 use super::errors::EstimateErrorCode;
 use crate::http::{ApiError, ApiResult, OrNotFound};
+use crate::notifications::notify_customer_if_ready;
 use crate::work_orders::enums::WorkOrderEventKind;
 use crate::work_orders::events::{EventDetails, record_event};
 use crate::work_orders::locking::{LockedWorkOrder, lock_work_order};
@@ -120,7 +121,8 @@ pub async fn withdraw_estimate(
     }
     expire_sent_estimate(connection, scope, order.id, EstimateExpiryReason::Withdrawn).await?;
     let kind = WorkOrderEventKind::EstimateWithdrawn;
-    record_event(connection, scope, order.id, kind, EventDetails::default()).await
+    record_event(connection, scope, order.id, kind, EventDetails::default()).await?;
+    notify_customer_if_ready(connection, scope, order).await
 }
 
 pub async fn expire_sent_estimate(

@@ -15,6 +15,7 @@ use crate::accounts::enums::Locale;
 use crate::http::{ACCOUNTANT, ApiResult, OrNotFound, RECEPTION, Staff, ValidPath};
 use crate::infra::database::begin_keyed_read;
 use crate::inspections::enums::InspectionRating;
+use crate::money::{Money, Quantity};
 use crate::vehicles::summary::VehicleSummary;
 use crate::work_orders::enums::Stage;
 use crate::workshops::scope::WorkshopScope;
@@ -33,6 +34,8 @@ pub struct EstimateOverview {
     pub approval_url: Option<String>,
     /// The inspection items that are not rated ok, urgent ones first.
     pub findings: Vec<InspectionFinding>,
+    /// Parts that were requested or issued and are on no approved line. Only reception receives them.
+    pub unbilled_parts: Vec<UnbilledPart>,
     /// Every version, newest first.
     pub items: Vec<Estimate>,
 }
@@ -51,6 +54,15 @@ pub struct InspectionFinding {
     pub name_ar: Option<String>,
     pub rating: InspectionRating,
     pub note: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct UnbilledPart {
+    pub part_id: Uuid,
+    pub name: String,
+    pub name_ar: Option<String>,
+    pub qty: Quantity,
+    pub price: Money,
 }
 
 #[utoipa::path(get, path = "/work-orders/{id}/estimates", tag = "estimates",
@@ -79,7 +91,14 @@ pub async fn list_estimates(
     .fetch_optional(&mut *connection)
     .await?
     .or_not_found("work order")?;
-    let token = order.token.filter(|_| staff.member.has_any_role(RECEPTION));
+    let (token, unbilled_parts) = if staff.member.has_any_role(RECEPTION) {
+        (
+            order.token,
+            list_unbilled_parts(&mut connection, &staff, id).await?,
+        )
+    } else {
+        (None, Vec::new())
+    };
 
     Ok(Json(EstimateOverview {
         work_order_number: order.number,
@@ -95,6 +114,7 @@ pub async fn list_estimates(
         vehicle: order.vehicle.0,
         approval_url: token.map(|token| build_approval_url(&staff.user.state.settings, &token)),
         findings: list_findings(&mut connection, &staff, id).await?,
+        unbilled_parts,
         items: list_order_estimates(&mut connection, &staff, id).await?,
     }))
 }
@@ -112,6 +132,31 @@ async fn list_findings(
         scope.workshop.id,
         work_order_id,
     )
+    .fetch_all(connection)
+    .await
+}
+
+/// Leaves out archived parts, which a line cannot name.
+async fn list_unbilled_parts(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    work_order_id: Uuid,
+) -> sqlx::Result<Vec<UnbilledPart>> {
+    sqlx::query!(
+        r#"SELECT p.id, p.name, p.name_ar, p.price, u.qty AS "qty!"
+           FROM unbilled_part_quantities u JOIN parts p ON p.id = u.part_id
+           WHERE u.workshop_id = $1 AND u.work_order_id = $2 AND u.qty > 0 AND p.archived_at IS NULL
+           ORDER BY p.name, p.id"#,
+        scope.workshop.id,
+        work_order_id,
+    )
+    .map(|row| UnbilledPart {
+        part_id: row.id,
+        name: row.name,
+        name_ar: row.name_ar,
+        qty: row.qty.into(),
+        price: scope.to_money(row.price),
+    })
     .fetch_all(connection)
     .await
 }

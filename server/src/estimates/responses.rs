@@ -1,5 +1,7 @@
 //! Applies a customer's answer, however it arrived.
 
+use std::collections::HashSet;
+
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -7,6 +9,7 @@ use super::enums::{LineDecision, ResponseChannel};
 use super::models::EstimateResponse;
 use super::signatures::decode_signature;
 use crate::http::{ApiError, ApiResult};
+use crate::notifications::{notify_customer_if_ready, notify_estimate_response};
 use crate::part_requests::create_requests_for_lines;
 use crate::tasks::create_tasks_for_lines;
 use crate::work_orders::enums::{Stage, WorkOrderEventKind};
@@ -31,7 +34,7 @@ pub async fn apply_response(
         .map(decode_signature)
         .transpose()?;
     let signer_name = response.signer_name.trim();
-    let approved_ids =
+    let (approved_ids, line_count) =
         decide_lines(connection, scope, estimate_id, &response.approved_line_ids).await?;
     sqlx::query!(
         "UPDATE estimates SET status = 'responded', responded_at = $3, response_channel = $4,
@@ -67,21 +70,47 @@ pub async fn apply_response(
         details,
     )
     .await?;
+    // An answer at the counter is no news to the staff who took it.
+    if channel != ResponseChannel::Counter {
+        notify_estimate_response(connection, scope, order.id, approved_ids.len(), line_count)
+            .await?;
+    }
     if approved_ids.is_empty() {
-        return Ok(());
+        return Ok(notify_customer_if_ready(connection, scope, order).await?);
     }
     advance_stage(connection, scope, order, Stage::InProgress).await?;
     create_tasks_for_lines(connection, scope, order, &approved_ids).await?;
     create_requests_for_lines(connection, scope, order, &approved_ids).await
 }
 
-/// Returns the ids of the approved lines, without repeats.
+/// Tells whether the estimate's answer has the signer and the approved lines of `response`.
+pub async fn is_stored_response(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    estimate_id: Uuid,
+    response: &EstimateResponse,
+) -> sqlx::Result<bool> {
+    let approved_ids = sqlx::query_scalar!(
+        r#"SELECT ARRAY(SELECT id FROM estimate_lines
+               WHERE workshop_id = $1 AND estimate_id = $2 AND decision = 'approved') AS "ids!"
+           FROM estimates WHERE id = $2 AND status = 'responded' AND signer_name = $3"#,
+        scope.workshop.id,
+        estimate_id,
+        response.signer_name.trim(),
+    )
+    .fetch_optional(connection)
+    .await?;
+    let requested_ids: HashSet<&Uuid> = response.approved_line_ids.iter().collect();
+    Ok(approved_ids.is_some_and(|ids| requested_ids == ids.iter().collect()))
+}
+
+/// Returns the ids of the approved lines, without repeats, and the number of all lines.
 async fn decide_lines(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     estimate_id: Uuid,
     requested_ids: &[Uuid],
-) -> ApiResult<Vec<Uuid>> {
+) -> ApiResult<(Vec<Uuid>, usize)> {
     let lines = sqlx::query!(
         "UPDATE estimate_lines
          SET decision = (CASE WHEN id = ANY($3) THEN 'approved' ELSE 'declined' END)::line_decision
@@ -97,7 +126,7 @@ async fn decide_lines(
         .filter(|line| line.decision == LineDecision::Approved);
     let approved_ids: Vec<Uuid> = approved_lines.map(|line| line.id).collect();
     if requested_ids.iter().all(|id| approved_ids.contains(id)) {
-        return Ok(approved_ids);
+        return Ok((approved_ids, lines.len()));
     }
     Err(ApiError::not_found("estimate line"))
 }

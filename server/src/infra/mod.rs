@@ -8,6 +8,7 @@ pub mod cleanup;
 pub mod clock;
 pub mod database;
 pub mod email_template;
+pub mod encryption;
 pub mod mail;
 pub mod media_store;
 pub mod rate_limits;

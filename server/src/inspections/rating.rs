@@ -170,6 +170,7 @@ pub async fn finish_inspection(
     .await?;
     if result.rows_affected() > 0 {
         let details = EventDetails {
+            membership_id: order.technician_id,
             occurred_at,
             ..Default::default()
         };

@@ -5,7 +5,7 @@ use std::collections::HashSet;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use crate::http::staff::{ACCOUNTANT, ANY_ROLE, Member, OWNER, RECEPTION, STOREKEEPER};
+use crate::http::staff::{ACCOUNTANT, ANY_ROLE, Member, RECEPTION, STOREKEEPER};
 use crate::infra::changes::{Change, ChangeSubject};
 
 /// User ids.
@@ -50,7 +50,8 @@ pub async fn load_audience(
                 sqlx::query_scalar!("SELECT user_id FROM memberships WHERE id = $1", id)
                     .fetch_all(&mut *connection)
                     .await?;
-            OWNER
+            // A removal also changes the orders' technicians and the payroll.
+            RECEPTION | ACCOUNTANT
         }
         ChangeSubject::Customer(id) => {
             audience.customers = list_linked_users(connection, id).await?;

@@ -8,7 +8,7 @@ use super::models::{JoinKind, JoinResult};
 use crate::customers::linking::{LINK_CODE_LENGTH, redeem_link_code};
 use crate::http::{ApiError, ApiResult, OrNotFound, SignedIn};
 use crate::infra::changes::{Change, ChangeSubject};
-use crate::notifications::notify_join_request;
+use crate::notifications::{mark_join_request_read, notify_join_request};
 use crate::workshops::errors::WorkshopErrorCode;
 use crate::workshops::scope::load_workshop_context;
 
@@ -127,7 +127,7 @@ pub async fn withdraw_request(
         id,
         user.user_id,
     )
-    .fetch_optional(connection)
+    .fetch_optional(&mut *connection)
     .await?
     .or_not_found("membership")?;
     if membership.status == MembershipStatus::Active {
@@ -136,6 +136,7 @@ pub async fn withdraw_request(
             format!("membership {id} is already active"),
         ));
     }
+    mark_join_request_read(connection, membership.workshop_id, id, user.now).await?;
     Ok(Change {
         workshop_id: membership.workshop_id,
         subject: ChangeSubject::Membership(id),

@@ -10,6 +10,7 @@ use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
 use crate::http::{ApiError, ApiResult};
 use crate::money::Money;
+use crate::notifications::mark_join_request_read;
 use crate::tasks::unassign_member;
 use crate::workshops::errors::WorkshopErrorCode;
 use crate::workshops::queries::lock_workshop;
@@ -45,6 +46,9 @@ pub async fn change_membership(
         let message = format!("membership {id} is the last owner");
         return Err(ApiError::conflict(WorkshopErrorCode::LastOwner, message)
             .with_param("workshop_name", &scope.workshop.name));
+    }
+    if status != MembershipStatus::Pending {
+        mark_join_request_read(connection, scope.workshop.id, id, scope.now).await?;
     }
     let can_hold_tasks =
         is_active && (roles.contains(&Role::Technician) || roles.contains(&Role::Owner));

@@ -6,8 +6,11 @@ use utoipa::ToSchema;
 #[sqlx(type_name = "notification_kind", rename_all = "snake_case")]
 pub enum NotificationKind {
     JobAssigned,
+    InspectionFinished,
     EstimateSent,
-    EstimateAnswered,
+    EstimateApproved,
+    EstimatePartlyApproved,
+    EstimateDeclined,
     PartRequested,
     PartIssued,
     PartRejected,

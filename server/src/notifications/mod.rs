@@ -10,8 +10,11 @@ mod service;
 
 use utoipa_axum::routes;
 
-pub use self::queries::delete_expired_notifications;
-pub use self::service::{notify_join_request, notify_work_order_event};
+pub use self::queries::{delete_expired_notifications, mark_join_request_read};
+pub use self::service::{
+    notify_customer_if_ready, notify_estimate_response, notify_join_request,
+    notify_work_order_event,
+};
 use crate::router::ApiRouter;
 
 pub fn build_routes() -> ApiRouter {

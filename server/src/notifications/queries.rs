@@ -6,9 +6,11 @@ use uuid::Uuid;
 
 use super::inbox::Inbox;
 use super::models::{Notification, NotificationPage};
+use super::rules::Resolved;
 use crate::http::{ApiResult, OrNotFound, PageQuery};
 use crate::infra::clock::add_duration;
 use crate::vehicles::summary::VehicleSummary;
+use crate::workshops::scope::WorkshopScope;
 
 const MAX_UNREAD_COUNT: i64 = 100;
 const RETENTION: SignedDuration = SignedDuration::from_hours(90 * 24);
@@ -71,6 +73,51 @@ pub async fn mark_all_read(connection: &mut PgConnection, inbox: &Inbox) -> sqlx
         "UPDATE notifications SET read_at = $2 WHERE inbox_id = $1 AND read_at IS NULL",
         inbox.id,
         inbox.user.now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Skips locked rows, which their reader is marking read, so that the two cannot deadlock.
+pub async fn mark_resolved_read(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    work_order_id: Uuid,
+    resolved: Resolved<'_>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE notifications SET read_at = $3 WHERE id = ANY (ARRAY(
+             SELECT id FROM notifications
+             WHERE workshop_id = $1 AND work_order_id = $2 AND read_at IS NULL
+                 AND ($4::notification_kind[] IS NULL OR kind = ANY ($4))
+                 AND ($5::uuid IS NULL OR inbox_id = $5) AND ($6::text IS NULL OR subject = $6)
+             FOR NO KEY UPDATE SKIP LOCKED))",
+        scope.workshop.id,
+        work_order_id,
+        scope.now,
+        resolved.kinds as _,
+        resolved.membership_id,
+        resolved.subject,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Call it once the membership is no longer pending.
+pub async fn mark_join_request_read(
+    connection: &mut PgConnection,
+    workshop_id: Uuid,
+    membership_id: Uuid,
+    now: Timestamp,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE notifications SET read_at = $3
+         WHERE workshop_id = $1 AND membership_id = $2 AND read_at IS NULL",
+        workshop_id,
+        membership_id,
+        now,
     )
     .execute(connection)
     .await?;

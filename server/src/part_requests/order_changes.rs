@@ -10,7 +10,8 @@ use crate::parts::stock::lock_parts;
 use crate::work_orders::locking::LockedWorkOrder;
 use crate::workshops::scope::WorkshopScope;
 
-/// Creates one request for each of the estimate lines `line_ids` that has a `part_id`.
+/// Requests the parts of the newly approved `line_ids`, less what the order had already requested or
+/// been issued without billing it.
 pub async fn create_requests_for_lines(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
@@ -19,11 +20,18 @@ pub async fn create_requests_for_lines(
 ) -> ApiResult<()> {
     let new_ids: Vec<Uuid> = line_ids.iter().map(|_| Uuid::now_v7()).collect();
     let request_ids = sqlx::query_scalar!(
-        "INSERT INTO part_requests (id, workshop_id, work_order_id, part_id, line_id, qty, created_at)
-         SELECT new.id, $1, $2, l.part_id, l.id, l.qty, $3
-         FROM unnest($4::uuid[], $5::uuid[]) AS new (id, line_id)
-         JOIN estimate_lines l ON (l.workshop_id, l.id) = ($1, new.line_id)
-         WHERE l.part_id IS NOT NULL
+        "WITH lines AS (
+             SELECT new.id, l.id AS line_id, l.part_id, l.qty,
+                 sum(l.qty) OVER (PARTITION BY l.part_id ORDER BY l.position) AS running_qty,
+                 -- The view has already deducted the new lines.
+                 u.qty + sum(l.qty) OVER (PARTITION BY l.part_id) AS covered_qty
+             FROM unnest($4::uuid[], $5::uuid[]) AS new (id, line_id)
+             JOIN estimate_lines l ON (l.workshop_id, l.id) = ($1, new.line_id)
+             JOIN unbilled_part_quantities u
+                 ON u.workshop_id = $1 AND u.work_order_id = $2 AND u.part_id = l.part_id)
+         INSERT INTO part_requests (id, workshop_id, work_order_id, part_id, line_id, qty, created_at)
+         SELECT id, $1, $2, part_id, line_id, least(qty, running_qty - covered_qty), $3 FROM lines
+         WHERE running_qty > covered_qty
          RETURNING id",
         scope.workshop.id,
         order.id,

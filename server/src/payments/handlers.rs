@@ -39,7 +39,7 @@ pub async fn record_customer_payment(
 ) -> ApiResult<Json<CustomerPaymentAllocation>> {
     let mut transaction = staff.begin().await?;
     let items = service::pay_customer_invoices(&mut transaction, &staff, id, &body).await?;
-    let change = staff.build_change(ChangeSubject::Bulk);
+    let change = staff.build_change(ChangeSubject::Customer(id));
     transaction
         .commit(change, CustomerPaymentAllocation { items })
         .await

@@ -34,6 +34,7 @@ pub async fn list_pending_estimates(
            JOIN estimates e ON (e.workshop_id, e.work_order_id) = (p.workshop_id, p.work_order_id)
            JOIN work_orders o ON o.id = e.work_order_id
            JOIN vehicles v ON v.id = o.vehicle_id
+           JOIN workshops w ON w.id = e.workshop_id AND w.closed_at IS NULL
            WHERE p.user_id = $1 AND ($2::uuid IS NULL OR p.work_order_id = $2)
                AND e.status = 'sent' AND e.expires_at > $3
            ORDER BY e.expires_at"#,

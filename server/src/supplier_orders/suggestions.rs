@@ -11,7 +11,7 @@ use crate::suppliers::models::Supplier;
 use crate::suppliers::queries::load_supplier;
 use crate::workshops::scope::WorkshopScope;
 
-/// Suggests whole quantities that bring stock to twice `min_level`, and at least to one, once open
+/// Suggests whole quantities, of at least one, that bring stock to twice `min_level` once open
 /// requests are issued and submitted orders arrive. A low-stock part that those orders already lift
 /// above its `min_level` is left out, unless it is `part_id`.
 pub async fn build_reorder_suggestion(
@@ -22,7 +22,7 @@ pub async fn build_reorder_suggestion(
     require_active_parts(connection, scope, part_id.as_slice()).await?;
     let lines = sqlx::query!(
         r#"SELECT p.id, p.sku, p.name, p.name_ar, p.unit, p.cost,
-               greatest(ceil(greatest(2 * p.min_level, 1) - projected.qty), 1) AS "qty!"
+               greatest(ceil(2 * p.min_level - projected.qty), 1) AS "qty!"
            FROM parts p
            LEFT JOIN parts_on_order ordered ON ordered.workshop_id = $1 AND ordered.part_id = p.id
            LEFT JOIN (SELECT part_id, sum(qty) AS qty FROM part_requests

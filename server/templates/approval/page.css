@@ -1,5 +1,5 @@
-@font-face { font-family: Plex; src: url('/fonts/IBMPlexSansArabic-Regular.woff2'); font-display: swap; }
-@font-face { font-family: Plex; src: url('/fonts/IBMPlexSansArabic-SemiBold.woff2'); font-weight: 700; font-display: swap; }
+@font-face { font-family: Document; src: url('/fonts/Document-Regular.woff2'); font-display: swap; }
+@font-face { font-family: Document; src: url('/fonts/Document-SemiBold.woff2'); font-weight: 700; font-display: swap; }
 
 :root {
   color-scheme: light dark;
@@ -23,7 +23,7 @@
 }
 
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--background); color: var(--text); font: 0.9375rem/1.47 Plex, system-ui, sans-serif; overflow-wrap: anywhere; }
+body { background: var(--background); color: var(--text); font: 0.9375rem/1.47 Document, system-ui, sans-serif; overflow-wrap: anywhere; }
 body, form { display: flex; flex-direction: column; }
 body { min-height: 100dvh; }
 form, main, .grow { flex: 1; min-width: 0; }
@@ -74,6 +74,7 @@ footer .row { margin-top: 8px; }
 dl { display: grid; grid-template-columns: 1fr auto; gap: 2px 12px; }
 dt { color: var(--secondary); }
 dd { text-align: end; }
+[aria-busy] dd { opacity: 0; transition: opacity 0.2s 0.15s; }
 .total { color: var(--text); font-size: 1.25rem; font-weight: 700; }
 .amount { display: flex; gap: 6px; }
 [dir='rtl'] .amount { flex-direction: row-reverse; }

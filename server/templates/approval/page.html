@@ -28,8 +28,7 @@
 
   {% match content %}
   {% when PageContent::Open(form, estimate) %}
-  <form method="post" data-token="{{ estimate.token }}" data-tax-rate="{{ estimate.approval.tax_rate }}"
-    data-minor-units="{{ estimate.approval.workshop.minor_units }}">
+  <form method="post" data-token="{{ estimate.token }}">
     {# The Enter key presses a form's first button, which must neither approve nor confirm. #}
     <button name="action" value="review" formnovalidate hidden></button>
     <main>
@@ -40,7 +39,7 @@
       </div>
       {% if form.has_decision_error %}<p class="error" role="alert">{{ text.decision_error }}</p>{% endif %}
       {% for line in estimate.approval.lines -%}
-      <fieldset data-amount="{{ line.line_total }}"{% if line.taxable %} data-taxable{% endif %}>
+      <fieldset>
         {%- call parts::line_details(line, "legend") %}{% endcall -%}
         <div class="choices"><label><input type="radio" name="line_{{ loop.index0 }}" value="declined"
           {%- if let LineDecision::Declined = form.decisions[loop.index0] %} checked{% endif %}>{{ text.decline }}</label>
@@ -60,7 +59,7 @@
     <footer>
       {% call parts::totals(estimate) %}{% endcall %}
       <div class="row">
-        <noscript><button class="link" name="action" value="review" formnovalidate>{{ text.update_total }}</button></noscript>
+        <button id="update-total" class="link" name="action" value="review" formnovalidate>{{ text.update_total }}</button>
         <button class="primary grow" name="action" value="confirm">{{ text.confirm }}</button>
       </div>
     </footer>

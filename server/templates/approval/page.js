@@ -1,43 +1,40 @@
-// Adds a running total and reports the view. The server calculates the totals that count.
+// Shows the server's totals as the customer decides, and reports the view.
 const form = document.querySelector('form');
-const minorUnits = Number(form.dataset.minorUnits);
-const TAX_RATE_DECIMALS = 3;
-const TAX_RATE_DIVISOR = 100000n;
+const totals = form.querySelector('dl');
+const updateButton = document.getElementById('update-total');
+let pendingRequest = new AbortController();
 
-/** Returns the decimal string `text` multiplied by 10 to the power of `decimalCount`. */
-function parseScaledInteger(text, decimalCount) {
-  const [whole, fraction = ''] = text.split('.');
-  return BigInt(whole + fraction.padEnd(decimalCount, '0'));
+/** Returns the totals of the page for the form's choices, or null if it no longer has a form. */
+async function fetchTotals(signal) {
+  const body = new URLSearchParams(new FormData(form));
+  const response = await fetch(location.href, { method: 'POST', body, signal });
+  if (response.status >= 500) throw new Error(`POST returned ${response.status}`);
+  const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+  return page.querySelector('form dl');
 }
 
-function formatAmount(minorAmount) {
-  const digits = String(minorAmount).padStart(minorUnits + 1, '0');
-  const pointIndex = digits.length - minorUnits;
-  const whole = BigInt(digits.slice(0, pointIndex)).toLocaleString('en-US');
-  return minorUnits > 0 ? `${whole}.${digits.slice(pointIndex)}` : whole;
+/** Hides the amounts until they match the choices. After a failure, the button retries. */
+async function updateTotals() {
+  pendingRequest.abort();
+  pendingRequest = new AbortController();
+  const { signal } = pendingRequest;
+  totals.setAttribute('aria-busy', 'true');
+  try {
+    const newTotals = await fetchTotals(signal);
+    if (!newTotals) return location.reload();
+    totals.replaceChildren(...newTotals.children);
+    totals.removeAttribute('aria-busy');
+    updateButton.hidden = true;
+  } catch {
+    if (!signal.aborted) updateButton.hidden = false;
+  }
 }
 
-function sumLines(lines) {
-  return lines.reduce((sum, line) => sum + parseScaledInteger(line.dataset.amount, minorUnits), 0n);
-}
-
-function setText(id, text) {
-  document.getElementById(id)?.replaceChildren(text);
-}
-
-function updateTotals() {
-  const inputs = [...form.querySelectorAll('[value=approved]:checked')];
-  const lines = inputs.map(input => input.closest('fieldset'));
-  const subtotal = sumLines(lines);
-  const taxableSubtotal = sumLines(lines.filter(line => 'taxable' in line.dataset));
-  const taxRate = parseScaledInteger(form.dataset.taxRate, TAX_RATE_DECIMALS);
-  const tax = (taxableSubtotal * taxRate + TAX_RATE_DIVISOR / 2n) / TAX_RATE_DIVISOR;
-  setText('approved-count', lines.length);
-  setText('subtotal', formatAmount(subtotal));
-  setText('tax', formatAmount(tax));
-  setText('total', formatAmount(subtotal + tax));
-}
-
+updateButton.hidden = true;
+updateButton.addEventListener('click', event => {
+  event.preventDefault();
+  updateTotals();
+});
 form.querySelector('[value=approve_all]').addEventListener('click', event => {
   event.preventDefault();
   for (const input of form.querySelectorAll('[value=approved]')) {
@@ -45,7 +42,7 @@ form.querySelector('[value=approve_all]').addEventListener('click', event => {
   }
   updateTotals();
 });
-form.addEventListener('change', updateTotals);
+form.addEventListener('change', event => event.target.type === 'radio' && updateTotals());
 // A browser restores the choices when the customer navigates back.
-window.addEventListener('pageshow', updateTotals);
+window.addEventListener('pageshow', () => form.querySelector(':checked') && updateTotals());
 navigator.sendBeacon(`/estimates/${form.dataset.token}/view`);

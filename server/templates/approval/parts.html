@@ -1,11 +1,11 @@
 {% macro vehicle(estimate) %}
-{% let car = estimate.approval.vehicle.clone() %}
+{% let vehicle = estimate.approval.vehicle.clone() %}
 <section class="row">
   <div class="grow">
-    <h2><bdi>{{ car.make }} {{ car.model }}{% if let Some(year) = car.year %} {{ year }}{% endif %}</bdi></h2>
+    <h2><bdi>{{ vehicle.make }} {{ vehicle.model }}{% if let Some(year) = vehicle.year %} {{ year }}{% endif %}</bdi></h2>
     <p>{{ text.order }} <bdi dir="ltr">#{{ estimate.approval.work_order_number }}</bdi></p>
   </div>
-  {% if let Some(plate) = car.plate %}<bdi class="plate">{{ plate }}</bdi>{% endif %}
+  {% if let Some(plate) = vehicle.plate %}<bdi class="plate">{{ plate }}</bdi>{% endif %}
 </section>
 {% endmacro %}
 
@@ -41,11 +41,11 @@
 
 {% macro totals(estimate) %}
 <dl aria-live="polite">
-  <dt>{{ text.approved_items }} <bdi dir="ltr">(<span id="approved-count">{{ estimate.approved_count }}</span>/{{ estimate.approval.lines.len() }})</bdi></dt>
-  <dd id="subtotal">{{ estimate.subtotal.format_grouped() }}</dd>
+  <dt>{{ text.approved_items }} <bdi dir="ltr">({{ estimate.approved_count }}/{{ estimate.approval.lines.len() }})</bdi></dt>
+  <dd>{{ estimate.subtotal.format_grouped() }}</dd>
   {% if !estimate.approval.tax_rate.to_decimal().is_zero() %}
   <dt><bdi>{{ self.get_tax_label(estimate.approval) }}</bdi> <bdi dir="ltr">{{ estimate.approval.tax_rate }}%</bdi></dt>
-  <dd id="tax">{{ estimate.tax.format_grouped() }}</dd>
+  <dd>{{ estimate.tax.format_grouped() }}</dd>
   {% endif %}
   <dt class="total">{{ text.total }}</dt>
   <dd class="total amount"><bdi>{{ self.get_currency_label(estimate.approval) }}</bdi> <span id="total">{{ estimate.total.format_grouped() }}</span></dd>

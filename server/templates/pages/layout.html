@@ -6,10 +6,12 @@
 <link rel="icon" href="data:,">
 <title>{{ locale.select_text("Miftah", "مفتاح") }} · {% block title %}{% endblock %}</title>
 <style>
+@font-face { font-family: Document; src: url('/fonts/Document-Regular.woff2'); font-display: swap; }
+@font-face { font-family: Document; src: url('/fonts/Document-SemiBold.woff2'); font-weight: 600 700; font-display: swap; }
 :root { color-scheme: light dark; --background: #F5F6F8; --surface: #FFF; --border: #E4E7EC; --text: #101828; --secondary: #5B6474; --accent: #C8170E; --error: #B42318; --error-tint: #FEECEB; --brand: linear-gradient(135deg, #B3120B, #DA1C12 70%, #E0301E); }
 @media (prefers-color-scheme: dark) { :root { --background: #0E1116; --surface: #1A1F27; --border: #2B323D; --text: #F2F4F7; --secondary: #A3ACBA; --accent: #FF8A80; --error: #FDA29B; --error-tint: #451A17; } }
 * { box-sizing: border-box; }
-body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.6 'IBM Plex Sans Arabic', system-ui, sans-serif; overflow-wrap: anywhere; }
+body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.6 Document, system-ui, sans-serif; overflow-wrap: anywhere; }
 header { background: var(--brand); color: #FFF; border-radius: 0 0 24px 24px; }
 nav, main { max-width: 640px; margin: 0 auto; padding: 16px; }
 nav { display: flex; align-items: center; justify-content: space-between; font-size: 24px; font-weight: 700; }

@@ -8,7 +8,7 @@
   <ul>
     <li>{{ locale.select_text("Your account: name, email, language, a hash of your password, and your Google or Apple identifier if you use one.", "حسابك: الاسم والبريد الإلكتروني واللغة وكلمة المرور بصيغة لا يمكن استرجاعها، ومعرّفك لدى Google أو Apple إن استخدمته.") }}</li>
     <li>{{ locale.select_text("What a workshop records: customers' names, contact and tax details, vehicles, photos, estimates, signatures, invoices, payments and staff pay.", "ما تسجّله الورشة: أسماء العملاء وبيانات التواصل والبيانات الضريبية، والسيارات والصور وعروض الأسعار والتواقيع والفواتير والمدفوعات ورواتب الموظفين.") }}</li>
-    <li>{{ locale.select_text("For security: the time of each sign-in and, for a few hours, the network address of sign-in and code attempts.", "لأغراض الأمان: وقت كل تسجيل دخول، وعنوان الشبكة لمحاولات الدخول والرموز لبضع ساعات.") }}</li>
+    <li>{{ locale.select_text("For security: the time of each sign-in and, for a few hours, the network address of registration, sign-in and code attempts.", "لأغراض الأمان: وقت كل تسجيل دخول، وعنوان الشبكة لمحاولات التسجيل والدخول والرموز لبضع ساعات.") }}</li>
   </ul>
 </section>
 <section>

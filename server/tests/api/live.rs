@@ -12,7 +12,8 @@ use tokio_tungstenite::{MaybeTlsStream, WebSocketStream, connect_async};
 use crate::support::check_in::{
     check_in_vehicle, create_customer, create_test_order, create_test_vehicle,
 };
-use crate::support::estimates::create_sent_estimate;
+use crate::support::estimates::{create_sent_estimate, link_customer_account};
+use crate::support::invoices::{create_priced_order, issue_invoice};
 use crate::support::store::{create_part, create_part_request};
 use crate::support::{ApiClient, TestApp, TestWorkshop, create_test_workshop, get_id};
 
@@ -232,4 +233,48 @@ async fn socket_with_expired_token_closes_instead_of_receiving_change(pool: PgPo
     create_customer(&workshop.owner, json!({ "name": "Maha" })).await;
 
     assert_eq!(socket.receive_message().await, json!({ "close": 4401 }));
+}
+
+#[sqlx::test]
+async fn reception_receives_removal_of_a_technician(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let reception = workshop.add_member("reception").await.client;
+    let technician_id = workshop.add_member("technician").await.membership_id;
+    let mut socket = LiveSocket::subscribe_member(&workshop, &reception).await;
+
+    let path = format!("/memberships/{technician_id}");
+    let membership = workshop
+        .owner
+        .patch(path, json!({ "status": "removed" }))
+        .await
+        .expect_ok();
+
+    assert_eq!(
+        socket.receive_message().await,
+        build_change("membership", &membership)
+    );
+}
+
+#[sqlx::test]
+async fn customer_receives_payment_spread_over_their_invoices(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let order = create_priced_order(&workshop.owner, &["200"]).await;
+    issue_invoice(&workshop.owner, &order).await;
+    let customer = link_customer_account(&workshop, &order).await;
+    let mut socket = LiveSocket::subscribe(&workshop.app, &customer, None).await;
+
+    let path = format!(
+        "/customers/{}/payments",
+        order["customer_id"].as_str().unwrap()
+    );
+    workshop
+        .owner
+        .post(path, json!({ "amount": "10", "method": "cash" }))
+        .await
+        .expect_ok();
+
+    assert_eq!(
+        socket.receive_message().await["subject"]["id"],
+        order["customer_id"]
+    );
 }

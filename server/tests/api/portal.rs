@@ -231,3 +231,21 @@ async fn receipt_is_served_to_its_customer_only(pool: PgPool) {
         .await
         .expect_error(404, "not_found");
 }
+
+#[sqlx::test]
+async fn home_omits_estimate_of_closed_workshop(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let sent = create_sent_estimate(&workshop.owner).await;
+    let customer = link_customer_account(&workshop, &sent.order).await;
+
+    workshop
+        .owner
+        .post("/workshop/close", json!({}))
+        .await
+        .expect_ok();
+
+    assert_eq!(
+        load_portal(&customer, "home").await["pending_estimates"],
+        json!([])
+    );
+}

@@ -315,3 +315,13 @@ async fn suggestion_names_the_last_supplier_of_the_parts(pool: PgPool) {
         .expect_ok();
     assert_eq!(suggestion["supplier"]["id"], last_order["supplier_id"]);
 }
+
+#[sqlx::test]
+async fn suggestion_for_part_without_minimum_is_its_shortfall(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let part_id = create_part(&owner, json!({ "on_hand": "0", "min_level": "0" })).await;
+    let order_id = get_id(&create_test_order(&owner).await);
+    create_part_request(&owner, &order_id, &part_id, "1").await;
+
+    assert_eq!(list_suggested_quantities(&owner, "").await, ["1"]);
+}

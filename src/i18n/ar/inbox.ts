@@ -17,7 +17,10 @@ export const inbox: Translation<typeof english> = {
     kinds: {
       job_assigned: 'مهمة جديدة لك',
       estimate_sent: 'عرض سعر بانتظار ردّك',
-      estimate_answered: 'ردّ العميل على عرض السعر',
+      estimate_approved: 'وافق العميل على عرض السعر',
+      estimate_partly_approved: 'وافق العميل على بعض البنود',
+      estimate_declined: 'رفض العميل عرض السعر',
+      inspection_finished: 'انتهى الفحص، أعدّ عرض السعر',
       part_requested: 'طلب قطعة: {{name, isolate}}',
       part_issued: 'تم صرف: {{name, isolate}}',
       part_rejected: 'رُفض طلب: {{name, isolate}}',

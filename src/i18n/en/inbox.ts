@@ -10,7 +10,10 @@ export const inbox = {
     kinds: {
       job_assigned: 'New job for you',
       estimate_sent: 'An estimate needs your answer',
-      estimate_answered: 'Estimate answered',
+      estimate_approved: 'Estimate approved',
+      estimate_partly_approved: 'Estimate partly approved',
+      estimate_declined: 'Estimate declined',
+      inspection_finished: 'Inspected, ready for an estimate',
       part_requested: 'Requested: {{name, isolate}}',
       part_issued: 'Issued: {{name, isolate}}',
       part_rejected: 'Request rejected: {{name, isolate}}',

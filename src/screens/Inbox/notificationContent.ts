@@ -7,7 +7,10 @@ import { formatVehicleTitle, joinDetails } from '../../utils';
 export const NOTIFICATION_APPEARANCES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   job_assigned: { icon: 'construct-outline', tone: 'teal' },
   estimate_sent: { icon: 'document-text-outline', tone: 'amber' },
-  estimate_answered: { icon: 'document-text-outline', tone: 'violet' },
+  estimate_approved: { icon: 'document-text-outline', tone: 'green' },
+  estimate_partly_approved: { icon: 'document-text-outline', tone: 'violet' },
+  estimate_declined: { icon: 'document-text-outline', tone: 'red' },
+  inspection_finished: { icon: 'clipboard-outline', tone: 'violet' },
   part_requested: { icon: 'cube-outline', tone: 'blue' },
   part_issued: { icon: 'cube-outline', tone: 'green' },
   part_rejected: { icon: 'close-circle-outline', tone: 'red' },

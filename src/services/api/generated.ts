@@ -3920,8 +3920,11 @@ export type MembershipUpdate = {
 };
 export type NotificationKind =
   | "job_assigned"
+  | "inspection_finished"
   | "estimate_sent"
-  | "estimate_answered"
+  | "estimate_approved"
+  | "estimate_partly_approved"
+  | "estimate_declined"
   | "part_requested"
   | "part_issued"
   | "part_rejected"
@@ -4721,6 +4724,13 @@ export type InspectionFinding = {
   note?: string | null;
   rating: InspectionRating;
 };
+export type UnbilledPart = {
+  name: string;
+  name_ar?: string | null;
+  part_id: string;
+  price: Money;
+  qty: Quantity;
+};
 export type EstimateOverview = {
   /** The link that awaits an answer. Only reception receives it, since it can approve work. */
   approval_url?: string | null;
@@ -4734,6 +4744,8 @@ export type EstimateOverview = {
   items: Estimate[];
   stage: Stage;
   technician_id?: string | null;
+  /** Parts that were requested or issued and are on no approved line. Only reception receives them. */
+  unbilled_parts: UnbilledPart[];
   vehicle: VehicleSummary;
   work_order_number: number;
 };

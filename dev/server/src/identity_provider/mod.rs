@@ -126,6 +126,11 @@ impl FakeIdentityProvider {
         self.records.lock().unwrap().key_request_count
     }
 
+    pub fn list_refresh_tokens(&self) -> Vec<String> {
+        let records = self.records.lock().unwrap();
+        records.subjects_by_refresh_token.keys().cloned().collect()
+    }
+
     pub fn list_revoked_subjects(&self) -> Vec<String> {
         self.records.lock().unwrap().revoked_subjects.clone()
     }

@@ -25,8 +25,8 @@ pub static CONTENT_SECURITY_POLICY: LazyLock<String> = LazyLock::new(|| {
 
 pub async fn get_font(ValidPath(name): ValidPath<String>) -> ApiResult<impl IntoResponse> {
     let font = match name.as_str() {
-        "IBMPlexSansArabic-Regular.woff2" => REGULAR_FONT,
-        "IBMPlexSansArabic-SemiBold.woff2" => SEMIBOLD_FONT,
+        "Document-Regular.woff2" => REGULAR_FONT,
+        "Document-SemiBold.woff2" => SEMIBOLD_FONT,
         _ => return Err(ApiError::not_found("font")),
     };
     let headers = [

@@ -17,14 +17,15 @@ use crate::state::AppState;
 #[derive(Debug, Serialize, Deserialize)]
 pub struct AppleRefreshToken {
     client_id: String,
-    refresh_token: String,
+    encrypted_token: Vec<u8>,
 }
 
 impl AppleRefreshToken {
     pub async fn revoke_token(&self, state: &AppState) -> anyhow::Result<()> {
+        let refresh_token = state.cipher.decrypt_text(&self.encrypted_token)?;
         ProviderClient::new(state, IdentityProvider::Apple)
             .map_err(|_| anyhow!("APPLE_SERVICES_ID is no longer set"))?
-            .revoke_token(&self.client_id, &self.refresh_token)
+            .revoke_token(&self.client_id, &refresh_token)
             .await
     }
 }
@@ -39,12 +40,12 @@ pub(super) async fn redeem_authorization_code(
     let identity = verify_id_token(client, &tokens.id_token).await?;
     if let (IdentityProvider::Apple, Some(token)) = (identity.provider, &tokens.refresh_token) {
         sqlx::query!(
-            "INSERT INTO apple_refresh_tokens (subject, client_id, refresh_token, created_at)
+            "INSERT INTO apple_refresh_tokens (subject, client_id, encrypted_token, created_at)
              VALUES ($1, $2, $3, $4)
-             ON CONFLICT (subject, client_id) DO UPDATE SET refresh_token = $3, created_at = $4",
+             ON CONFLICT (subject, client_id) DO UPDATE SET encrypted_token = $3, created_at = $4",
             identity.subject,
             client_id,
-            token,
+            client.state.cipher.encrypt_text(token)?,
             client.state.get_current_time(),
         )
         .execute(&client.state.pool)
@@ -73,7 +74,7 @@ pub(super) async fn enqueue_revocations(
         AppleRefreshToken,
         "DELETE FROM apple_refresh_tokens
          WHERE subject IN (SELECT subject FROM identities WHERE user_id = $1 AND provider = 'apple')
-         RETURNING client_id, refresh_token",
+         RETURNING client_id, encrypted_token",
         user_id,
     )
     .fetch_all(&mut *connection)

@@ -130,3 +130,16 @@ async fn workshop_with_another_owner_stays_open(pool: PgPool) {
 
     second_owner.client.get("/workshop").await.expect_ok();
 }
+
+#[sqlx::test]
+async fn deletion_is_not_blocked_by_an_account_named_after_the_user_id(pool: PgPool) {
+    let app = TestApp::new(pool);
+    let user = app.create_user("Maha").await;
+    register_email(
+        &app,
+        &format!("{}@deleted.invalid", get_id(&load_me(&user).await)),
+    )
+    .await;
+
+    delete_account(&user, false).await.expect_ok();
+}

@@ -115,6 +115,19 @@ async fn form_confirmation_records_web_response(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn repeated_form_confirmation_shows_the_answer(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let sent = create_sent_estimate(&workshop.owner).await;
+    let form = "action=confirm&line_1=approved&signer_name=Maha";
+    submit_form(&workshop.app, &sent, form).await;
+
+    let response = submit_form(&workshop.app, &sent, form).await;
+
+    assert_eq!(response.status, 200);
+    assert!(response.get_text().contains("The workshop has your answer"));
+}
+
+#[sqlx::test]
 async fn form_review_shows_total_without_answering(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;

@@ -151,3 +151,16 @@ async fn completion_page_hands_the_link_to_the_app(pool: PgPool) {
 
     assert!(page.get_text().contains("package=app.miftah"));
 }
+
+#[sqlx::test]
+async fn apple_token_is_not_stored_as_plaintext(pool: PgPool) {
+    let test = ProviderTest::start(pool.clone()).await;
+    let (_, code) = authorize_in_browser(&test, Apple);
+
+    post_apple_callback(&test, format!("code={code}")).await;
+
+    let query = sqlx::query_scalar("SELECT encrypted_token FROM apple_refresh_tokens");
+    let stored_token: Vec<u8> = query.fetch_one(&pool).await.unwrap();
+    let issued_token = &test.fake.list_refresh_tokens()[0];
+    assert!(!String::from_utf8_lossy(&stored_token).contains(issued_token));
+}

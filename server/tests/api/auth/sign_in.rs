@@ -1,10 +1,24 @@
 use futures_util::future::join_all;
 use jiff::SignedDuration;
+use miftah_dev::api_client::ApiResponse;
 use serde_json::json;
 use sqlx::PgPool;
 
 use crate::support::accounts::{TEST_EMAIL, load_me, register_email, send_sign_in};
 use crate::support::{ApiClient, TEST_PASSWORD, TestApp};
+
+async fn send_registration(client: &ApiClient, email: &str) -> ApiResponse {
+    let body = json!({ "email": email, "password": TEST_PASSWORD, "display_name": "Maha" });
+    client.post("/auth/register", body).await
+}
+
+async fn register_100_accounts(client: &ApiClient) {
+    for index in 0..100 {
+        send_registration(client, &format!("user{index}@example.com"))
+            .await
+            .expect_ok();
+    }
+}
 
 async fn fail_sign_ins(client: &ApiClient, email: &str, attempt_count: usize) {
     for _ in 0..attempt_count {
@@ -32,11 +46,7 @@ async fn email_is_trimmed_and_case_insensitive(pool: PgPool) {
 async fn register_rejects_email_that_has_an_account(pool: PgPool) {
     let app = TestApp::new(pool);
     register_email(&app, TEST_EMAIL).await;
-    let body =
-        json!({ "email": "MAHA@example.com", "password": TEST_PASSWORD, "display_name": "M" });
-
-    app.anonymous
-        .post("/auth/register", body)
+    send_registration(&app.anonymous, "MAHA@example.com")
         .await
         .expect_error(409, "email_taken");
 }
@@ -118,4 +128,29 @@ async fn parallel_failures_cannot_exceed_the_limit(pool: PgPool) {
             .count(),
         10
     );
+}
+
+#[sqlx::test]
+async fn registrations_are_limited_per_client_address(pool: PgPool) {
+    let app = TestApp::with_settings(pool, |settings| settings.trusted_proxy_count = 1);
+    let client = app.anonymous.with_header("x-forwarded-for", "203.0.113.1");
+    let other_client = app.anonymous.with_header("x-forwarded-for", "203.0.113.2");
+
+    register_100_accounts(&client).await;
+
+    send_registration(&client, TEST_EMAIL)
+        .await
+        .expect_error(429, "rate_limited");
+    send_registration(&other_client, TEST_EMAIL)
+        .await
+        .expect_ok();
+}
+
+#[sqlx::test]
+async fn registrations_from_loopback_are_not_limited(pool: PgPool) {
+    let client = TestApp::new(pool).anonymous;
+
+    register_100_accounts(&client).await;
+
+    send_registration(&client, TEST_EMAIL).await.expect_ok();
 }

@@ -4,3 +4,4 @@ mod quick_jobs;
 mod responses;
 mod sending;
 mod totals;
+mod unbilled_parts;

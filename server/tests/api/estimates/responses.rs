@@ -10,7 +10,7 @@ use crate::support::estimates::{
     approve_lines, build_estimates_path, build_labour_line, create_approved_order,
     create_sent_estimate, create_stock_line, load_estimate_overview, save_draft,
 };
-use crate::support::work_orders::{complete_tasks, load_order};
+use crate::support::work_orders::{complete_tasks, list_order_tasks, load_order};
 use crate::support::{ApiClient, create_test_workshop, get_id, list_field_values};
 
 fn build_signature() -> String {
@@ -74,7 +74,36 @@ async fn respond_with_all_declined_keeps_stage(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn respond_refuses_second_answer(pool: PgPool) {
+async fn respond_accepts_repeat_of_its_answer_without_new_work(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let sent = create_sent_estimate(&workshop.owner).await;
+    let first = sent.respond(&workshop.app.anonymous, &[0, 1]).await;
+
+    let second = sent.respond(&workshop.app.anonymous, &[1, 0]).await;
+
+    assert_eq!(second, first);
+    assert_eq!(
+        list_order_tasks(&workshop.owner, &sent.order).await.len(),
+        2
+    );
+}
+
+#[sqlx::test]
+async fn respond_refuses_same_lines_from_another_signer(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let sent = create_sent_estimate(&workshop.owner).await;
+    let client = &workshop.app.anonymous;
+    sent.respond(client, &[0]).await;
+    let mut body = sent.build_response(&[0]);
+    body["signer_name"] = json!("Maha");
+
+    let response = client.post(sent.build_token_path("/respond"), body).await;
+
+    response.expect_error(409, "estimate_already_answered");
+}
+
+#[sqlx::test]
+async fn respond_refuses_different_second_answer(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
     sent.respond(&workshop.app.anonymous, &[0]).await;

@@ -14,6 +14,18 @@ async fn list_estimate_emails(app: &TestApp) -> Vec<Email> {
     emails
 }
 
+/// Sends the 200 emails that a day allows, and returns the path that sends another.
+async fn exhaust_mail_limit(client: &ApiClient) -> String {
+    let path = create_sent_estimate(client).await.build_staff_path("send");
+    for _ in 0..200 {
+        client
+            .post(&path, json!({ "send_email": true }))
+            .await
+            .expect_ok();
+    }
+    path
+}
+
 async fn send_to_customer(client: &ApiClient, customer: Value) -> SentEstimate {
     let vehicle = create_vehicle(client, &create_customer(client, customer).await).await;
     let order = check_in_vehicle(client, &vehicle, json!({})).await;
@@ -91,28 +103,31 @@ async fn send_estimate_refuses_email_without_address(pool: PgPool) {
 #[sqlx::test]
 async fn send_estimate_limits_workshop_to_200_emails_a_day(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
-    let path = create_sent_estimate(&workshop.owner)
-        .await
-        .build_staff_path("send");
-    for _ in 0..200 {
-        workshop
-            .owner
-            .post(&path, json!({ "send_email": true }))
-            .await
-            .expect_ok();
-    }
+    let colleague = workshop.add_member("reception").await.client;
+    let path = exhaust_mail_limit(&workshop.owner).await;
 
-    let response = workshop
-        .owner
-        .post(&path, json!({ "send_email": true }))
-        .await;
+    let response = colleague.post(&path, json!({ "send_email": true })).await;
 
     response.expect_error(429, "rate_limited");
-    workshop
-        .owner
+    colleague
         .post(&path, json!({ "send_email": false }))
         .await
         .expect_ok();
+}
+
+#[sqlx::test]
+async fn send_estimate_limits_sender_across_workshops(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    exhaust_mail_limit(&owner).await;
+    let details = json!({ "name": "Second branch", "country": "SA" });
+    let owner = owner.with_workshop(&get_id(
+        &owner.post("/workshops", details).await.expect_ok(),
+    ));
+    let path = create_sent_estimate(&owner).await.build_staff_path("send");
+
+    let response = owner.post(path, json!({ "send_email": true })).await;
+
+    response.expect_error(429, "rate_limited");
 }
 
 #[sqlx::test]
