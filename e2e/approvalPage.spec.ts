@@ -31,6 +31,22 @@ test('the running total matches the total that the server records', async ({
   await expect(page.locator('#total')).toHaveText('1,034.85');
 });
 
+test('a total that failed to load is hidden until a retry', async ({
+  page,
+  workshop,
+  serverUrl,
+}) => {
+  const { path } = await createSentEstimate(workshop.owner);
+  await page.goto(serverUrl + path);
+  await page.route(serverUrl + path, route => route.abort(), { times: 1 });
+
+  await approveLine(page, 'Replace brake pads');
+  await expect(page.locator('dd.total')).toHaveCSS('opacity', '0');
+  await page.getByRole('button', { name: 'Update total' }).click();
+
+  await expect(page.locator('#total')).toHaveText('230.00');
+});
+
 test('opening the page marks the link as viewed', async ({ page, workshop, serverUrl }) => {
   const { path, workOrderId } = await createSentEstimate(workshop.owner);
 
@@ -59,7 +75,7 @@ test.describe('without JavaScript', () => {
     await page.goto(serverUrl + path);
 
     await approveLine(page, 'Replace brake pads');
-    await page.locator('noscript button').click();
+    await page.getByRole('button', { name: 'Update total' }).click();
     await expect(page.locator('#total')).toHaveText('230.00');
     await confirmAnswer(page);
 
