@@ -45,8 +45,6 @@ test("records a bill for a supplier's order, with the order's total", async ({
   await openTab(page, 'Bills');
 
   await getButton(page, 'Add bill').click();
-  await getButton(page, 'Supplier').click();
-  await getButton(page, /^Gulf Auto Parts/).click();
   await getButton(page, 'Supplier order').click();
   await getButton(page, /^PO-0001/).click();
   await getField(page, 'Bill number').fill('GA-77');
@@ -63,7 +61,7 @@ test('marks an overdue bill paid and undoes it', async ({ workshop, openApp }) =
   await getButton(page, 'Mark paid').click();
   await expect(getVisibleText(page, 'No bills to pay')).toBeVisible();
   await openTab(page, 'Paid');
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Mark unpaid').click();
   await openTab(page, 'Overdue');
 
   await expect(getVisibleText(page, /days overdue$/)).toBeVisible();
@@ -103,14 +101,14 @@ test('generates payroll and adjusts a salary of 4000 by 250 and 133.33 to 4116.6
   await openScreen(page, 'Payroll');
 
   await getButton(page, 'Generate payroll').click();
-  await getButton(page, 'Noura Saleh, 4,000.00').click();
+  await getButton(page, 'Noura Saleh, 4,000.00, Unpaid').click();
   await getButton(page, 'Adjust pay').click();
   await getField(page, 'Additions').fill('250');
   await getField(page, 'Deductions').fill('133.33');
   await getButton(page, 'Save').click();
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, 'Noura Saleh, 4,116.67')).toBeVisible();
+  await expect(getButton(page, 'Noura Saleh, 4,116.67, Unpaid')).toBeVisible();
 });
 
 test('a paid salary is locked and its payslip can be shared', async ({ workshop, openApp }) => {

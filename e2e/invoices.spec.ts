@@ -9,8 +9,10 @@ import {
   setOnline,
   test,
   waitForOutput,
+  type TestUser,
 } from './support';
 import { buildLabourLine } from './support/estimates';
+import { createPaidInvoice } from './support/insights';
 import {
   createApprovedOrder,
   createInvoice,
@@ -18,6 +20,7 @@ import {
   getVisibleByTestId,
   payInvoice,
 } from './support/invoices';
+import { createPart } from './support/store';
 
 test.use({ deviceScaleFactor: 3 });
 
@@ -62,18 +65,25 @@ test('a percentage discount is previewed and then invoiced', async ({ workshop, 
   await expect(getVisibleByTestId(page, 'invoice-total')).toContainText('207.00');
 });
 
-test('the preview warns of a billed part that was not issued', async ({ workshop, openApp }) => {
-  const stock = {
-    sku: 'OF-1',
-    name: 'Oil filter',
-    on_hand: '5',
-    min_level: '1',
-    cost: '18',
-    price: '35',
-  };
-  const part = await workshop.owner.post('/parts', stock);
+async function createOrderWithUnissuedPart(owner: TestUser) {
+  const part = await createPart(owner);
   const line = buildLabourLine('Oil filter', '35', { kind: 'part', part_id: part.id, qty: '2' });
-  const order = await createApprovedOrder(workshop.owner, [line]);
+  return { part, order: await createApprovedOrder(owner, [line]) };
+}
+
+test('the owner issues a billed part from the preview', async ({ workshop, openApp }) => {
+  const { part, order } = await createOrderWithUnissuedPart(workshop.owner);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
+
+  await getButton(page, 'Issue now').click();
+
+  await expect(getVisibleText(page, 'Billed, but not issued from the store')).toBeHidden();
+  expect((await workshop.owner.get(`/parts/${part.id}`)).on_hand).toBe('8');
+});
+
+test('the preview warns of a billed part that was not issued', async ({ workshop, openApp }) => {
+  const { order } = await createOrderWithUnissuedPart(workshop.owner);
   const page = await openApp(workshop.owner);
 
   await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
@@ -171,4 +181,28 @@ test('a Saudi invoice is shared as UBL', async ({ workshop, openApp }) => {
   const { fileName, content } = await waitForOutput(page, 'shareFile');
   expect(fileName).toBe('INV-000001.xml');
   expect(content).toContain('<cbc:ProfileID>reporting:1.0</cbc:ProfileID>');
+});
+
+test('the preview after a void leads to the lines', async ({ workshop, openApp }) => {
+  const invoice = await createInvoice(workshop.owner);
+  await workshop.owner.post(`/invoices/${invoice.id}/void`, { reason: 'Wrong price' });
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'InvoicePreview', { workOrderId: invoice.work_order_id });
+
+  await getButton(page, 'Correct the lines').click();
+
+  await expect(page.getByRole('tab', { name: 'Money', selected: true })).toBeVisible();
+});
+
+test('a car is handed over from its paid invoice', async ({ workshop, openApp }) => {
+  const invoice = await createPaidInvoice(workshop.owner, '230');
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'InvoiceDetail', { invoiceId: invoice.id });
+
+  await getButton(page, 'Hand over').click();
+  await getButton(page, 'Confirm handover').click();
+
+  await expect
+    .poll(async () => (await workshop.owner.get(`/work-orders/${invoice.work_order_id}`)).stage)
+    .toBe('delivered');
 });

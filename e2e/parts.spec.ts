@@ -95,7 +95,7 @@ test('a recount changes the stock and appears with its reason', async ({ worksho
 
   await getButton(page, 'Adjust stock').click();
   await getField(page, 'Counted quantity').fill('7');
-  await getField(page, 'Reason').fill('Stocktake');
+  await getButton(page, 'Stocktake').click();
   await getButton(page, 'Save adjustment').click();
 
   await expect(page.getByTestId('part-on-hand')).toHaveText('7');

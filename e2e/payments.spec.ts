@@ -117,7 +117,7 @@ test("one payment is spread over a customer's invoices and shown on the statemen
   await getField(page, 'Amount').fill('300');
   await getButton(page, 'Save payment').click();
   await expect(page.getByTestId('current-balance')).toContainText('160.00');
-  await expect(getButton(page, /^Payment, RCT-000002.*-70\.00$/)).toBeVisible();
+  await expect(getButton(page, /^RCT-000002, Payment.*-70\.00$/)).toBeVisible();
 
   await getButton(page, 'Share statement').click();
   expect((await waitForOutput(page, 'shareFile')).content).toContain('SAR 160.00');

@@ -46,9 +46,7 @@ test('"Order all" drafts the low-stock parts, and the placed order is shared as 
   await openScreen(page, 'Parts', { filter: 'low_stock' });
 
   await getButton(page, 'Order all').click();
-  await getButton(page, 'Supplier').click();
-  await getButton(page, /^Gulf Auto Parts/).click();
-  await getButton(page, 'Save draft').click();
+  await expect(getButton(page, 'Supplier, Gulf Auto Parts')).toBeVisible();
   await getButton(page, 'Place order').click();
   await getButton(page, 'Share').click();
 

@@ -1,6 +1,7 @@
 import { createWorkshop } from '../support/api';
 import { buildLabourLine } from '../support/estimates';
 import { checkInVehicle } from '../support/checkIn';
+import { createPaidInvoice } from '../support/insights';
 import { createApprovedOrder, createInvoice, payInvoice } from '../support/invoices';
 import { capture, getButton, getField, openScreen, test } from './support';
 
@@ -65,6 +66,8 @@ test('paying and voiding an invoice', async ({ openApp, workshop, t }) => {
   await capture(page, 'invoice-void');
   await getButton(page, new RegExp(`^${t('invoices.kinds.credit_note')}`)).click();
   await capture(page, 'credit-note');
+  await openScreen(page, 'InvoicePreview', { workOrderId: invoice.work_order_id });
+  await capture(page, 'invoice-preview-after-void');
 });
 
 test('invoicing in a new workshop', async ({ openApp, serverUrl, t }) => {
@@ -110,4 +113,11 @@ test('an order that cannot be invoiced', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner);
   await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
   await capture(page, 'invoice-preview-blocked');
+});
+
+test('the paid invoice of a ready car', async ({ openApp, workshop }) => {
+  const invoice = await createPaidInvoice(workshop.owner, '230');
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'InvoiceDetail', { invoiceId: invoice.id });
+  await capture(page, 'invoice-handover');
 });

@@ -22,6 +22,7 @@ export * from './display/KeyValueRow';
 export * from './display/ListRow';
 export * from './display/Logo';
 export * from './display/ProgressSegments';
+export * from './display/RowValue';
 export * from './display/Section';
 export * from './display/StatusChip';
 export * from './display/statusAppearances';

@@ -25,7 +25,7 @@ export const expenses: Translation<typeof english> = {
     overdueTotal: 'المتأخر سداده',
     markPaid: 'تسجيل السداد',
     markedPaid: 'سُجل السداد. يمكنك التراجع من «المسددة».',
-    reopen: 'تراجع',
+    reopen: 'إلغاء السداد',
     reopened: 'عادت الفاتورة غير مسددة',
     delete: 'حذف الفاتورة',
     deleteTitle: 'حذف الفاتورة {{reference, isolate}}؟',

@@ -4,6 +4,7 @@ import type { Translation } from '../types';
 export const reports: Translation<typeof english> = {
   title: 'التقارير',
   range: '{{from}} – {{to}}',
+  highest: 'الأعلى: {{details}}',
   presets: {
     all: 'كل الفترات',
     last30Days: 'آخر 30 يومًا',

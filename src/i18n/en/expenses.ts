@@ -18,7 +18,7 @@ export const expenses = {
     overdueTotal: 'Past the due date',
     markPaid: 'Mark paid',
     markedPaid: 'Marked paid. You can undo it under Paid.',
-    reopen: 'Undo',
+    reopen: 'Mark unpaid',
     reopened: 'The bill is unpaid again',
     delete: 'Delete bill',
     deleteTitle: 'Delete bill {{reference, isolate}}?',

@@ -1,6 +1,7 @@
 export const reports = {
   title: 'Reports',
   range: '{{from}} – {{to}}',
+  highest: 'Highest: {{details}}',
   presets: {
     all: 'All dates',
     last30Days: 'Last 30 days',

@@ -1,16 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  AppText,
-  Avatar,
   Button,
   Card,
   EmptyState,
   FilterChips,
-  ListRow,
   Notice,
   Screen,
-  Stack,
   useDisclosure,
 } from '../../components';
 import { ConfirmWriteSheet, PagedList } from '../../components/data';
@@ -20,33 +16,10 @@ import {
   api,
   useGeneratePayrollMutation,
   usePayPayrollMutation,
-  type PayrollEntry,
 } from '../../services/api/generated';
-import { formatRoles } from '../Team/formatRoles';
 import { MonthStepper } from './MonthStepper';
-import { PayrollStatusChip } from './PayrollStatusChip';
+import { PayrollRow } from './PayrollRow';
 import { PayrollTotals } from './PayrollTotals';
-
-function PayrollRow({ entry }: { entry: PayrollEntry }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { formatAmount } = useFormatters();
-  return (
-    <ListRow
-      leading={<Avatar name={entry.display_name} />}
-      title={entry.display_name}
-      subtitle={formatRoles(entry.roles)}
-      accessibilityLabel={`${entry.display_name}, ${formatAmount(entry.net)}`}
-      trailing={
-        <Stack gap="xs" align="flex-end">
-          <AppText variant="bodyStrong">{formatAmount(entry.net)}</AppText>
-          <PayrollStatusChip entry={entry} />
-        </Stack>
-      }
-      onPress={() => navigation.navigate('PayrollEntry', { payrollEntryId: entry.id })}
-    />
-  );
-}
 
 function MissingBaseNotice({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
@@ -114,8 +87,16 @@ export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
           value={filter}
           onChange={setFilter}
           options={[
-            { value: 'all', label: t('common.labels.all'), count: summary?.month_count },
-            { value: 'unpaid', label: t('expenses.payroll.unpaid'), count: summary?.unpaid_count },
+            {
+              value: 'all',
+              label: t('common.labels.all'),
+              count: summary?.month_count || undefined,
+            },
+            {
+              value: 'unpaid',
+              label: t('expenses.payroll.unpaid'),
+              count: unpaidCount || undefined,
+            },
           ]}
         />
       }

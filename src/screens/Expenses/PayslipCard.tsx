@@ -9,17 +9,19 @@ import {
   KeyValueRow,
   Row,
   Section,
+  StatusChip,
   Summary,
 } from '../../components';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
 import type { PayrollEntry } from '../../services/api/generated';
 import { formatRoles } from '../Team/formatRoles';
-import { PayrollStatusChip } from './PayrollStatusChip';
+import { getPayrollChipProps } from './payrollStatus';
 
 export function PayslipCard({ entry }: { entry: PayrollEntry }): ReactElement {
   const { t } = useTranslation();
   const currencyFormat = useCurrencyFormat();
-  const { formatAmount } = useFormatters();
+  const formatters = useFormatters();
+  const { formatAmount } = formatters;
   const formatChange = (sign: '+' | '-', amount: string): string =>
     `${Number(amount) ? sign : ''}${formatAmount(amount)}`;
 
@@ -28,7 +30,7 @@ export function PayslipCard({ entry }: { entry: PayrollEntry }): ReactElement {
       <Card>
         <Row justify="space-between" wrap>
           <HeroAmount label={t('expenses.payroll.net')} amount={entry.net} {...currencyFormat} />
-          <PayrollStatusChip entry={entry} />
+          <StatusChip {...getPayrollChipProps(entry, formatters)} />
         </Row>
         <Summary
           leading={<Avatar name={entry.display_name} />}

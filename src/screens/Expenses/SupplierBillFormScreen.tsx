@@ -12,6 +12,7 @@ import {
   FormSelectField,
   FormTextField,
   optional,
+  pickChangedFields,
   textSchema,
   useZodForm,
 } from '../../forms';
@@ -56,7 +57,7 @@ export function SupplierBillFormScreen({ route }: RouteProps<'SupplierBillForm'>
   );
 }
 
-/** Replaces `bill` if it has an id, and otherwise takes its fields as defaults. */
+/** Edits `bill` if it has an id, and otherwise takes its fields as defaults. */
 function SupplierBillForm({ bill }: { bill: Partial<SupplierBill> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -91,11 +92,10 @@ function SupplierBillForm({ bill }: { bill: Partial<SupplierBill> }): ReactEleme
 
   const { submit, isSubmitting } = useSubmit(
     async (supplierBillInput: z.output<typeof schema>) => {
-      await (
-        id
-          ? updateBill({ id, supplierBillUpdate: supplierBillInput })
-          : createBill({ supplierBillInput })
-      ).unwrap();
+      const request = id
+        ? updateBill({ id, supplierBillUpdate: pickChangedFields(form, supplierBillInput) })
+        : createBill({ supplierBillInput });
+      await request.unwrap();
       navigation.goBack();
     },
     { form, successMessage: t('expenses.bills.saved') },

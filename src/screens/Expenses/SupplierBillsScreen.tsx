@@ -38,7 +38,7 @@ export function SupplierBillsScreen({ route }: RouteProps<'SupplierBills'>): Rea
           options={FILTERS.map(value => ({
             value,
             label: t(`expenses.bills.filters.${value}`),
-            count: value === status ? (count ?? undefined) : undefined,
+            count: value === status ? count || undefined : undefined,
           }))}
         />
       }

@@ -1,32 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  List,
-  ListRow,
-  Screen,
-  showToast,
-  Stack,
-  useDisclosure,
-} from '../../components';
+import { Button, EmptyState, List, Screen, showToast, useDisclosure } from '../../components';
 import { QueryScreen } from '../../components/data';
 import { useFormatters } from '../../hooks';
-import { useAppNavigation, type RouteProps } from '../../navigation';
+import type { RouteProps } from '../../navigation';
 import {
   useGetCustomerStatementQuery,
   useRecordCustomerPaymentMutation,
   type NewPayment,
-  type StatementEntry,
 } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
 import { PERIOD_PRESETS } from '../Reports/periods';
 import { usePeriodFilter } from '../Reports/usePeriodFilter';
 import { isPositive } from './amounts';
-import { DOCUMENT_APPEARANCES } from './appearances';
 import { describeStatementDocument } from './documents';
 import { PaymentSheet } from './PaymentSheet';
+import { StatementEntryRow } from './StatementEntryRow';
 import { StatementSummary } from './StatementSummary';
 import { useServerDocument } from './useServerDocument';
 
@@ -118,32 +106,5 @@ export function CustomerStatementScreen({ route }: RouteProps<'CustomerStatement
       </QueryScreen>
       {periodSheets}
     </>
-  );
-}
-
-function StatementEntryRow({ entry }: { entry: StatementEntry }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { formatAmount, formatDay } = useFormatters();
-  const title = t(`invoices.kinds.${entry.kind}`);
-  const subtitle = joinDetails(entry.number, formatDay(entry.occurred_at));
-  const amount = formatAmount(entry.amount);
-  return (
-    <ListRow
-      {...DOCUMENT_APPEARANCES[entry.kind]}
-      title={title}
-      subtitle={subtitle}
-      accessibilityLabel={[title, subtitle, amount].join(', ')}
-      hasChevron={false}
-      onPress={() => navigation.push('InvoiceDetail', { invoiceId: entry.invoice_id })}
-      trailing={
-        <Stack gap="none" align="flex-end">
-          <AppText variant="bodyStrong">{amount}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {t('invoices.statement.balanceAfter', { amount: formatAmount(entry.balance) })}
-          </AppText>
-        </Stack>
-      }
-    />
   );
 }

@@ -5,14 +5,19 @@ import { useCurrencyFormat } from '../../hooks';
 import { getCurrencySymbol } from '../../utils';
 import type { DiscountInput } from './useDiscountInput';
 
-export function DiscountField({ input }: { input: DiscountInput }): ReactElement {
+interface DiscountFieldProps {
+  input: DiscountInput;
+  isTaxed: boolean;
+}
+
+export function DiscountField({ input, isTaxed }: DiscountFieldProps): ReactElement {
   const { t } = useTranslation();
   const { currency } = useCurrencyFormat();
   return (
     <Card>
       <TextField
         label={t('invoices.bill.discount')}
-        hint={t('invoices.preview.discountHint')}
+        hint={isTaxed ? t('invoices.preview.discountHint') : undefined}
         prefix={input.unit === 'amount' ? getCurrencySymbol(currency) : '%'}
         placeholder="0"
         keyboardType="decimal-pad"

@@ -19,6 +19,8 @@ import { BillLines } from './BillLines';
 import { BillTotals } from './BillTotals';
 import { TaxQrCode } from './TaxQrCode';
 
+const MAX_TOTAL_LENGTH_BESIDE_QR_CODE = '9,999.99'.length;
+
 interface InvoiceCardProps {
   invoice: Invoice;
   /** Those of the workshop that issued the invoice. */
@@ -45,6 +47,17 @@ export function InvoiceCard({ invoice, formatters }: InvoiceCardProps): ReactEle
       ? t('invoices.bill.dueToday')
       : t('invoices.bill.due', { date: formatShortDate(invoice.due_date) });
 
+  const isTotalLong =
+    formatters.formatAmount(invoice.total).length > MAX_TOTAL_LENGTH_BESIDE_QR_CODE;
+  const qrCode = invoice.qr_payload ? <TaxQrCode payload={invoice.qr_payload} /> : null;
+  const totals = (
+    <BillTotals
+      amounts={invoice}
+      tax={invoice.has_tax_row ? { name: invoice.tax_name, rate: invoice.tax_rate } : null}
+      formatters={formatters}
+    />
+  );
+
   return (
     <Card testID="invoice-card">
       <Row justify="space-between" wrap>
@@ -70,16 +83,17 @@ export function InvoiceCard({ invoice, formatters }: InvoiceCardProps): ReactEle
         formatters={formatters}
       />
       <DashedRule />
-      <Row gap="md">
-        {invoice.qr_payload ? <TaxQrCode payload={invoice.qr_payload} /> : null}
-        <Stack flex>
-          <BillTotals
-            amounts={invoice}
-            tax={invoice.has_tax_row ? { name: invoice.tax_name, rate: invoice.tax_rate } : null}
-            formatters={formatters}
-          />
-        </Stack>
-      </Row>
+      {isTotalLong ? (
+        <>
+          {totals}
+          {qrCode && <Stack align="center">{qrCode}</Stack>}
+        </>
+      ) : (
+        <Row gap="md">
+          {qrCode}
+          <Stack flex>{totals}</Stack>
+        </Row>
+      )}
     </Card>
   );
 }

@@ -2,12 +2,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row, Screen, useDisclosure } from '../../components';
 import { QueryScreen } from '../../components/data';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useHasRole } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { useGetInvoiceQuery, type Invoice } from '../../services/api/generated';
 import { isPositive } from './amounts';
 import { buildInvoiceMessage } from './customerMessages';
 import { describeInvoiceDocument } from './documents';
+import { HandoverButton } from './HandoverButton';
 import { InvoiceCard } from './InvoiceCard';
 import { InvoiceMenu } from './InvoiceMenu';
 import { InvoicePayments } from './InvoicePayments';
@@ -53,6 +54,7 @@ function InvoiceDetail({
   const menu = useDisclosure();
   const paymentSheet = useDisclosure();
   const isOpen = isPositive(invoice.balance);
+  const canHandOver = useHasRole()('reception') && invoice.kind === 'final';
   const document = describeInvoiceDocument(invoice);
   usePdfPrefetch(document);
 
@@ -87,23 +89,26 @@ function InvoiceDetail({
       );
     }
     return (
-      <Row>
-        <Button
-          flex
-          variant="outline"
-          icon="print-outline"
-          label={t('common.actions.print')}
-          isDisabled={isPreparing}
-          onPress={printInvoice}
-        />
-        <Button
-          flex
-          icon="share-outline"
-          label={t('invoices.detail.shareInvoice')}
-          isLoading={isPreparing}
-          onPress={shareInvoice}
-        />
-      </Row>
+      <>
+        {canHandOver && <HandoverButton workOrderId={invoice.work_order_id} />}
+        <Row>
+          <Button
+            flex
+            variant="outline"
+            icon="print-outline"
+            label={t('common.actions.print')}
+            isDisabled={isPreparing}
+            onPress={printInvoice}
+          />
+          <Button
+            flex
+            icon="share-outline"
+            label={t('invoices.detail.shareInvoice')}
+            isLoading={isPreparing}
+            onPress={shareInvoice}
+          />
+        </Row>
+      </>
     );
   }
 

@@ -5,15 +5,11 @@ import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
-  Card,
-  DashedRule,
   EmptyState,
   KeyValueRow,
-  LicensePlate,
   Notice,
   Screen,
   showToast,
-  Summary,
 } from '../../components';
 import { QueryScreen } from '../../components/data';
 import { DiscardGuard } from '../../forms';
@@ -25,12 +21,11 @@ import {
   type InvoiceErrorCode,
   type InvoicePreview,
 } from '../../services/api/generated';
-import { formatVehicleTitle, joinDetails } from '../../utils';
 import { isPositive } from './amounts';
-import { BillLines } from './BillLines';
-import { BillTotals } from './BillTotals';
 import { DiscountField } from './DiscountField';
+import { PreviewCard } from './PreviewCard';
 import { PreviewWarnings } from './PreviewWarnings';
+import { ReinvoicingNotice } from './ReinvoicingNotice';
 import { useDiscountInput } from './useDiscountInput';
 import { useTaxProfilePrompt } from './useTaxProfilePrompt';
 
@@ -117,7 +112,8 @@ function InvoiceDraft({
       footer={footer}
       onRefresh={onRefresh}
     >
-      <PreviewWarnings preview={preview} />
+      <ReinvoicingNotice workOrderId={id} />
+      <PreviewWarnings workOrderId={id} preview={preview} />
       <PreviewCard preview={preview} />
       {isOverpaid && (
         <Notice
@@ -129,7 +125,7 @@ function InvoiceDraft({
           })}
         />
       )}
-      <DiscountField input={discount} />
+      <DiscountField input={discount} isTaxed={isPositive(preview.tax_rate)} />
       {discounted.error ? (
         <Notice
           tone="red"
@@ -143,33 +139,6 @@ function InvoiceDraft({
       {taxProfileSheet}
       <DiscardGuard isDirty={discount.text !== '' && !isIssuing} />
     </Screen>
-  );
-}
-
-function PreviewCard({ preview }: { preview: InvoicePreview }): ReactElement {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
-  const { vehicle, payment_terms_days: count } = preview;
-  const hasTax = isPositive(preview.tax_rate);
-  return (
-    <Card>
-      <Summary
-        title={preview.customer_name}
-        subtitle={joinDetails(
-          formatVehicleTitle(vehicle),
-          count > 0 ? t('invoices.preview.dueInDays', { count }) : t('invoices.preview.dueOnIssue'),
-        )}
-        trailing={vehicle.plate && <LicensePlate plate={vehicle.plate} />}
-      />
-      <DashedRule />
-      <BillLines lines={preview.lines} marksUntaxedLines={hasTax} formatters={formatters} />
-      <DashedRule />
-      <BillTotals
-        amounts={preview}
-        tax={hasTax ? { name: preview.tax_name, rate: preview.tax_rate } : null}
-        formatters={formatters}
-      />
-    </Card>
   );
 }
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, Row, Stack, StatusChip } from '../../components';
+import { ListRow, RowValue, StatusChip } from '../../components';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { InvoiceListItem } from '../../services/api/generated';
@@ -21,8 +21,14 @@ export function InvoiceRow({ invoice, hidesCustomer }: InvoiceRowProps): ReactEl
   const navigation = useAppNavigation();
   const { formatAmount, formatDay, timeZone } = useFormatters();
 
-  const amount = isPositive(invoice.balance) ? invoice.balance : invoice.billed_amount;
+  const isOpen = isPositive(invoice.balance);
+  const amount = isOpen ? invoice.balance : invoice.billed_amount;
   const isPartOfTotal = !new Big(amount).abs().eq(invoice.total);
+  const amountText = formatAmount(amount);
+  const totalText = isOpen
+    ? t('invoices.list.ofTotal', { total: formatAmount(invoice.total) })
+    : t('invoices.list.afterDeposit');
+  const chipProps = getDocumentChipProps(invoice);
   const timing = invoice.is_overdue
     ? t('invoices.list.daysLate', { count: -getDaysFromToday(invoice.due_date, timeZone) })
     : formatDay(invoice.issued_at);
@@ -36,28 +42,13 @@ export function InvoiceRow({ invoice, hidesCustomer }: InvoiceRowProps): ReactEl
     <ListRow
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={[
-        title,
-        subtitle,
-        formatAmount(amount),
-        getDocumentChipProps(invoice).label,
-      ].join(', ')}
+      accessibilityLabel={[title, subtitle, amountText, chipProps.label].join(', ')}
       hasChevron={false}
       onPress={() => navigation.push('InvoiceDetail', { invoiceId: invoice.id })}
       trailing={
-        <Stack gap="xs" align="flex-end">
-          <Row gap="xs" align="baseline" justify="flex-end" wrap>
-            <AppText variant="bodyStrong">{formatAmount(amount)}</AppText>
-            {isPartOfTotal && (
-              <AppText variant="caption" tone="secondary">
-                {t('invoices.list.ofTotal', { total: formatAmount(invoice.total) })}
-              </AppText>
-            )}
-          </Row>
-          <Row>
-            <StatusChip {...getDocumentChipProps(invoice)} />
-          </Row>
-        </Stack>
+        <RowValue value={amountText} caption={isPartOfTotal && totalText}>
+          <StatusChip {...chipProps} />
+        </RowValue>
       }
     />
   );

@@ -26,14 +26,22 @@ import { PrepaymentButton } from './PrepaymentButton';
 
 interface OrderBillingProps {
   workOrderId: string;
+  isDelivered: boolean;
+}
+
+function hasNothingToBill(billing: Billing): boolean {
+  const hasAmount = isPositive(billing.approved_total) || isPositive(billing.prepaid);
+  return !hasAmount && !billing.final_invoice && Boolean(billing.invoice_blocker);
 }
 
 /** The billing part of an order's Money tab. Reception sees the amounts only. */
-export function OrderBilling({ workOrderId }: OrderBillingProps): ReactElement {
+export function OrderBilling({ workOrderId, isDelivered }: OrderBillingProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAccountant = useHasRole()('accountant');
   const query = useGetOrderBillingQuery({ id: workOrderId });
+  if (query.currentData && hasNothingToBill(query.currentData)) return null;
+
   const skeleton = (
     <SkeletonGroup>
       <CardSkeleton />
@@ -48,7 +56,10 @@ export function OrderBilling({ workOrderId }: OrderBillingProps): ReactElement {
             <BillingAmounts billing={billing} />
             {isAccountant && !billing.final_invoice && (
               <Row>
-                <PrepaymentButton workOrderId={workOrderId} limit={billing.prepayment_limit} />
+                <PrepaymentButton
+                  workOrderId={workOrderId}
+                  limit={isDelivered ? '0' : billing.prepayment_limit}
+                />
                 {!billing.invoice_blocker && (
                   <Button
                     flex
@@ -100,7 +111,7 @@ function BillingAmounts({ billing }: { billing: Billing }): ReactElement {
   );
 }
 
-function OrderDocuments({ workOrderId }: OrderBillingProps): ReactNode {
+function OrderDocuments({ workOrderId }: { workOrderId: string }): ReactNode {
   const query = useListInvoicesQuery({ workOrderId });
   return (
     <QueryView query={query} skeleton={null} isCompact>

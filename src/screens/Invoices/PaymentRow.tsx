@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, PAYMENT_METHOD_APPEARANCES } from '../../components';
+import { ListRow } from '../../components';
 import type { Formatters } from '../../hooks';
 import type { Payment } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
-import { DOCUMENT_APPEARANCES } from './appearances';
+import { getPaymentAppearance } from './appearances';
 
 interface PaymentRowProps {
   payment: Pick<Payment, 'kind' | 'method' | 'amount' | 'receipt_no' | 'received_at' | 'undone_by'>;
@@ -22,21 +22,21 @@ export function PaymentRow({
 }: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const { kind, method, undone_by: undoneBy } = payment;
-  const isPayment = kind === 'payment';
   const description = joinDetails(
-    !isPayment && t(`invoices.kinds.${kind}`),
+    kind !== 'payment' && t(`invoices.kinds.${kind}`),
     t(`common.paymentMethods.${method}`),
     undoneBy && undoneBy !== 'payment' && t(`invoices.payment.undone.${undoneBy}`),
   );
   return (
     <ListRow
-      {...(isPayment ? PAYMENT_METHOD_APPEARANCES[method] : DOCUMENT_APPEARANCES[kind])}
+      {...getPaymentAppearance(payment)}
       title={customerName ?? description}
       subtitle={joinDetails(
         customerName ? description : payment.receipt_no,
         formatters.formatDateTime(payment.received_at),
       )}
       value={formatters.formatAmount(payment.amount)}
+      hasChevron={!customerName}
       onPress={onPress}
     />
   );

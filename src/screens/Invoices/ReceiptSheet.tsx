@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  DashedRule,
+  Card,
   HeroAmount,
   IconBadge,
   KeyValueRow,
@@ -15,9 +15,11 @@ import { useCurrencyFormat, useFormatters } from '../../hooks';
 import type { Payment } from '../../services/api/generated';
 import { joinDetails } from '../../utils';
 import { isPositive } from './amounts';
-import { DOCUMENT_APPEARANCES } from './appearances';
+import { getPaymentAppearance } from './appearances';
 import { describeReceiptDocument } from './documents';
 import { useServerDocument } from './useServerDocument';
+
+const SUCCESS_APPEARANCE = { icon: 'checkmark-circle', tone: 'green' } as const;
 
 export interface Receipt {
   payment: Payment;
@@ -84,39 +86,36 @@ export function ReceiptSheet({
       subtitle={joinDetails(payment.receipt_no, formatDateTime(payment.received_at))}
       footer={footer}
     >
-      <Row gap="md">
-        <IconBadge
-          {...DOCUMENT_APPEARANCES[payment.kind]}
-          {...(isNew && { icon: 'checkmark-circle' })}
-          size={56}
-        />
-        <Stack flex>
-          <HeroAmount
-            {...currencyFormat}
-            label={t(`common.paymentMethods.${payment.method}`)}
-            amount={payment.amount}
+      <Card>
+        <Row gap="md">
+          <IconBadge {...(isNew ? SUCCESS_APPEARANCE : getPaymentAppearance(payment))} size={56} />
+          <Stack flex>
+            <HeroAmount
+              {...currencyFormat}
+              label={t(`common.paymentMethods.${payment.method}`)}
+              amount={payment.amount}
+            />
+          </Stack>
+        </Row>
+        {change && isPositive(change) ? (
+          <KeyValueRow
+            emphasis="total"
+            valueTone="green"
+            label={t('invoices.payment.change')}
+            value={formatMoney(change)}
           />
-        </Stack>
-      </Row>
-      <DashedRule />
-      {change && isPositive(change) ? (
-        <KeyValueRow
-          emphasis="total"
-          valueTone="green"
-          label={t('invoices.payment.change')}
-          value={formatMoney(change)}
-        />
-      ) : null}
-      {remaining && isPositive(remaining) ? (
-        <KeyValueRow
-          emphasis="strong"
-          label={t('invoices.payment.remaining')}
-          value={formatMoney(remaining)}
-        />
-      ) : null}
-      {payment.reason ? (
-        <KeyValueRow label={t('common.labels.reason')} value={payment.reason} />
-      ) : null}
+        ) : null}
+        {remaining && isPositive(remaining) ? (
+          <KeyValueRow
+            emphasis="strong"
+            label={t('invoices.payment.remaining')}
+            value={formatMoney(remaining)}
+          />
+        ) : null}
+        {payment.reason ? (
+          <KeyValueRow label={t('common.labels.reason')} value={payment.reason} />
+        ) : null}
+      </Card>
     </Sheet>
   );
 }

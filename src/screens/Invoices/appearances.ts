@@ -1,6 +1,15 @@
-import { INVOICE_STATUS_APPEARANCES, type Appearance } from '../../components';
+import {
+  INVOICE_STATUS_APPEARANCES,
+  PAYMENT_METHOD_APPEARANCES,
+  type Appearance,
+} from '../../components';
 import { i18n } from '../../i18n';
-import type { InvoiceKind, InvoiceListItem, PaymentKind } from '../../services/api/generated';
+import type {
+  InvoiceKind,
+  InvoiceListItem,
+  Payment,
+  PaymentKind,
+} from '../../services/api/generated';
 
 export const DOCUMENT_APPEARANCES = {
   final: { icon: 'receipt-outline', tone: 'blue' },
@@ -10,6 +19,13 @@ export const DOCUMENT_APPEARANCES = {
   reversal: { icon: 'arrow-undo-outline', tone: 'red' },
   refund: { icon: 'arrow-undo-outline', tone: 'red' },
 } satisfies Record<InvoiceKind | PaymentKind, Appearance>;
+
+export function getPaymentAppearance({
+  kind,
+  method,
+}: Pick<Payment, 'kind' | 'method'>): Appearance {
+  return kind === 'payment' ? PAYMENT_METHOD_APPEARANCES[method] : DOCUMENT_APPEARANCES[kind];
+}
 
 /** Names the status of a final or void invoice, and the kind of any other document. */
 export function getDocumentChipProps(

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { Disclosure } from '../../components';
+import { FilterChips, type Disclosure } from '../../components';
 import { FormSheet } from '../../components/data';
 import {
   choiceSchema,
@@ -18,6 +18,8 @@ import { joinDetails } from '../../utils';
 import { formatQuantity, parseTypedQuantity } from './quantities';
 
 const MODES = ['count', 'add', 'remove'] as const;
+
+const COMMON_REASONS = ['stocktake', 'damaged', 'lost', 'found'] as const;
 
 const adjustmentSchema = z
   .object({
@@ -72,7 +74,16 @@ function AdjustmentFields({ form, part, onSubmit }: AdjustmentFieldsProps): Reac
         name="reason"
         onSubmit={onSubmit}
         label={t('common.labels.reason')}
-        placeholder={t('parts.adjustment.reasonPlaceholder')}
+      />
+      <FilterChips
+        role="button"
+        options={COMMON_REASONS.map(reason => t(`parts.adjustment.reasons.${reason}`)).map(
+          label => ({ label, value: label }),
+        )}
+        value={null}
+        onChange={reason =>
+          form.setValue('reason', reason, { shouldDirty: true, shouldValidate: true })
+        }
       />
     </>
   );

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -29,6 +30,7 @@ export function IssueActions({ request }: { request: PartRequest }): ReactElemen
     errorDisplay: 'inline',
     onError: () => setOnHandAtRefusal(request.on_hand),
   });
+  const needsOrder = new Big(request.on_hand).plus(request.on_order).lt(request.qty);
   const isRestocked = Number(request.on_hand) > Number(onHandAtRefusal);
 
   return (
@@ -44,22 +46,22 @@ export function IssueActions({ request }: { request: PartRequest }): ReactElemen
           label={t('parts.requests.reject')}
           onPress={rejectSheet.open}
         />
-        {request.is_short && (
-          <Button
-            flex
-            isCompact
-            variant="tinted"
-            label={t('parts.order')}
-            onPress={() => navigation.navigate('SupplierOrderForm', { partId: request.part_id })}
-          />
-        )}
         <Button
           flex
           isCompact
+          variant={request.is_short ? 'tinted' : 'primary'}
           label={t('parts.requests.issue')}
           isLoading={issue.isSubmitting}
           onPress={issue.submit}
         />
+        {needsOrder && (
+          <Button
+            flex
+            isCompact
+            label={t('parts.order')}
+            onPress={() => navigation.navigate('SupplierOrderForm', { partId: request.part_id })}
+          />
+        )}
       </Row>
       <FormSheet
         {...rejectSheet.sheetProps}

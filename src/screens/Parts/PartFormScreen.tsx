@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Notice, Row, Screen } from '../../components';
+import { Button, Notice, Row, Screen, Section } from '../../components';
 import { QueryScreen } from '../../components/data';
 import {
   amountSchema,
@@ -17,7 +17,7 @@ import {
   textSchema,
   useZodForm,
 } from '../../forms';
-import { useCurrencyFormat, useSubmit } from '../../hooks';
+import { useCurrencyFormat, useSubmit, useWorkshop } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import {
   useCreatePartMutation,
@@ -46,6 +46,7 @@ function PartForm({ part }: { part?: Part }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const currencyFormat = useCurrencyFormat();
+  const isTaxed = Number(useWorkshop().tax_rate) > 0;
   const [createPart] = useCreatePartMutation();
   const [updatePart] = useUpdatePartMutation();
 
@@ -106,6 +107,7 @@ function PartForm({ part }: { part?: Part }): ReactElement {
         next={part ? 'min_level' : 'on_hand'}
         label={t('parts.fields.sku')}
       />
+      <Section title={t('parts.title')} />
       <FormChoiceField
         form={form}
         name="unit"
@@ -137,6 +139,10 @@ function PartForm({ part }: { part?: Part }): ReactElement {
           hint={t('parts.form.minLevelHint')}
         />
       </Row>
+      <Section
+        title={t('parts.form.prices')}
+        detail={isTaxed ? t('parts.form.beforeTax') : undefined}
+      />
       <Row align="flex-start" gap="md">
         <FormMoneyField
           flex
@@ -152,7 +158,6 @@ function PartForm({ part }: { part?: Part }): ReactElement {
           name="price"
           onSubmit={save}
           label={t('parts.fields.price')}
-          hint={t('parts.form.priceHint')}
           {...currencyFormat}
         />
       </Row>

@@ -47,3 +47,13 @@ it('shows a technician the shortage without the store actions', async () => {
   expect(screen.getByText('Waiting for stock')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Issue' })).toBeNull();
 });
+
+it.each([
+  ['1', 1],
+  ['2', 0],
+])('with 2 short and %s on order, shows %i Order buttons', async (onOrder, expectedCount) => {
+  const routes = { 'GET /part-requests': { items: [{ ...shortRequest, on_order: onOrder }] } };
+  await renderScreen('PartRequests', undefined, { roles: ['storekeeper'], routes });
+
+  expect(screen.queryAllByRole('button', { name: 'Order' })).toHaveLength(expectedCount);
+});

@@ -30,7 +30,7 @@ export function PartRequestsScreen({ route }: RouteProps<'PartRequests'>): React
           options={FILTERS.map(value => ({
             value,
             label: t(`parts.requests.filters.${value}`),
-            count: value === filter ? (requests.firstPage?.total_count ?? undefined) : undefined,
+            count: value === filter ? requests.firstPage?.total_count || undefined : undefined,
           }))}
         />
       }

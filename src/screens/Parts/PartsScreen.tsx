@@ -64,7 +64,7 @@ export function PartsScreen({ route }: RouteProps<'Parts'>): ReactElement {
           options={FILTERS.map(value => ({
             value,
             label: t(`parts.filters.${value}`),
-            count: value === filter ? (parts.firstPage?.total_count ?? undefined) : undefined,
+            count: value === filter ? parts.firstPage?.total_count || undefined : undefined,
           }))}
         />
       }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../components';
 import type { Part } from '../../services/api/generated';
+import { formatNumber } from '../../utils';
 import { formatQuantity } from './quantities';
 
 export function StockChip({ part }: { part: Part }): ReactElement {
@@ -15,7 +16,7 @@ export function StockChip({ part }: { part: Part }): ReactElement {
     return <StatusChip tone="red" icon="alert-circle-outline" label={t('parts.stock.none')} />;
   }
   if (part.is_low_stock) {
-    const min = formatQuantity(part.min_level, part.unit);
+    const min = formatNumber(part.min_level);
     return <StatusChip tone="amber" label={t('parts.stock.low', { qty, min })} />;
   }
   return <StatusChip tone="green" label={t('parts.stock.available', { qty })} />;

@@ -4,8 +4,8 @@ import {
   AppText,
   EmptyState,
   ListRow,
+  RowValue,
   Section,
-  Stack,
   useRecordDisclosure,
 } from '../../components';
 import { PagedList } from '../../components/data';
@@ -75,16 +75,13 @@ export function StockMovementList({
         onPress={getPressHandler(movement)}
         hasChevron={false}
         trailing={
-          <Stack gap="none" align="flex-end">
-            <AppText variant="bodyStrong" tone={isInbound ? 'green' : 'primary'}>
-              {change}
-            </AppText>
-            <AppText variant="caption" tone="secondary">
-              {t('parts.movements.balance', {
-                qty: formatQuantity(movement.on_hand_after, part.unit),
-              })}
-            </AppText>
-          </Stack>
+          <RowValue
+            value={change}
+            tone={isInbound ? 'green' : 'primary'}
+            caption={t('parts.movements.balance', {
+              qty: formatQuantity(movement.on_hand_after, part.unit),
+            })}
+          />
         }
       />
     );
@@ -99,14 +96,13 @@ export function StockMovementList({
         header={
           <>
             {header}
-            <Section
-              title={t('parts.movements.title')}
-              detail={
-                movements.items?.some(item => Number(item.returnable_qty) > 0)
-                  ? t('parts.movements.returnHint')
-                  : undefined
-              }
-            />
+            <Section title={t('parts.movements.title')}>
+              {movements.items?.some(item => Number(item.returnable_qty) > 0) && (
+                <AppText variant="caption" tone="secondary">
+                  {t('parts.movements.returnHint')}
+                </AppText>
+              )}
+            </Section>
           </>
         }
         empty={

@@ -1,21 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  BarChart,
-  Card,
-  HeroAmount,
-  PressableScale,
-  Row,
-  Section,
-  Stack,
-} from '../../components';
-import { useCurrencyFormat, useFormatters, type Formatters } from '../../hooks';
-import type { Period, Report, ReportInterval } from '../../services/api/generated';
+import { AppText, Card, HeroAmount, PressableScale, Row, Section } from '../../components';
+import { useCurrencyFormat, useFormatters } from '../../hooks';
+import type { Period, Report } from '../../services/api/generated';
 import { ChangeChip } from './ChangeChip';
-import { formatPeriod } from './periods';
-
-export type Metric = 'revenue' | 'collections' | 'tax_collected' | 'parts_cost';
+import { MetricChart, type Metric } from './MetricChart';
 
 interface MetricCardProps {
   report: Report;
@@ -25,12 +14,6 @@ interface MetricCardProps {
   children?: ReactNode;
 }
 
-function formatAxisLabel(date: string, interval: ReportInterval, formatters: Formatters): string {
-  if (interval === 'year') return date.slice(0, 4);
-  const month = formatters.formatShortMonth(date);
-  return interval === 'month' ? month : `${Number(date.slice(-2))} ${month}`;
-}
-
 export function MetricCard({
   report,
   metric,
@@ -38,28 +21,16 @@ export function MetricCard({
   children,
 }: MetricCardProps): ReactElement {
   const { t } = useTranslation();
-  const formatters = useFormatters();
   const currencyFormat = useCurrencyFormat();
-  const { formatMoney } = formatters;
+  const { formatMoney } = useFormatters();
   const title = t(`reports.metrics.${metric}`);
   const openRows = ({ from, to }: Period): void => onOpenRows({ from, to });
 
-  const bars = report.series.map((figures, index) => ({
-    key: String(index),
-    label: formatAxisLabel(figures.from, report.interval, formatters),
-    value: Number(figures[metric]),
-    accessibilityLabel: `${formatPeriod(figures, formatters)}, ${formatMoney(figures[metric])}`,
-  }));
+  const hasChart =
+    report.series.length > 1 && report.series.some(figures => Number(figures[metric]) !== 0);
 
   return (
-    <Section
-      title={title}
-      action={{
-        label: t('common.actions.seeAll'),
-        accessibilityLabel: t('home.seeAllOf', { section: title }),
-        onPress: () => openRows(report),
-      }}
-    >
+    <Section title={title} onSeeAll={() => openRows(report)}>
       <Card>
         <PressableScale
           accessibilityLabel={`${title}, ${formatMoney(report[metric])}`}
@@ -71,25 +42,17 @@ export function MetricCard({
             amount={report[metric]}
           />
         </PressableScale>
-        <Row>
+        <Row wrap>
           <ChangeChip
             current={report[metric]}
             previous={report.previous[metric]}
             isNeutral={metric === 'tax_collected' || metric === 'parts_cost'}
           />
-          <Stack flex>
-            <AppText variant="caption" tone="secondary">
-              {t('reports.comparison.previous', { value: formatMoney(report.previous[metric]) })}
-            </AppText>
-          </Stack>
+          <AppText variant="caption" tone="secondary">
+            {t('reports.comparison.previous', { value: formatMoney(report.previous[metric]) })}
+          </AppText>
         </Row>
-        {bars.length > 1 && (
-          <BarChart
-            bars={bars}
-            height={88}
-            onPressBar={key => openRows(report.series[Number(key)] ?? report)}
-          />
-        )}
+        {hasChart && <MetricChart report={report} metric={metric} onOpenRows={openRows} />}
         {children}
       </Card>
     </Section>

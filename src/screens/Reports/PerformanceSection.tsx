@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ListRow, RowGroup, Section, Stack } from '../../components';
+import { ListRow, RowGroup, RowValue, Section } from '../../components';
 import { useFormatters } from '../../hooks';
 import type { Report } from '../../services/api/generated';
 import { formatPercent } from '../../utils';
@@ -32,14 +32,11 @@ export function PerformanceSection({ report }: { report: Report }): ReactElement
                 previous && t('reports.comparison.previous', { value: formatValue(previous) })
               }
               trailing={
-                <Stack gap="none" align="flex-end">
-                  <AppText variant="bodyStrong">
-                    {current ? formatValue(current) : MISSING_VALUE}
-                  </AppText>
+                <RowValue value={current ? formatValue(current) : MISSING_VALUE}>
                   {current && previous ? (
                     <ChangeChip current={current} previous={previous} />
                   ) : null}
-                </Stack>
+                </RowValue>
               }
             />
           );

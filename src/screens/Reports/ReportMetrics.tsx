@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, ListRow, PAYMENT_METHOD_APPEARANCES, Stack } from '../../components';
-import { useFormatters } from '../../hooks';
+import { useFormatters, useWorkshop } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { Report } from '../../services/api/generated';
 import { MetricCard } from './MetricCard';
@@ -14,6 +14,7 @@ export function ReportMetrics({ report }: { report: Report }): ReactElement {
   const navigation = useAppNavigation();
   const { formatAmount } = useFormatters();
   const { from, to } = report;
+  const hasTax = [useWorkshop().tax_rate, report.tax_collected].some(value => Number(value) !== 0);
   return (
     <>
       <MetricCard
@@ -42,13 +43,15 @@ export function ReportMetrics({ report }: { report: Report }): ReactElement {
           ))}
         </Stack>
       </MetricCard>
-      <MetricCard
-        report={report}
-        metric="tax_collected"
-        onOpenRows={period =>
-          navigation.navigate('ReportDocuments', { ...period, metric: 'tax_collected' })
-        }
-      />
+      {hasTax && (
+        <MetricCard
+          report={report}
+          metric="tax_collected"
+          onOpenRows={period =>
+            navigation.navigate('ReportDocuments', { ...period, metric: 'tax_collected' })
+          }
+        />
+      )}
       <MetricCard
         report={report}
         metric="parts_cost"

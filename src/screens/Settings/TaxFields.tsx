@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Row, Section } from '../../components';
+import { AppText, Row, Section } from '../../components';
 import { FormSelectField, FormTextField } from '../../forms';
 import type { CountryPreset } from '../../services/api/generated';
 import { listCountryOptions, listTimeZoneOptions, SAUDI_ARABIA } from './regions';
@@ -85,6 +85,11 @@ export function TaxFields({ presets, isLocked, onChangeCountry }: TaxFieldsProps
               next="tax_number"
             />
           </Row>
+          {country !== SAUDI_ARABIA && (
+            <AppText variant="caption" tone="secondary">
+              {t('settings.tax.taxRateHint')}
+            </AppText>
+          )}
           <TaxProfileFields isSaudi={country === SAUDI_ARABIA} />
         </>
       )}

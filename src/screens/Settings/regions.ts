@@ -3,7 +3,7 @@ import type { PickerOption } from '../../components';
 import { i18n } from '../../i18n';
 import { regions } from '../../i18n/en/regions';
 import type { CountryPreset } from '../../services/api/generated';
-import { formatPercent, joinDetails } from '../../utils';
+import { formatPercent, getCurrencySymbol, joinDetails } from '../../utils';
 
 export const SAUDI_ARABIA = 'SA';
 /** The picker's value for a workshop that sets its own currency, tax and time zone. */
@@ -21,11 +21,21 @@ export function getTimeZoneName(timeZone: string): string {
   return i18n.t(`regions.cities.${city as keyof typeof regions.cities}`);
 }
 
-export function listCountryOptions(presets: CountryPreset[]): PickerOption[] {
-  const presetOptions = presets.map(({ country, currency, tax_name, tax_rate }) => ({
-    value: country,
-    label: getCountryName(country),
-    description: joinDetails(currency, `${tax_name} ${formatPercent(tax_rate)}`),
+function describeTax({ tax_name: name, tax_rate: rate }: CountryPreset): string {
+  if (Number(rate) === 0) return i18n.t('settings.tax.noTax');
+  return i18n.t('settings.tax.presetTax', { name, rate: formatPercent(rate) });
+}
+
+/** Lists the country of `deviceTimeZone` first. */
+export function listCountryOptions(
+  presets: CountryPreset[],
+  deviceTimeZone = moment.tz.guess(),
+): PickerOption[] {
+  const localPresets = presets.filter(preset => preset.time_zone === deviceTimeZone);
+  const presetOptions = [...new Set([...localPresets, ...presets])].map(preset => ({
+    value: preset.country,
+    label: getCountryName(preset.country),
+    description: joinDetails(getCurrencySymbol(preset.currency), describeTax(preset)),
   }));
   const otherOption = {
     value: OTHER_COUNTRY,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card, Row, Summary } from '../../components';
 import { FormMoneyField, FormTextField } from '../../forms';
 import { useCurrencyFormat } from '../../hooks';
@@ -45,15 +46,18 @@ export function OrderLineFields<Values extends FieldValues, Output>({
           label={t('common.labels.quantity')}
           suffix={t(`common.units.${part.unit}`)}
         />
-        <FormMoneyField
-          flex
-          form={form}
-          name={buildPath(index, 'cost')}
-          next={isLast ? undefined : buildPath(index + 1, 'qty')}
-          label={t('suppliers.orders.unitCost')}
-          {...currencyFormat}
-        />
+        <View style={styles.cost}>
+          <FormMoneyField
+            form={form}
+            name={buildPath(index, 'cost')}
+            next={isLast ? undefined : buildPath(index + 1, 'qty')}
+            label={t('suppliers.orders.unitCost')}
+            {...currencyFormat}
+          />
+        </View>
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ cost: { flex: 1.3 } });

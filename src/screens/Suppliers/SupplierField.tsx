@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet, SelectField, useDisclosure } from '../../components';
@@ -17,7 +17,7 @@ interface SupplierFieldProps {
   onChange?(): void;
 }
 
-/** Holds a supplier's id. Its picker searches the server and can add a supplier. */
+/** Holds a supplier's id, and preselects a workshop's only supplier. Its picker can add one. */
 export function SupplierField<Values extends FieldValues, Output>({
   form,
   name,
@@ -32,6 +32,16 @@ export function SupplierField<Values extends FieldValues, Output>({
   const search = useSearchText();
   const suppliers = usePagedQuery(api.endpoints.listSuppliers, { q: search.q });
   const items = suppliers.items ?? [];
+
+  const soleSupplier = !search.q && items.length === 1 ? items[0] : undefined;
+  const isUnset = field.value === '';
+
+  // As a default value, the preselection does not count as an unsaved change.
+  useEffect(() => {
+    if (!soleSupplier || !isUnset) return;
+    setSupplierName(soleSupplier.name);
+    form.resetField(name, { defaultValue: soleSupplier.id as typeof field.value });
+  }, [form, isUnset, name, soleSupplier]);
 
   function chooseSupplier(supplier: SupplierChoice | undefined): void {
     if (!supplier || supplier.id === field.value) return;
@@ -65,6 +75,7 @@ export function SupplierField<Values extends FieldValues, Output>({
         }))}
         value={field.value}
         onSelect={id => chooseSupplier(items.find(item => item.id === id))}
+        onClosed={() => search.field.onChangeText('')}
         isLoading={!suppliers.items && !suppliers.error}
         empty={
           suppliers.items ? undefined : (

@@ -8,16 +8,25 @@ import {
   IconButton,
   KeyValueRow,
   Notice,
+  Row,
   Screen,
   Section,
   useDisclosure,
 } from '../../components';
-import { amountSchema, DiscardGuard, quantitySchema, textSchema, useZodForm } from '../../forms';
+import {
+  amountSchema,
+  DiscardGuard,
+  pickChangedFields,
+  quantitySchema,
+  textSchema,
+  useZodForm,
+} from '../../forms';
 import { useCurrencyFormat, useFormatters, useSubmit } from '../../hooks';
 import { getLocalizedName } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import {
   useCreateSupplierOrderMutation,
+  useSubmitSupplierOrderMutation,
   useUpdateSupplierOrderMutation,
   type PartSummary,
   type ReorderLine,
@@ -28,7 +37,7 @@ import { sumTypedLines } from './orderLines';
 import { SupplierField, type SupplierChoice } from './SupplierField';
 
 interface SupplierOrderFormProps {
-  /** The draft to replace. Without it, the form creates one. */
+  /** The draft to edit. Without it, the form creates one. */
   draftId?: string;
   supplier: SupplierChoice | null | undefined;
   lines: ReorderLine[];
@@ -48,6 +57,7 @@ export function SupplierOrderForm({
   const partPicker = useDisclosure();
   const [createSupplierOrder] = useCreateSupplierOrderMutation();
   const [updateSupplierOrder] = useUpdateSupplierOrderMutation();
+  const [submitSupplierOrder] = useSubmitSupplierOrderMutation();
 
   const lineSchema = z.object({
     part: z.custom<PartSummary>(),
@@ -61,25 +71,42 @@ export function SupplierOrderForm({
   const form = useZodForm(schema, { supplier_id: supplier?.id ?? '', lines });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' });
 
-  const { submit, isSubmitting } = useSubmit(
-    async (values: z.output<typeof schema>) => {
-      const supplierOrderDraft = {
-        supplier_id: values.supplier_id,
-        lines: values.lines.map(({ part, qty, cost }) => ({ part_id: part.id, qty, cost })),
-      };
-      if (draftId) {
-        await updateSupplierOrder({
+  /** Returns the draft's id. */
+  async function saveDraft(values: z.output<typeof schema>): Promise<string> {
+    const supplierOrderDraft = {
+      supplier_id: values.supplier_id,
+      lines: values.lines.map(({ part, qty, cost }) => ({ part_id: part.id, qty, cost })),
+    };
+    const request = draftId
+      ? updateSupplierOrder({
           id: draftId,
-          supplierOrderUpdate: supplierOrderDraft,
-        }).unwrap();
-        navigation.goBack();
-      } else {
-        const order = await createSupplierOrder({ supplierOrderDraft }).unwrap();
-        navigation.replace('SupplierOrderDetail', { supplierOrderId: order.id });
-      }
-    },
+          supplierOrderUpdate: pickChangedFields(form, supplierOrderDraft),
+        })
+      : createSupplierOrder({ supplierOrderDraft });
+    return (await request.unwrap()).id;
+  }
+
+  function openOrder(supplierOrderId: string): void {
+    if (draftId) navigation.goBack();
+    else navigation.replace('SupplierOrderDetail', { supplierOrderId });
+  }
+
+  const saving = useSubmit(
+    async (values: z.output<typeof schema>) => openOrder(await saveDraft(values)),
     { form, successMessage: t('suppliers.orders.draftSaved') },
   );
+  const placing = useSubmit(
+    async (values: z.output<typeof schema>) => {
+      const id = await saveDraft(values);
+      // The draft opens after a failure too, so that a retry does not create a second one.
+      await submitSupplierOrder({ id })
+        .unwrap()
+        .finally(() => openOrder(id));
+    },
+    { form, successMessage: t('suppliers.orders.submitted') },
+  );
+
+  const isSubmitting = saving.isSubmitting || placing.isSubmitting;
   const { errors, isDirty } = form.formState;
   const linesError = errors.lines?.root?.message ?? errors.lines?.message;
 
@@ -93,11 +120,24 @@ export function SupplierOrderForm({
             label={t('common.labels.total')}
             value={formatMoney(sumTypedLines(form.watch('lines'), minorUnits))}
           />
-          <Button
-            label={t('suppliers.orders.saveDraft')}
-            isLoading={isSubmitting}
-            onPress={form.handleSubmit(submit)}
-          />
+          <Row>
+            <Button
+              flex
+              variant="outline"
+              label={t('suppliers.orders.saveDraft')}
+              isLoading={saving.isSubmitting}
+              isDisabled={placing.isSubmitting}
+              onPress={form.handleSubmit(saving.submit)}
+            />
+            <Button
+              flex
+              icon="paper-plane-outline"
+              label={t('suppliers.orders.submit')}
+              isLoading={placing.isSubmitting}
+              isDisabled={saving.isSubmitting}
+              onPress={form.handleSubmit(placing.submit)}
+            />
+          </Row>
         </>
       }
     >

@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { useDeviceServices } from '../../device';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
-import { getLocalizedName, isolateText } from '../../i18n';
+import { getLocalizedName } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import type { SupplierOrderDetail, SupplierOrderLine } from '../../services/api/generated';
 import { formatNumber, joinDetails } from '../../utils';
@@ -44,7 +44,7 @@ export function SupplierOrderSummary({ order }: { order: SupplierOrderDetail }):
       part.sku,
       isReceiving
         ? t('suppliers.orders.receivedOf', { received: formatNumber(receivedQty), qty: orderedQty })
-        : `${isolateText(orderedQty)} × ${formatAmount(cost)}`,
+        : t('invoices.bill.unitPrice', { qty: orderedQty, price: formatAmount(cost) }),
     );
   }
 

@@ -36,7 +36,7 @@ export function SupplierOrdersScreen({ route }: RouteProps<'SupplierOrders'>): R
           options={FILTERS.map(value => ({
             value,
             label: t(value === 'all' ? 'common.labels.all' : `suppliers.orders.states.${value}`),
-            count: value === filter ? (orders.firstPage?.total_count ?? undefined) : undefined,
+            count: value === filter ? orders.firstPage?.total_count || undefined : undefined,
           }))}
         />
       }

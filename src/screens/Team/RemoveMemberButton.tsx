@@ -9,6 +9,11 @@ interface RemoveMemberButtonProps {
   onRemoved(): void;
 }
 
+const BUTTON_APPEARANCES = {
+  decline: { variant: 'outline', flex: true },
+  remove: { variant: 'text', icon: 'person-remove-outline' },
+} as const;
+
 /** Declines a request or removes a member, after a confirmation. */
 export function RemoveMemberButton({ member, onRemoved }: RemoveMemberButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -24,8 +29,7 @@ export function RemoveMemberButton({ member, onRemoved }: RemoveMemberButtonProp
   return (
     <>
       <Button
-        variant="text"
-        icon="person-remove-outline"
+        {...BUTTON_APPEARANCES[action]}
         label={t(`team.${action}.label`)}
         onPress={confirmation.open}
       />

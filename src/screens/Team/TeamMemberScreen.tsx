@@ -64,15 +64,21 @@ function MemberForm({ member }: { member: Membership }): ReactElement {
     if (isRemoved) navigation.goBack();
   }, [isRemoved, navigation]);
 
+  const removeButton = <RemoveMemberButton member={member} onRemoved={() => setIsRemoved(true)} />;
+
   return (
     <Screen
       title={t(isPending ? 'team.request' : 'team.member')}
       footer={
-        <Button
-          label={t(isPending ? 'team.approve' : 'common.actions.save')}
-          isLoading={isSubmitting}
-          onPress={saveMember}
-        />
+        <Row>
+          {isPending && removeButton}
+          <Button
+            flex
+            label={t(isPending ? 'team.approve' : 'common.actions.save')}
+            isLoading={isSubmitting}
+            onPress={saveMember}
+          />
+        </Row>
       }
     >
       <Card>
@@ -103,7 +109,7 @@ function MemberForm({ member }: { member: Membership }): ReactElement {
         hint={t('team.basePayHint')}
         onSubmit={saveMember}
       />
-      <RemoveMemberButton member={member} onRemoved={() => setIsRemoved(true)} />
+      {!isPending && removeButton}
       <DiscardGuard isDirty={form.formState.isDirty && !isSubmitting && !isRemoved} />
     </Screen>
   );

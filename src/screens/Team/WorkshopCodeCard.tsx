@@ -30,6 +30,8 @@ export function WorkshopCodeCard({ workshop }: { workshop: Workshop }): ReactEle
           tone="accent"
           isCentered
           selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.code}
         >
           {`${code.slice(0, 4)} ${code.slice(4)}`}

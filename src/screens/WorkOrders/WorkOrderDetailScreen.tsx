@@ -103,7 +103,7 @@ function OrderScreen({ serverOrder, initialTab, onRefresh }: OrderScreenProps): 
       {tab === 'money' && office && (
         <>
           <OrderEstimates workOrderId={id} />
-          <OrderBilling workOrderId={id} />
+          <OrderBilling workOrderId={id} isDelivered={order.stage === 'delivered'} />
         </>
       )}
       {tab === 'history' && <HistoryTab workOrderId={id} />}
