@@ -29,7 +29,6 @@ export const parts: Translation<typeof english> = {
   },
   fields: {
     name: 'اسم القطعة',
-    nameAr: 'الاسم بالعربية',
     sku: 'رقم القطعة',
     unit: 'الوحدة',
     openingStock: 'الكمية الحالية',

@@ -26,7 +26,6 @@ export const parts = {
   },
   fields: {
     name: 'Part name',
-    nameAr: 'Name in Arabic',
     sku: 'SKU',
     unit: 'Counted by',
     openingStock: 'In stock now',

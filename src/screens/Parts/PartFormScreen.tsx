@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Notice, Row, Screen, Section } from '../../components';
-import { QueryScreen } from '../../components/data';
+import { BilingualField, QueryScreen } from '../../components/data';
 import {
   amountSchema,
   choiceSchema,
@@ -92,13 +92,12 @@ function PartForm({ part }: { part?: Part }): ReactElement {
       title={t(part ? 'parts.form.editTitle' : 'parts.form.newTitle')}
       footer={<Button label={t('common.actions.save')} isLoading={isSubmitting} onPress={save} />}
     >
-      <FormTextField form={form} name="name" next="name_ar" label={t('parts.fields.name')} />
-      <FormTextField
+      <BilingualField
         form={form}
-        name="name_ar"
+        name="name"
+        arabicName="name_ar"
         next="sku"
-        isOptional
-        label={t('parts.fields.nameAr')}
+        label={t('parts.fields.name')}
       />
       <FormTextField
         form={form}

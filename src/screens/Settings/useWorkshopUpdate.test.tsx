@@ -22,6 +22,13 @@ it('sends only the changed workshop detail', async () => {
   expect(await saveForm()).toEqual({ name: 'Al Noor Motors' });
 });
 
+it('sends only the changed line of the address', async () => {
+  const saveForm = await openForm('WorkshopSettings');
+  await fillField('City', 'Jeddah');
+
+  expect(await saveForm()).toEqual({ address: { city: 'Jeddah' } });
+});
+
 it('sends only the changed tax setting', async () => {
   const saveForm = await openForm('TaxSettings');
   await fillField('Tax rate', '5');

@@ -1,4 +1,4 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { pickChangedFields } from '../../forms';
 import { useSubmit } from '../../hooks';
@@ -12,6 +12,19 @@ interface WorkshopUpdate {
   hasUnsavedChanges: boolean;
 }
 
+function buildUpdate<Values extends FieldValues, Output extends WorkshopInput>(
+  form: UseFormReturn<Values, unknown, Output>,
+  values: Output,
+): WorkshopInput {
+  const { address, ...changedValues }: WorkshopInput = pickChangedFields(form, values);
+  // With a new `country`, the server would fill each omitted setting from its preset.
+  if ('country' in changedValues) return values;
+  return {
+    ...changedValues,
+    address: address && pickChangedFields(form, address, 'address' as Path<Values>),
+  };
+}
+
 export function useWorkshopUpdate<Values extends FieldValues, Output extends WorkshopInput>(
   form: UseFormReturn<Values, unknown, Output>,
 ): WorkshopUpdate {
@@ -20,9 +33,7 @@ export function useWorkshopUpdate<Values extends FieldValues, Output extends Wor
   const [updateWorkshop] = useUpdateWorkshopMutation();
   const { submit, isSubmitting } = useSubmit(
     async (values: Output) => {
-      const changedValues = pickChangedFields(form, values);
-      // With a new `country`, the server would fill each omitted setting from its preset.
-      const workshopInput = 'country' in changedValues ? values : changedValues;
+      const workshopInput = buildUpdate(form, values);
       await updateWorkshop({ workshopInput }).unwrap();
       navigation.goBack();
     },

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldValues, type PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet, SelectField, useDisclosure } from '../../components';
 import { QueryError } from '../../components/data';
@@ -40,7 +40,7 @@ export function SupplierField<Values extends FieldValues, Output>({
   useEffect(() => {
     if (!soleSupplier || !isUnset) return;
     setSupplierName(soleSupplier.name);
-    form.resetField(name, { defaultValue: soleSupplier.id as typeof field.value });
+    form.resetField(name, { defaultValue: soleSupplier.id as PathValue<Values, typeof name> });
   }, [form, isUnset, name, soleSupplier]);
 
   function chooseSupplier(supplier: SupplierChoice | undefined): void {
