@@ -154,7 +154,7 @@ export interface SignaturePadProps {
   accessibilityLabel: string;
   /** Receives a PNG data URL after each stroke, and null after `clear`. */
   onChange(pngDataUrl: string | null): void;
-  /** Lets a parent scroll view disable scrolling during a stroke. */
+  /** Receives true when a stroke begins, and false when it ends. */
   onDrawingChange?(isDrawing: boolean): void;
 }
 

@@ -45,6 +45,8 @@ export function NativeSignaturePad({
         imageType="image/png"
         penColor={INK_COLOR}
         webStyle={WEB_STYLE}
+        // On Android, a vertical stroke would otherwise scroll the sheet around the pad.
+        nestedScrollEnabled
         onBegin={() => onDrawingChange?.(true)}
         onEnd={endStroke}
         onOK={onChange}
