@@ -1,7 +1,7 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { extendedApi, type Page } from '../services/api/extendedApi';
-import { useRefetchWhenStale } from '../services/api/useRefetchWhenStale';
+import { useQueryFreshness } from '../services/api/useQueryFreshness';
 
 interface ListEndpoint<Args, Response> {
   name: string;
@@ -16,6 +16,7 @@ export interface PagedQuery<Response extends Page<unknown>> {
   error: unknown;
   isFetching: boolean;
   isFetchingNextPage: boolean;
+  hasNextPage: boolean;
   fetchNextPage(): void;
   refetch(): unknown;
 }
@@ -28,7 +29,7 @@ export function usePagedQuery<Args extends object, Response extends Page<unknown
   const query = extendedApi.usePagesInfiniteQuery(
     args === skipToken ? skipToken : { endpointName: endpoint.name, args },
   );
-  useRefetchWhenStale(query);
+  useQueryFreshness(query);
   const pages = query.currentData?.pages as Response[] | undefined;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
 
@@ -38,6 +39,7 @@ export function usePagedQuery<Args extends object, Response extends Page<unknown
     error: query.error,
     isFetching: query.isFetching,
     isFetchingNextPage: query.isFetchingNextPage,
+    hasNextPage: query.hasNextPage,
     fetchNextPage: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },

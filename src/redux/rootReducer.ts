@@ -6,6 +6,7 @@ import { selectEntriesToPersist } from './cachePersistence';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { freshnessSlice } from './freshnessSlice';
+import { offlineQueriesSlice } from './offlineQueriesSlice';
 import { queueSlice } from './queueSlice';
 import { sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -17,6 +18,7 @@ const reducers = {
   connection: connectionSlice.reducer,
   drafts: draftsSlice.reducer,
   freshness: freshnessSlice.reducer,
+  offlineQueries: offlineQueriesSlice.reducer,
   queue: queueSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,

@@ -4,16 +4,11 @@ import { OfflineBanner } from '../../components';
 import { useFormatters, useIsOnline } from '../../hooks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppSelector } from '../../redux/hooks';
+import { selectOldestFetchTime } from '../../redux/offlineQueriesSlice';
 import { selectUnsentWrites } from '../../redux/queueSlice';
-import type { RootState } from '../../redux/store';
 
 /** Most writes finish sooner, and a banner that flashes would move the content under the thumb. */
 const SLOW_WRITE_MS = 4000;
-
-function selectLastFetchTime(state: RootState): number {
-  const entries = Object.values(state.api.queries);
-  return entries.reduce((latest, entry) => Math.max(latest, entry?.fulfilledTimeStamp ?? 0), 0);
-}
 
 /** Returns whether the write that was queued at `createdAt` has waited for `SLOW_WRITE_MS`. */
 function useIsWriteSlow(createdAt: number | undefined): boolean {
@@ -33,11 +28,11 @@ function useIsWriteSlow(createdAt: number | undefined): boolean {
 /** Shows on every screen that the device is offline, or that writes wait to be uploaded. */
 export function ConnectionBanner(): ReactElement | null {
   const navigation = useAppNavigation();
-  const isOnUploads = useRoute().name === 'Uploads';
+  const route = useRoute();
   const { formatTime, formatDateTime, toLocalDate, getToday } = useFormatters();
   const isOffline = !useIsOnline();
   const writes = useAppSelector(selectUnsentWrites);
-  const savedAt = useAppSelector(state => (isOffline ? selectLastFetchTime(state) : 0));
+  const savedAt = useAppSelector(state => selectOldestFetchTime(state, route.key));
   const isWriteSlow = useIsWriteSlow(writes[0]?.createdAt);
 
   const formatSavedAt =
@@ -46,7 +41,7 @@ export function ConnectionBanner(): ReactElement | null {
     <OfflineBanner
       isOffline={isOffline}
       savedAtLabel={savedAt ? formatSavedAt(savedAt) : undefined}
-      pendingCount={!isOnUploads && (isOffline || isWriteSlow) ? writes.length : 0}
+      pendingCount={route.name !== 'Uploads' && (isOffline || isWriteSlow) ? writes.length : 0}
       onPress={() => navigation.navigate('Uploads')}
     />
   );

@@ -1,6 +1,6 @@
 import type { Module } from '@reduxjs/toolkit/query';
 import type { ApiRequest } from './ApiClient';
-import { useRefetchWhenStale, type RefetchableQuery } from './useRefetchWhenStale';
+import { useQueryFreshness, type RefetchableQuery } from './useQueryFreshness';
 
 const appModuleName = Symbol('appModule');
 
@@ -22,10 +22,10 @@ export function buildEndpointRequest(endpointName: string, args: unknown): ApiRe
   return buildRequest(args);
 }
 
-function addRefetchWhenStale(useQuery: QueryHook): QueryHook {
+function addFreshnessTracking(useQuery: QueryHook): QueryHook {
   return function useFreshQuery(...args) {
     const query = useQuery(...args);
-    useRefetchWhenStale(query);
+    useQueryFreshness(query);
     return query;
   };
 }
@@ -43,7 +43,7 @@ export function appModule(): Module<typeof appModuleName> {
         const hooks = api as unknown as Record<string, QueryHook | undefined>;
         const hookName = `use${endpointName.charAt(0).toUpperCase()}${endpointName.slice(1)}Query`;
         const useQuery = hooks[hookName];
-        if (useQuery) hooks[hookName] = addRefetchWhenStale(useQuery);
+        if (useQuery) hooks[hookName] = addFreshnessTracking(useQuery);
       },
     }),
   };
