@@ -12,6 +12,7 @@ import { AppServicesContext } from './hooks/useAppServices';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { navigationRef } from './navigation/navigationRef';
 import type { AppRuntime } from './redux/store';
+import { clearCachedData } from './services/session/session';
 
 function useNavigationTheme(): typeof DefaultTheme {
   const { isDark, colors } = useTheme();
@@ -29,12 +30,14 @@ interface AppProvidersProps {
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
   const { store, services } = runtime;
   const navigationTheme = useNavigationTheme();
+  // A response that an earlier version of the app cached would crash its screen on every start.
+  const recoverFromCrash = (): void => void store.dispatch(clearCachedData());
   return (
     <DeviceServicesProvider deviceServices={services.deviceServices}>
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <ErrorBoundary>
+            <ErrorBoundary onError={recoverFromCrash}>
               <Provider store={store}>
                 <AppServicesContext value={services}>
                   <NavigationContainer

@@ -15,7 +15,12 @@ import {
 } from '../redux/sessionSlice';
 import type { Role, Workshop } from '../services/api/generated';
 import { chooseLanguage } from '../services/language';
-import { endSession, reloadAccount, signOut, startSession } from '../services/session/session';
+import {
+  forgetDeletedAccount,
+  reloadAccount,
+  signOut,
+  startSession,
+} from '../services/session/session';
 import type { Tokens } from '../services/session/TokenStore';
 
 /** Returns the signed-in user, with their memberships. */
@@ -54,8 +59,8 @@ export function useIsOnline(): boolean {
 interface SessionActions {
   startSession(tokens: Tokens): Promise<void>;
   signOut(): Promise<void>;
-  /** Signs out without calling the server, for an account that no longer exists. */
-  endSession(): Promise<void>;
+  /** Signs out without calling the server, and removes the account's queued writes. */
+  forgetDeletedAccount(): Promise<void>;
   /** Await it after a write to memberships if the next step depends on the new ones. */
   reloadAccount(): Promise<void>;
   chooseMode(choice: ModeChoice): void;
@@ -69,7 +74,7 @@ export function useSessionActions(): SessionActions {
     () => ({
       startSession: tokens => dispatch(startSession(tokens)),
       signOut: () => dispatch(signOut()),
-      endSession: () => dispatch(endSession()),
+      forgetDeletedAccount: () => dispatch(forgetDeletedAccount()),
       reloadAccount: () => dispatch(reloadAccount()),
       chooseMode: choice => dispatch(modeChosen(choice)),
       chooseLanguage: language => dispatch(chooseLanguage(language)),

@@ -22,12 +22,21 @@ function CrashScreen(): ReactElement {
   );
 }
 
+interface ErrorBoundaryProps {
+  children: ReactNode;
+  onError(): void;
+}
+
 /** Offers a restart in place of a screen that threw while rendering. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError();
   }
 
   override render(): ReactNode {

@@ -1,10 +1,11 @@
 import { buildAccount, buildMembership } from '../../dev/testing/accounts';
 import { startTestApp } from '../../dev/testing/startTestApp';
+import { createClientError } from '../services/api/errors';
 import { api } from '../services/api/generated';
 import { RECENT_CUSTOMERS } from '../services/api/prefetch';
 import { signOut } from '../services/session/session';
 import { MAX_CACHE_LENGTH, selectEntriesToPersist } from './cachePersistence';
-import { modeChosen } from './sessionSlice';
+import { accountLoaded, modeChosen } from './sessionSlice';
 
 const CUSTOMER = { id: 'customer-1', name: 'Maha Saleh' };
 const selectCustomer = api.endpoints.getCustomer.select({ id: CUSTOMER.id });
@@ -46,6 +47,11 @@ describe('selectEntriesToPersist', () => {
     );
   });
 
+  it('leaves out an entry whose refetch was refused', () => {
+    const error = createClientError('unexpected_error', 404);
+    expect(selectEntriesToPersist({ order: { data: {}, error } })).toEqual({});
+  });
+
   it('stores an entry that was refetching as fulfilled', () => {
     const entries = selectEntriesToPersist({ list: { data: [], status: 'pending' } });
     expect(entries.list.status).toBe('fulfilled');
@@ -84,4 +90,27 @@ it("drops a workshop's data when the user switches to another", async () => {
   const { store } = await startWithCachedCustomer({ account: buildAccount({ memberships }) });
   store.dispatch(modeChosen({ mode: 'reception', workshopId: 'workshop-2' }));
   expect(selectCustomer(store.getState()).data).toBeUndefined();
+});
+
+describe('a change of roles', () => {
+  async function changeRoles(roles, nextRoles) {
+    const app = await startWithCachedCustomer({ roles });
+    app.store.dispatch(accountLoaded(buildAccount({ memberships: [buildMembership(nextRoles)] })));
+    return app;
+  }
+
+  it('drops cached data when the user loses a role', async () => {
+    const { store } = await changeRoles(['reception', 'technician'], ['technician']);
+    expect(selectCustomer(store.getState()).data).toBeUndefined();
+  });
+
+  it('deletes cached documents when the user loses a role', async () => {
+    const { device } = await changeRoles(['accountant'], ['technician']);
+    expect(device.documents.clearCache).toHaveBeenCalled();
+  });
+
+  it('keeps cached data when the user gains a role', async () => {
+    const { store } = await changeRoles(['reception'], ['reception', 'accountant']);
+    expect(selectCustomer(store.getState()).data).toEqual(CUSTOMER);
+  });
 });

@@ -1,4 +1,5 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
+import { isRefusal } from '../services/api/errors';
 import { RECENT_CUSTOMERS } from '../services/api/prefetch';
 
 /**
@@ -9,10 +10,11 @@ export const MAX_CACHE_LENGTH = 750_000;
 const MAX_ENTRY_LENGTH = MAX_CACHE_LENGTH / 2;
 const MAX_PAGE_COUNT = 2;
 
-export interface CacheEntry {
+interface CacheEntry {
   endpointName?: string;
   originalArgs?: unknown;
   data?: unknown;
+  error?: unknown;
   fulfilledTimeStamp?: number;
 }
 
@@ -21,6 +23,11 @@ type CacheEntries = Record<string, CacheEntry | undefined>;
 function isSearchResult({ originalArgs }: CacheEntry): boolean {
   const queryArgs = (originalArgs ?? {}) as { q?: string; args?: { q?: string } };
   return Boolean(queryArgs.q ?? queryArgs.args?.q);
+}
+
+/** A refused refetch leaves the old data in the entry, though the user may no longer see it. */
+function shouldPersist(entry: CacheEntry): boolean {
+  return Boolean(entry.data) && !isRefusal(entry.error) && !isSearchResult(entry);
 }
 
 /** Recent entries come first, after the customers that an offline check-in searches. */
@@ -54,7 +61,7 @@ function measureEntry(entry: CacheEntry): number {
 /** Returns the entries of the highest priority that fit in `MAX_CACHE_LENGTH` characters. */
 export function selectEntriesToPersist(entries: CacheEntries): CacheEntries {
   const candidates = Object.entries(entries)
-    .flatMap(([key, entry]) => (entry?.data && !isSearchResult(entry) ? [{ key, entry }] : []))
+    .flatMap(([key, entry]) => (entry && shouldPersist(entry) ? [{ key, entry }] : []))
     .sort((a, b) => getPriority(b.entry) - getPriority(a.entry));
   const selected: CacheEntries = {};
   let remainingLength = MAX_CACHE_LENGTH;

@@ -1,4 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { StoredFile } from '../device';
 import type { ApiError } from '../services/api/errors';
 import type { QueuedWrite } from '../services/queue/types';
 import { selectUserId, selectWorkshopId, type SessionState } from './sessionSlice';
@@ -60,6 +61,10 @@ export const selectWorkshopWrites = createSelector(
 export const selectUnsentWrites = createSelector([selectUserWrites], writes =>
   writes.filter(write => write.requests.length > 0),
 );
+
+export function listPhotoFiles(writes: QueuedWrite[]): StoredFile[] {
+  return writes.flatMap(({ summary }) => (summary.kind === 'photo' ? [summary.file] : []));
+}
 
 export function findCheckIn(writes: QueuedWrite[], workOrderId: string): QueuedWrite | undefined {
   return writes.find(

@@ -39,7 +39,8 @@ export function useCheckInDraft(queuedWriteId: string | undefined): CheckInDraft
       if (!latestDraft.current) return;
       const nextDraft = { ...latestDraft.current, ...changes };
       startDraft(nextDraft);
-      if (hasInput(nextDraft)) storage.saveDraft(nextDraft);
+      const photoFiles = nextDraft.photos.map(photo => photo.file);
+      if (hasInput(nextDraft)) storage.saveDraft(nextDraft, photoFiles);
       else storage.clearDraft();
     },
     [startDraft, storage],

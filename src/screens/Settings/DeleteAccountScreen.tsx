@@ -15,7 +15,7 @@ import { OwnedWorkshops } from './OwnedWorkshops';
 function DeletionForm({ preview }: { preview: DeletionPreview }): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
-  const { endSession } = useSessionActions();
+  const { forgetDeletedAccount } = useSessionActions();
   const [deleteAccount] = useDeleteAccountMutation();
   const [closesWorkshops, setClosesWorkshops] = useState(false);
   const confirmation = useDisclosure();
@@ -25,7 +25,7 @@ function DeletionForm({ preview }: { preview: DeletionPreview }): ReactElement {
     await deleteAccount({
       accountDeletion: { password, close_workshops: closesWorkshops },
     }).unwrap();
-    await endSession();
+    await forgetDeletedAccount();
   }
 
   return (

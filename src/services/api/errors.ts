@@ -50,6 +50,11 @@ export function isConnectionError(error: ApiError): boolean {
   return error.code === 'connection_failed' || error.code === 'request_timeout';
 }
 
+/** True if `error` is set and sending the request again would not help. */
+export function isRefusal(error: unknown): boolean {
+  return Boolean(error) && !isRetryableError(toApiError(error));
+}
+
 /** True if the server did not decide on the request, so that sending it again may succeed. */
 export function isRetryableError(error: ApiError): boolean {
   if (error.status === null) return isConnectionError(error);

@@ -21,7 +21,7 @@ const OUTDATED_STATUSES = [403, 404, 409];
 /** Bounds the refetches of a burst of changes, and lets the response to our own write come first. */
 const LIVE_REFETCH_DELAY_MS = 200;
 
-/** Dispatched when the live connection reports that another request changed visible data. */
+/** Dispatched when a live event or a refused write shows that visible data has changed. */
 export const serverDataChanged = createAction('live/serverDataChanged');
 
 function isEvidenceOfChange(action: UnknownAction): boolean {

@@ -138,6 +138,15 @@ describe('replay', () => {
     expect(getWrites()).toMatchObject([{ refusal: { code: 'internal_error' } }]);
   });
 
+  it('does not count connection failures towards the limit of 500s', async () => {
+    const responses = [...Array(4).fill(CONNECTION_FAILURE), buildRefusal(500, 'internal_error')];
+    const { getWrites } = await replayWrites([buildTaskWrite('start')], {
+      'POST /tasks/task-1/start': () => responses.shift() ?? {},
+    });
+    await advanceTime(60_000);
+    expect(getWrites()).toEqual([]);
+  });
+
   it('deletes a photo from the device after its upload', async () => {
     const write = buildPhotoWrite('a');
     const { device } = await replayWrites([write]);

@@ -15,7 +15,7 @@ import { calculateBackoffMs } from '../backoff';
 import type { QueuedWrite } from './types';
 import { removeWrites } from './writes';
 
-/** After this many failures, a write that gets 500 stops blocking the writes behind it. */
+/** After this many 500s in a row, a write stops blocking the writes behind it. */
 const MAX_INTERNAL_ERROR_COUNT = 5;
 
 function selectSendableWrite(state: RootState): QueuedWrite | undefined {
@@ -47,14 +47,17 @@ async function sendNextRequest(write: QueuedWrite, api: AppListenerApi): Promise
 
 async function drainQueue(api: AppListenerApi): Promise<void> {
   let failureCount = 0;
+  let internalErrorCount = 0;
   let write = selectSendableWrite(api.getState());
   while (write) {
     const error = await api.pause(sendNextRequest(write, api));
     failureCount = error ? failureCount + 1 : 0;
-    const isStuck = error?.status === 500 && failureCount >= MAX_INTERNAL_ERROR_COUNT;
+    internalErrorCount = error?.status === 500 ? internalErrorCount + 1 : 0;
+    const isStuck = internalErrorCount >= MAX_INTERNAL_ERROR_COUNT;
     if (error && (isStuck || !isRetryableError(error))) {
       api.dispatch(writeRefused({ writeId: write.id, refusal: error }));
       failureCount = 0;
+      internalErrorCount = 0;
     } else if (error) {
       await api.take(isAnyOf(reachabilityChanged, writeRetried), calculateBackoffMs(failureCount));
     }

@@ -1,6 +1,7 @@
 import { selectIsOnline } from '../../redux/connectionSlice';
 import {
   findCheckIn,
+  listPhotoFiles,
   selectUnsentWrites,
   selectUserWrites,
   writeQueued,
@@ -9,8 +10,8 @@ import {
 import { selectUserId, selectWorkshopId } from '../../redux/sessionSlice';
 import type { AppThunk, RootState } from '../../redux/store';
 import type { ApiRequest } from '../api/ApiClient';
-import { isRetryableError, toApiError } from '../api/errors';
-import { refetchVisibleQueries } from '../api/freshness';
+import { isRefusal } from '../api/errors';
+import { refetchVisibleQueries, serverDataChanged } from '../api/freshness';
 import type { QueuedWrite, Write, WriteStep, WriteSummary } from './types';
 
 export type WriteOutcome = 'sent' | 'queued';
@@ -91,7 +92,11 @@ export function sendOrQueueWrite(write: Write): AppThunk<Promise<WriteOutcome>> 
         steps.shift();
       }
     } catch (error) {
-      if (!isRetryableError(toApiError(error))) throw error;
+      if (isRefusal(error)) {
+        // A refusal often means that the screen shows outdated data.
+        dispatch(serverDataChanged());
+        throw error;
+      }
     }
     if (steps.length > 0) {
       await dispatch(storeWrite({ ...write, steps }, scope));
@@ -109,8 +114,9 @@ export function removeWrites(writes: QueuedWrite[]): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { deviceServices, flushStorage }) => {
     dispatch(writesRemoved(writes.map(write => write.id)));
     await flushStorage();
-    const files = writes.flatMap(({ summary }) => (summary.kind === 'photo' ? [summary.file] : []));
-    await Promise.allSettled(files.map(file => deviceServices.files.deleteFile(file)));
+    await Promise.allSettled(
+      listPhotoFiles(writes).map(file => deviceServices.files.deleteFile(file)),
+    );
   };
 }
 

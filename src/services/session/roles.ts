@@ -1,13 +1,7 @@
 import type { Role } from '../api/generated';
 
 /** In the order of precedence for the first home that a member sees. */
-export const ROLES: readonly Role[] = [
-  'owner',
-  'reception',
-  'technician',
-  'storekeeper',
-  'accountant',
-];
+const ROLES: readonly Role[] = ['owner', 'reception', 'technician', 'storekeeper', 'accountant'];
 
 /** Returns the roles in which a member with `assignedRoles` can act. The owner acts in all. */
 export function expandRoles(assignedRoles: readonly Role[]): Role[] {

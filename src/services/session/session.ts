@@ -1,13 +1,19 @@
+import type { Action } from '@reduxjs/toolkit';
+import type { StoredFile } from '../../device';
+import { selectDraftFiles } from '../../redux/draftsSlice';
 import type { StartListening } from '../../redux/listeners';
+import { listPhotoFiles, selectUserWrites } from '../../redux/queueSlice';
 import {
   accountLoaded,
   modeChosen,
+  selectRoles,
   selectWorkshopId,
   sessionEnded,
   sessionStarted,
 } from '../../redux/sessionSlice';
-import type { AppThunk } from '../../redux/store';
+import type { AppThunk, RootState } from '../../redux/store';
 import { api } from '../api/generated';
+import { removeWrites } from '../queue/writes';
 import type { Tokens } from './TokenStore';
 
 /** Resolves when the session holds the current `GET /me`, or when that request has failed. */
@@ -29,13 +35,39 @@ export function startSession(tokens: Tokens): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the user's tokens and cached data from the device. The write queue stays. */
+/** Removes the server data that the device holds: query results and documents. */
+export function clearCachedData(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { deviceServices, flushStorage }) => {
+    dispatch(api.util.resetApiState());
+    await Promise.allSettled([flushStorage(), deviceServices.documents.clearCache()]);
+  };
+}
+
+/** A draft and the queue share a photo from the moment of saving until the draft is cleared. */
+function selectUnqueuedDraftFiles(state: RootState): StoredFile[] {
+  const queuedPaths = listPhotoFiles(state.queue.writes).map(file => file.path);
+  return selectDraftFiles(state).filter(file => !queuedPaths.includes(file.path));
+}
+
+/** Removes the user's tokens, drafts and cached data from the device. The write queue stays. */
 export function endSession(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { tokenStore, deviceServices, flushStorage }) => {
+  return async (dispatch, getState, { tokenStore, deviceServices }) => {
+    const draftFiles = selectUnqueuedDraftFiles(getState());
     const tokenRemoval = tokenStore.clearTokens();
     dispatch(sessionEnded());
-    dispatch(api.util.resetApiState());
-    await Promise.allSettled([tokenRemoval, flushStorage(), deviceServices.documents.clearCache()]);
+    await Promise.allSettled([
+      tokenRemoval,
+      dispatch(clearCachedData()),
+      ...draftFiles.map(file => deviceServices.files.deleteFile(file)),
+    ]);
+  };
+}
+
+/** Also removes the user's queued writes, which a deleted account can never send. */
+export function forgetDeletedAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const writes = selectUserWrites(getState());
+    await Promise.all([dispatch(removeWrites(writes)), dispatch(endSession())]);
   };
 }
 
@@ -50,6 +82,18 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
+/** The workshop and the roles decide what a response holds, but are no part of its cache key. */
+function hasAccessChanged(action: Action, state: RootState, previousState: RootState): boolean {
+  const previousId = selectWorkshopId(previousState);
+  if (previousId !== selectWorkshopId(state)) {
+    const isFirstWorkshop = previousId === null && !modeChosen.match(action);
+    return !isFirstWorkshop;
+  }
+  if (!accountLoaded.match(action)) return false;
+  const roles = selectRoles(state);
+  return selectRoles(previousState).some(role => !roles.includes(role));
+}
+
 export function startSessionTracking(startListening: StartListening): void {
   startListening({
     matcher: api.endpoints.getMe.matchFulfilled,
@@ -59,16 +103,8 @@ export function startSessionTracking(startListening: StartListening): void {
       if (data) dispatch(accountLoaded(data));
     },
   });
-  // The workshop travels in a header, not in the cache key, so its data must leave with it.
   startListening({
-    predicate: (action, state, previousState) => {
-      const previousId = selectWorkshopId(previousState);
-      const isFirstWorkshop = previousId === null && !modeChosen.match(action);
-      return !isFirstWorkshop && previousId !== selectWorkshopId(state);
-    },
-    effect: async (_action, { dispatch, extra }) => {
-      dispatch(api.util.resetApiState());
-      await extra.flushStorage();
-    },
+    predicate: hasAccessChanged,
+    effect: (_action, { dispatch }) => dispatch(clearCachedData()),
   });
 }
