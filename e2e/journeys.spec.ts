@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { i18n } from '../src/i18n';
 import {
   createUniqueEmail,
+  english,
   expect,
   getButton,
   getField,
@@ -15,7 +16,7 @@ import {
 } from './support';
 import { signUp } from './support/accounts';
 import { SAUDI_TAX_PROFILE } from './support/api';
-import { createVehicle, registerVehicle } from './support/checkIn';
+import { createVehicle, finishCheckIn, registerVehicle } from './support/checkIn';
 import { drawSignature, getEstimateTotal } from './support/estimates';
 import {
   getButtonByPrefix,
@@ -25,9 +26,7 @@ import {
   startAndCompleteTask,
   submitNewWorkshop,
 } from './support/journeys';
-import { finishCheckIn } from './support/offline';
 
-const english = i18n.getFixedT('en');
 const arabic = i18n.getFixedT('ar');
 
 test('a car goes from sign-up to handover, each step taken by its own role', async ({

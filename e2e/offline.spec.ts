@@ -9,9 +9,14 @@ import {
   test,
   type TestWorkshop,
 } from './support';
-import { checkInVehicle, createVehicle } from './support/checkIn';
+import {
+  checkInNewCustomer,
+  checkInVehicle,
+  createVehicle,
+  finishCheckIn,
+} from './support/checkIn';
 import { startLossyProxy } from './support/lossyProxy';
-import { checkInNewCustomer, finishCheckIn, goOffline, waitUntilCached } from './support/offline';
+import { goOffline, waitUntilCached } from './support/offline';
 
 async function listOrders({ owner }: TestWorkshop) {
   return (await owner.get('/work-orders')).items;
@@ -51,7 +56,7 @@ test('an offline check-in with 20 photos arrives once after a reload and lost re
   expect(orders).toHaveLength(1);
   expect((await workshop.owner.get(`/work-orders/${orders[0].id}`)).photos).toHaveLength(20);
   expect((await workshop.owner.get('/customers')).items).toMatchObject([
-    { name: 'Omar Nasser', vehicles: [{ plate: '77 BTN' }] },
+    { name: 'Maha Saleh', vehicles: [{ plate: '907 KLA' }] },
   ]);
   expect(new Set(proxy.droppedPaths)).toEqual(
     new Set([

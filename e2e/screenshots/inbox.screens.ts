@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { createVehicle } from '../support/checkIn';
-import { checkInNewCustomer, finishCheckIn, goOffline } from '../support/offline';
+import { checkInNewCustomer, createVehicle, finishCheckIn } from '../support/checkIn';
+import { goOffline } from '../support/offline';
 import {
   capture,
   expect,

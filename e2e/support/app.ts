@@ -2,7 +2,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import type { DeviceOutput } from '../../dev/preview/device/types';
 import type {} from '../../dev/preview/renderApp';
+import { i18n } from '../../src/i18n';
 import type { AreaParamList } from '../../src/navigation/screens';
+
+/** The default `t` of the helpers that the screenshots also call in Arabic. */
+export const english = i18n.getFixedT('en');
 
 /** Matches exact `text` on the shown screen. Screens below it stay in the DOM, hidden. */
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { i18n } from '../../src/i18n';
 import type { TestUser } from './api';
-import { getButton, getField, pickPhotos } from './app';
+import { english, getButton, getField, openScreen, pickPhotos } from './app';
 
 /** Creates Faisal Al Harbi with his Toyota Camry, and returns the vehicle. */
 export async function createVehicle(user: TestUser, vehicleFields = {}, customerFields = {}) {
@@ -28,7 +27,7 @@ export async function checkInVehicle(user: TestUser, fields: Record<string, unkn
 }
 
 /** Completes the first step of an open check-in with Maha Saleh and her Kia Sportage. */
-export async function registerVehicle(page: Page, t: TFunction = i18n.getFixedT('en')) {
+export async function registerVehicle(page: Page, t: TFunction = english) {
   await getButton(page, t('customers.newTitle')).click();
   await getField(page, t('common.labels.name')).fill('Maha Saleh');
   await getField(page, t('customers.vehicle.plate')).fill('907 KLA');
@@ -38,15 +37,30 @@ export async function registerVehicle(page: Page, t: TFunction = i18n.getFixedT(
 }
 
 /** Completes the second step of a check-in. */
-export async function fillDetails(page: Page, odometer = '84,200') {
-  await getField(page, 'Odometer').fill(odometer);
-  await getField(page, 'Complaint').fill('Squeals when braking');
-  await getButton(page, 'Next').click();
+export async function fillDetails(page: Page, odometer = '84,200', t: TFunction = english) {
+  await getField(page, t('checkIn.odometer')).fill(odometer);
+  await getField(page, t('checkIn.complaint')).fill('Squeals when braking');
+  await getButton(page, t('common.actions.next')).click();
 }
 
 /** Adds photos from the gallery in the third step of a check-in. */
-export async function addPhotos(page: Page, photoCount: number) {
-  await getButton(page, 'Add photo').click();
-  await pickPhotos(getButton(page, 'Choose from gallery'), photoCount);
-  await getButton(page, `Remove photo ${photoCount}`).waitFor();
+export async function addPhotos(page: Page, photoCount: number, t: TFunction = english) {
+  await getButton(page, t('common.photos.add')).click();
+  await pickPhotos(getButton(page, t('common.photos.choose')), photoCount);
+  await getButton(page, t('common.photos.remove', { number: photoCount })).waitFor();
+}
+
+/** Completes and saves a check-in from its second step. */
+export async function finishCheckIn(page: Page, photoCount = 0, t: TFunction = english) {
+  await fillDetails(page, undefined, t);
+  if (photoCount > 0) await addPhotos(page, photoCount, t);
+  await getButton(page, t('checkIn.save')).click();
+  await expect(getButton(page, t('checkIn.save'))).toBeHidden();
+}
+
+/** Opens a check-in and saves it for the customer and vehicle of `registerVehicle`. */
+export async function checkInNewCustomer(page: Page, photoCount = 0, t: TFunction = english) {
+  await openScreen(page, 'CheckIn');
+  await registerVehicle(page, t);
+  await finishCheckIn(page, photoCount, t);
 }
