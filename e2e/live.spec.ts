@@ -77,3 +77,28 @@ test("a removed member leaves the workshop's screens at once", async ({ workshop
 
   await expect(getButton(page, /Join with/)).toBeVisible();
 });
+
+test('a removed member is told why the workshop is gone', async ({ workshop, openApp }) => {
+  const member = await workshop.addMember('technician');
+  const page = await openApp(member);
+  await expect(page.getByRole('tab', { name: 'Jobs' })).toBeVisible();
+
+  await workshop.owner.patch(`/memberships/${member.membershipId}`, { status: 'removed' });
+
+  await expect(page.getByRole('alert')).toContainText('no longer a member of Al Noor Auto Care');
+});
+
+test('a member who loses one of two roles keeps getting live data', async ({
+  workshop,
+  openApp,
+}) => {
+  const member = await workshop.addMember(['reception', 'accountant']);
+  const page = await openApp(member);
+  await expect(getButton(page, /^Switch role/)).toBeVisible();
+
+  await workshop.owner.patch(`/memberships/${member.membershipId}`, { roles: ['reception'] });
+  await expect(getButton(page, /^Switch role/)).toBeHidden();
+  await createSentEstimate(workshop.owner);
+
+  await expect(getButton(page, 'For approval, 1')).toBeVisible();
+});

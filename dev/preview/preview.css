@@ -126,3 +126,8 @@ body,
 .dev-panel a {
   color: #c8170e;
 }
+
+/* A phone ellipsizes a placeholder that does not fit. */
+input {
+  text-overflow: ellipsis;
+}

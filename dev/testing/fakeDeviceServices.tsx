@@ -11,7 +11,7 @@ import type {
   StoredFile,
 } from '../../src/device';
 
-export const FAKE_SIGNATURE = 'data:image/png;base64,c2lnbmF0dXJl';
+const FAKE_SIGNATURE = 'data:image/png;base64,c2lnbmF0dXJl';
 
 export interface FakeDeviceServices extends DeviceServices {
   /** Notifies the reachability listeners. The fake starts online. */

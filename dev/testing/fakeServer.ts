@@ -57,5 +57,3 @@ export function createFakeServer(routes: Routes) {
   const getRequests = (route: string) => requests.filter(request => request.route === route);
   return { adapter, routes, requests, getRequests };
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;

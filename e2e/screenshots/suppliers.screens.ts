@@ -17,7 +17,7 @@ test('suppliers', async ({ openApp, getSeededUser, t }) => {
 test('supplier orders', async ({ openApp, getSeededUser, t }) => {
   const storekeeper = await getSeededUser('storekeeper');
   const page = await openApp(storekeeper);
-  await page.getByRole('tab', { name: t('shell.tabs.orders') }).click();
+  await page.getByRole('tab', { name: t('shell.tabs.supplierOrders') }).click();
   await capture(page, 'supplier-orders');
 
   await openScreen(page, 'SupplierOrderForm', { fromLowStock: true });

@@ -3,7 +3,7 @@ import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/ar.js';
 
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { arabic } from './ar';
@@ -18,7 +18,6 @@ declare module 'i18next' {
 }
 
 export type { Language, Translation } from './types';
-export type TranslationKey = ParseKeys;
 
 export const i18n = createInstance();
 

@@ -48,7 +48,7 @@ export const TABS_BY_MODE: Record<AppMode, TabDefinition[]> = {
   storekeeper: [
     createHomeTab('StorekeeperHome'),
     { screen: 'Parts', label: 'stock', icon: 'cube-outline' },
-    { screen: 'SupplierOrders', label: 'orders', icon: 'cart-outline' },
+    { screen: 'SupplierOrders', label: 'supplierOrders', icon: 'cart-outline' },
     { screen: 'Suppliers', label: 'suppliers', icon: 'business-outline' },
     moreTab,
   ],

@@ -22,15 +22,15 @@ it('drops the trailing zeros of a quantity', () => {
 });
 
 it('puts the currency code first in English', () => {
-  expect(formatMoney('230', SAR)).toBe('SAR 230.00');
+  expect(formatMoney('230', SAR)).toBe('SAR\u00A0230.00');
 });
 
 it('puts the currency symbol after Latin digits in Arabic', async () => {
   await i18n.changeLanguage('ar');
-  expect(formatMoney('1234.5', SAR)).toBe('1,234.50 ر.س');
+  expect(formatMoney('1234.5', SAR)).toBe('1,234.50\u00A0ر.س');
 });
 
 it('isolates a negative amount in Arabic', async () => {
   await i18n.changeLanguage('ar');
-  expect(formatMoney('-5', SAR)).toBe('\u2066-5.00\u2069 ر.س');
+  expect(formatMoney('-5', SAR)).toBe('\u2066-5.00\u2069\u00A0ر.س');
 });

@@ -8,6 +8,8 @@ export interface CurrencyFormat {
   minorUnits: number;
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const ARABIC_CURRENCY_SYMBOLS: Record<string, string> = {
   SAR: 'ر.س',
   AED: 'د.إ',
@@ -48,7 +50,9 @@ export function formatMoney(
 ): string {
   const digits = formatAmount(amount, minorUnits);
   const symbol = getCurrencySymbol(currency);
-  return getLanguage() === 'ar' ? `${isolateText(digits)} ${symbol}` : `${symbol} ${digits}`;
+  return getLanguage() === 'ar'
+    ? `${isolateText(digits)}${NO_BREAK_SPACE}${symbol}`
+    : `${symbol}${NO_BREAK_SPACE}${digits}`;
 }
 
 export function formatPercent(rate: Big.BigSource): string {

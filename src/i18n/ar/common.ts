@@ -29,7 +29,6 @@ export const common: Translation<typeof english> = {
     seeAll: 'عرض الكل',
     send: 'إرسال',
     share: 'مشاركة',
-    skip: 'تخطي',
   },
   labels: {
     all: 'الكل',
@@ -37,7 +36,6 @@ export const common: Translation<typeof english> = {
     date: 'التاريخ',
     email: 'البريد الإلكتروني',
     name: 'الاسم',
-    none: 'بدون',
     note: 'ملاحظة',
     notifications: 'الإشعارات',
     optional: 'اختياري',
@@ -162,7 +160,7 @@ export const common: Translation<typeof english> = {
     days_other: '{{count}} يوم',
     pair: '{{major}} و{{minor}}',
   },
-  units: { km: 'كم', mi: 'ميل', piece: 'قطعة', litre: 'لتر', hour: 'ساعة' },
+  units: { km: 'كم', mi: 'ميل', piece: 'قطعة', litre: 'لتر' },
   roles: {
     owner: 'المالك',
     reception: 'الاستقبال',

@@ -29,6 +29,7 @@ export const inbox: Translation<typeof english> = {
       join_requested: 'طلب انضمام من {{name, isolate}}',
     },
   },
+  membershipEnded: 'لم تعد عضوًا في {{name, isolate}}.',
   uploads: {
     title: 'قائمة الرفع',
     uploadNow: 'ارفع الآن',

@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const shell: Translation<typeof english> = {
   tabs: {
     account: 'حسابي',
-    bills: 'المستحقات',
+    bills: 'المشتريات',
     bookings: 'المواعيد',
     cars: 'السيارات',
     customers: 'العملاء',
@@ -14,10 +14,11 @@ export const shell: Translation<typeof english> = {
     jobs: 'المهام',
     money: 'المالية',
     more: 'المزيد',
-    myParts: 'قطعي',
+    myParts: 'طلباتي',
     orders: 'الطلبات',
     reports: 'التقارير',
     stock: 'المخزون',
+    supplierOrders: 'أوامر الشراء',
     suppliers: 'الموردون',
   },
   switcher: {

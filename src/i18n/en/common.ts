@@ -26,7 +26,6 @@ export const common = {
     seeAll: 'See all',
     send: 'Send',
     share: 'Share',
-    skip: 'Skip',
   },
   labels: {
     all: 'All',
@@ -34,7 +33,6 @@ export const common = {
     date: 'Date',
     email: 'Email',
     name: 'Name',
-    none: 'None',
     note: 'Note',
     notifications: 'Notifications',
     optional: 'Optional',
@@ -128,7 +126,7 @@ export const common = {
     days_other: '{{count}} days',
     pair: '{{major}} {{minor}}',
   },
-  units: { km: 'km', mi: 'mi', piece: 'piece', litre: 'litre', hour: 'h' },
+  units: { km: 'km', mi: 'mi', piece: 'pcs', litre: 'litre' },
   roles: {
     owner: 'Owner',
     reception: 'Reception',

@@ -22,6 +22,7 @@ export const inbox = {
       join_requested: '{{name, isolate}} asks to join',
     },
   },
+  membershipEnded: 'You are no longer a member of {{name, isolate}}.',
   uploads: {
     title: 'Uploads',
     uploadNow: 'Upload now',

@@ -15,6 +15,7 @@ export const shell = {
     orders: 'Orders',
     reports: 'Reports',
     stock: 'Stock',
+    supplierOrders: 'Orders',
     suppliers: 'Suppliers',
   },
   switcher: {

@@ -4,7 +4,7 @@ import { showToast } from '../../components';
 import { navigationRef } from '../../navigation/navigationRef';
 import { useAppSelector } from '../../redux/hooks';
 import { selectUnsentWrites } from '../../redux/queueSlice';
-import { selectWorkshopId } from '../../redux/sessionSlice';
+import { selectActiveMemberships, selectWorkshopId } from '../../redux/sessionSlice';
 import { joinDetails } from '../../utils';
 import { formatNotificationRecord, formatNotificationTitle } from './notificationContent';
 import { useLatestNotification } from './useLatestNotification';
@@ -34,10 +34,11 @@ function NotificationToasts(): null {
   return null;
 }
 
-/** Announces a new notification, and a queued write that the server refused. */
+/** Announces a new notification, a queued write that the server refused, and a removal from a team. */
 export function InboxToasts(): ReactElement {
   const { t } = useTranslation();
   const workshopId = useAppSelector(selectWorkshopId);
+  const memberships = useAppSelector(selectActiveMemberships);
   const refusedCount = useAppSelector(
     state => selectUnsentWrites(state).filter(write => write.refusal).length,
   );
@@ -45,6 +46,10 @@ export function InboxToasts(): ReactElement {
   useOnChange(refusedCount, previousCount => {
     if (refusedCount < previousCount) return;
     showToast(t('inbox.uploads.refusedToast'), 'error', () => navigationRef.navigate('Uploads'));
+  });
+  useOnChange(memberships, previousMemberships => {
+    const ended = previousMemberships.find(({ id }) => !memberships.some(held => held.id === id));
+    if (ended) showToast(t('inbox.membershipEnded', { name: ended.workshop_name }), 'info');
   });
   // Each workshop has its own inbox, whose first page is not news.
   return <NotificationToasts key={workshopId} />;
