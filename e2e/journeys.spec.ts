@@ -229,7 +229,7 @@ test.describe('a one-person garage', () => {
     const page = await openApp(await registerUser());
 
     await openGarageAndCheckIn(page, english, 'GB');
-    await expect(getVisibleText(page, /84,200 mi/)).toBeVisible();
+    await expect(getVisibleText(page, /84,200\smi/)).toBeVisible();
     await repairAndCharge(page, english, '64.99');
 
     await expect(page.getByTestId('invoice-card')).toContainText(/GBP.*VAT .?20%.?13\.00.*77\.99/);

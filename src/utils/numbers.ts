@@ -60,5 +60,5 @@ export function formatPercent(rate: Big.BigSource): string {
 }
 
 export function formatOdometer(distance: number, unit: 'km' | 'mi'): string {
-  return `${formatNumber(distance)} ${i18n.t(`common.units.${unit}`)}`;
+  return `${formatNumber(distance)}${NO_BREAK_SPACE}${i18n.t(`common.units.${unit}`)}`;
 }
