@@ -1,6 +1,6 @@
 import { expect, getButton, getVisibleText, openTab, test } from './support';
 import { checkInVehicle, createVehicle } from './support/checkIn';
-import { createPaidInvoice } from './support/insights';
+import { createPaidInvoice } from './support/invoices';
 import { createReadyOrder } from './support/workOrders';
 
 test('shows a new owner the getting-started list until the first check-in', async ({

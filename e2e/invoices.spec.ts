@@ -12,14 +12,14 @@ import {
   type TestUser,
 } from './support';
 import { buildLabourLine } from './support/estimates';
-import { createPaidInvoice } from './support/insights';
 import {
-  createApprovedOrder,
   createInvoice,
+  createPaidInvoice,
   decodeTaxQrCode,
   getVisibleByTestId,
   payInvoice,
 } from './support/invoices';
+import { createOrderInProgress } from './support/workOrders';
 import { createPart } from './support/store';
 
 test.use({ deviceScaleFactor: 3 });
@@ -52,7 +52,7 @@ test('the QR code of a Saudi invoice decodes to seller, tax number, time, total 
 });
 
 test('a percentage discount is previewed and then invoiced', async ({ workshop, openApp }) => {
-  const order = await createApprovedOrder(workshop.owner);
+  const order = await createOrderInProgress(workshop.owner);
   const page = await openApp(workshop.owner);
   await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
 
@@ -68,7 +68,7 @@ test('a percentage discount is previewed and then invoiced', async ({ workshop, 
 async function createOrderWithUnissuedPart(owner: TestUser) {
   const part = await createPart(owner);
   const line = buildLabourLine('Oil filter', '35', { kind: 'part', part_id: part.id, qty: '2' });
-  return { part, order: await createApprovedOrder(owner, [line]) };
+  return { part, order: await createOrderInProgress(owner, {}, [line]) };
 }
 
 test('the owner issues a billed part from the preview', async ({ workshop, openApp }) => {
@@ -97,7 +97,7 @@ test('an accountant adds the missing VAT number and carries on to the invoice', 
   openApp,
 }) => {
   const workshop = await createWorkshop({ tax_number: undefined });
-  const order = await createApprovedOrder(workshop.owner);
+  const order = await createOrderInProgress(workshop.owner);
   const page = await openApp(await workshop.addMember('accountant'));
   await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
 
@@ -110,7 +110,7 @@ test('an accountant adds the missing VAT number and carries on to the invoice', 
 });
 
 test('a deposit is deducted from the final invoice', async ({ workshop, openApp }) => {
-  const order = await createApprovedOrder(workshop.owner);
+  const order = await createOrderInProgress(workshop.owner);
   const page = await openApp(workshop.owner);
   await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id, tab: 'money' });
 
@@ -142,7 +142,7 @@ test('a paid invoice is voided with a refund and invoiced again', async ({ works
 });
 
 test('invoicing offline says that a connection is needed', async ({ workshop, openApp }) => {
-  const order = await createApprovedOrder(workshop.owner);
+  const order = await createOrderInProgress(workshop.owner);
   const page = await openApp(workshop.owner);
   await openScreen(page, 'InvoicePreview', { workOrderId: order.id });
   await expect(page.getByTestId('amount-due')).toBeVisible();

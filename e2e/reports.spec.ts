@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, getVisibleText, openScreen, openTab, test } from './support';
-import { createPaidInvoice } from './support/insights';
+import { createPaidInvoice } from './support/invoices';
 
 async function chooseDate(page: Page, label: string, date: string) {
   await getButton(page, new RegExp(`^${label}`)).click();

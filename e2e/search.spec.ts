@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, getButton, getVisibleText, test } from './support';
 import { checkInVehicle, createVehicle } from './support/checkIn';
 import { linkCustomerAccount } from './support/estimates';
-import { createPaidInvoice } from './support/insights';
+import { createPaidInvoice } from './support/invoices';
 
 async function searchFromHome(page: Page, text: string) {
   await getButton(page, 'Search').click();

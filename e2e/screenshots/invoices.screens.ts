@@ -1,8 +1,8 @@
 import { createWorkshop } from '../support/api';
 import { buildLabourLine } from '../support/estimates';
 import { checkInVehicle } from '../support/checkIn';
-import { createPaidInvoice } from '../support/insights';
-import { createApprovedOrder, createInvoice, payInvoice } from '../support/invoices';
+import { createInvoice, createPaidInvoice, payInvoice } from '../support/invoices';
+import { createOrderInProgress } from '../support/workOrders';
 import { capture, getButton, getField, openScreen, test } from './support';
 
 const LINES = [
@@ -72,7 +72,7 @@ test('paying and voiding an invoice', async ({ openApp, workshop, t }) => {
 
 test('invoicing in a new workshop', async ({ openApp, serverUrl, t }) => {
   const { owner } = await createWorkshop(serverUrl, { tax_number: undefined, address: undefined });
-  const order = await createApprovedOrder(owner, LINES);
+  const order = await createOrderInProgress(owner, {}, LINES);
   await owner.patch('/workshop', { tax_rate: '5' });
   const page = await openApp(owner);
   await openScreen(page, 'Invoices');
@@ -91,7 +91,7 @@ test('invoicing in a new workshop', async ({ openApp, serverUrl, t }) => {
 });
 
 test('a deposit and its reversal', async ({ openApp, workshop, t }) => {
-  const order = await createApprovedOrder(workshop.owner, LINES);
+  const order = await createOrderInProgress(workshop.owner, {}, LINES);
   const page = await openApp(workshop.owner);
   await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id, tab: 'money' });
   await getButton(page, t('invoices.billing.takeDeposit')).click();

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 import type { DeviceOutput } from '../../dev/preview/device/types';
 import type {} from '../../dev/preview/renderApp';
@@ -74,16 +74,20 @@ export function createPhoto(seed = 0) {
   return PNG.sync.write(png);
 }
 
-/** Taps `trigger`, and answers the picker that it opens with `photoCount` photos. */
-export async function pickPhotos(trigger: Locator, photoCount = 1) {
+/** Taps `trigger`, and answers the picker that it opens with `files`. */
+export async function pickFiles(trigger: Locator, files: Parameters<FileChooser['setFiles']>[0]) {
   const chooser = trigger.page().waitForEvent('filechooser');
   await trigger.click();
+  await (await chooser).setFiles(files);
+}
+
+export function pickPhotos(trigger: Locator, photoCount = 1) {
   const files = Array.from({ length: photoCount }, (_, index) => ({
     name: `photo-${index}.png`,
     mimeType: 'image/png',
     buffer: createPhoto(index),
   }));
-  await (await chooser).setFiles(files);
+  return pickFiles(trigger, files);
 }
 
 /** Counts the taps on `page` from now on, and returns a function that reads the count. */

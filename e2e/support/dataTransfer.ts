@@ -1,9 +1,11 @@
 import type { Locator } from '@playwright/test';
+import { pickFiles } from './app';
 
 /** Taps `trigger`, and answers the picker that it opens with a CSV file. */
-export async function pickSpreadsheet(trigger: Locator, content: string | Buffer) {
-  const chooser = trigger.page().waitForEvent('filechooser');
-  await trigger.click();
-  const file = { name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
-  await (await chooser).setFiles(file);
+export function pickSpreadsheet(trigger: Locator, content: string | Buffer) {
+  return pickFiles(trigger, {
+    name: 'list.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }

@@ -3,26 +3,10 @@ import type { Browser, Page } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import type { TestUser } from './api';
-import { checkInVehicle } from './checkIn';
-import { buildLabourLine, sendEstimate } from './estimates';
-
-const DEFAULT_LINES = [
-  buildLabourLine('Replace brake pads', '200', { description_ar: 'تغيير فحمات الفرامل' }),
-];
-
-/** Checks in a vehicle and approves `lines`. The default comes to 230.00 with tax. */
-export async function createApprovedOrder(
-  user: TestUser,
-  lines: object[] = DEFAULT_LINES,
-  fields = {},
-) {
-  const order = await checkInVehicle(user, fields);
-  await (await sendEstimate(user, order.id, lines)).respond();
-  return order;
-}
+import { createOrderInProgress, createReadyOrder } from './workOrders';
 
 export async function createInvoice(user: TestUser, lines?: object[], orderFields = {}) {
-  const order = await createApprovedOrder(user, lines, orderFields);
+  const order = await createOrderInProgress(user, orderFields, lines);
   return user.post(`/work-orders/${order.id}/invoices`);
 }
 
@@ -33,6 +17,14 @@ export function payInvoice(
   method = 'cash',
 ) {
   return user.post(`/invoices/${invoice.id}/payments`, { amount, method });
+}
+
+/** Issues the invoice of a ready order of 230.00, and records a cash payment of `paidAmount`. */
+export async function createPaidInvoice(owner: TestUser, paidAmount: string) {
+  const order = await createReadyOrder(owner);
+  const invoice = await owner.post(`/work-orders/${order.id}/invoices`);
+  await payInvoice(owner, invoice, paidAmount);
+  return invoice;
 }
 
 export function getVisibleByTestId(page: Page, testId: string) {
