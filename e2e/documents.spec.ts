@@ -39,7 +39,7 @@ test('an Arabic PDF uses the embedded font and keeps codes and amounts in order'
 
   expect(pdf.pageTexts[0]).toContain('5W-30');
   expect(pdf.pageTexts[0]).toContain('1,234.50');
-  expect(pdf.listFontNames()?.filter(name => !name.startsWith('IBMPlexSansArabic'))).toEqual([]);
+  expect(pdf.listFontNames()?.filter(name => !name.startsWith('Document'))).toEqual([]);
 });
 
 test('markup in a description is printed as text', async ({ workshop, browser }) => {

@@ -45,6 +45,7 @@ export function buildEstimateOverview(items: Estimate[]): EstimateOverview {
     customer: { name: 'Faisal', email: null, locale: 'en' },
     vehicle,
     findings: [],
+    unbilled_parts: [],
     items,
   };
 }
