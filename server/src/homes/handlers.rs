@@ -8,6 +8,7 @@ use super::owner::{OwnerHome, build_owner_home};
 use super::reception::{ReceptionHome, build_reception_home};
 use super::storekeeper::{StorekeeperHome, build_storekeeper_home};
 use crate::http::{ANY_ROLE, ApiResult, Staff, ValidQuery};
+use crate::infra::database::begin_keyed_read;
 use crate::memberships::enums::Role;
 use crate::tasks::{TechnicianHome, build_technician_home};
 
@@ -40,6 +41,7 @@ pub async fn get_home(
         Role::Owner => Home::Owner(build_owner_home(connection, &staff).await?.into()),
         Role::Reception => Home::Reception(build_reception_home(connection, &staff).await?.into()),
         Role::Technician => {
+            let connection = &mut begin_keyed_read(connection).await?;
             Home::Technician(build_technician_home(connection, &staff, staff.member.id).await?)
         }
         Role::Storekeeper => Home::Storekeeper(build_storekeeper_home(connection, &staff).await?),

@@ -50,8 +50,8 @@ pub async fn connect_and_migrate(
     Ok(pool)
 }
 
-/// Begins a read-only transaction with cached plans. Dropping it ends it. Optional filters belong
-/// outside it, since their best plan depends on their values.
+/// Begins a read-only transaction with cached plans. Dropping it ends it. A query whose optional
+/// filters decide which index is best belongs outside it.
 pub async fn begin_keyed_read(connection: &mut PgConnection) -> sqlx::Result<PgTransaction<'_>> {
     connection
         .begin_with(build_begin_statement("READ ONLY"))

@@ -96,6 +96,7 @@ pub async fn get_invoice(
     ValidPath(id): ValidPath<Uuid>,
 ) -> ApiResult<Json<Invoice>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     Ok(Json(load_invoice(&mut connection, &staff, id).await?))
 }
 

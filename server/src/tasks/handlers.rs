@@ -9,6 +9,7 @@ use crate::http::{
     ApiResult, PageQuery, RECEPTION, Staff, TECHNICIAN, ValidJson, ValidPath, ValidQuery,
 };
 use crate::infra::changes::ChangeSubject;
+use crate::infra::database::begin_keyed_read;
 
 #[utoipa::path(get, path = "/assignments", tag = "tasks", params(AssignmentFilter, PageQuery),
     responses((status = 200, description = "The caller's jobs for today", body = AssignmentPage)))]
@@ -18,6 +19,7 @@ pub async fn list_assignments(
     ValidQuery(page): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<AssignmentPage>> {
     let mut connection = staff.acquire_connection().await?;
+    let mut connection = begin_keyed_read(&mut connection).await?;
     let technician_id = staff.member.id;
     let page =
         assignments::list_assignments(&mut connection, &staff, technician_id, &filter, &page)
