@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { capture, expect, getButton, getVisibleText, openScreen, test } from './support';
+import type { Page } from '@playwright/test';
+import { capture, expect, getButton, getField, getVisibleText, openScreen, test } from './support';
 
 const ORDERS_URL = /\/work-orders(\?|\/|$)/;
 const TIMEOUT_RESPONSE = { status: 408, json: { code: 'request_timeout' } };
+
+async function swipeSheetDown(page: Page, title: string) {
+  await page.getByRole('heading', { name: title }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, page.viewportSize()!.height - 1, { steps: 10 });
+  await page.mouse.up();
+}
 
 test('loading', async ({ openApp, workshop }) => {
   const page = await openApp(workshop.owner, {
@@ -36,4 +44,19 @@ test('no search results', async ({ openApp, getSeededUser, t }) => {
   await page.getByRole('searchbox').filter({ visible: true }).fill('Lamborghini');
   await expect(getVisibleText(page, t('common.states.noResultsTitle'))).toBeVisible();
   await capture(page, 'list-no-results');
+});
+
+test('a swiped sheet with typed input, and a toast', async ({ openApp, workshop, t }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'Suppliers');
+  await getButton(page, t('suppliers.add')).click();
+  await getField(page, t('common.labels.name')).fill('Gulf Auto Parts');
+  await swipeSheetDown(page, t('suppliers.newTitle'));
+  await expect(getButton(page, t('common.actions.discard'))).toBeVisible();
+  await capture(page, 'sheet-discard');
+
+  await getButton(page, t('common.discard.keepEditing')).click();
+  await getButton(page, t('suppliers.save')).click();
+  await expect(getVisibleText(page, t('suppliers.saved'))).toBeInViewport();
+  await capture(page, 'toast-success');
 });

@@ -7,5 +7,6 @@ export const sizes = { control: 52, touchTarget: 44 };
 export const shadows = {
   card: '0 1px 2px rgba(16, 24, 40, 0.05)',
   raised: '0 1px 3px rgba(16, 24, 40, 0.14)',
+  floating: '0 6px 16px rgba(0, 0, 0, 0.28)',
   brand: '0 3px 8px rgba(218, 28, 18, 0.24)',
 };

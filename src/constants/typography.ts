@@ -26,3 +26,6 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+/** A header does not scroll, so its text stops growing before it crowds out the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;

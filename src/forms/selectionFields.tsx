@@ -5,7 +5,6 @@ import {
   ChoiceButtons,
   DateTimeField,
   Field,
-  MultiChoiceButtons,
   PickerSheet,
   SelectField,
   SwitchRow,
@@ -61,8 +60,6 @@ export function FormSelectField<Values extends FieldValues, Output>({
 
 interface ChoiceProps extends Omit<FieldProps, 'error'> {
   options: readonly Option[];
-  /** Holds an array of values instead of one. */
-  isMultiple?: boolean;
   isDisabled?: boolean;
 }
 
@@ -70,24 +67,19 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   form,
   name,
   options,
-  isMultiple,
   isDisabled,
   ...fieldProps
 }: FieldBinding<Values, Output> & ChoiceProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name });
-  const choiceProps = {
-    options,
-    isDisabled,
-    onChange: field.onChange,
-    accessibilityLabel: fieldProps.label,
-  };
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
-      {isMultiple ? (
-        <MultiChoiceButtons {...choiceProps} values={field.value} />
-      ) : (
-        <ChoiceButtons {...choiceProps} value={field.value} />
-      )}
+      <ChoiceButtons
+        options={options}
+        value={field.value}
+        isDisabled={isDisabled}
+        accessibilityLabel={fieldProps.label}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

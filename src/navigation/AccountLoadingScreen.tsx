@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DetailSkeleton, Screen } from '../components';
-import { QueryError } from '../components/data';
+import { QueryError, type QueryState } from '../components/data';
 import { useSessionActions } from '../hooks';
 
 interface AccountLoadingScreenProps {
-  query: { error?: unknown; isFetching: boolean; refetch(): unknown };
+  query: QueryState<unknown>;
 }
 
 /** Shown while the device has tokens but has never received the account. */

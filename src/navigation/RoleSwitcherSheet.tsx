@@ -1,19 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, Section, Sheet, type IconName } from '../components';
+import { ListRow, ROLE_APPEARANCES, RowGroup, Section, Sheet } from '../components';
 import { useAccount, useMembership, useMode, useSessionActions } from '../hooks';
 import { useAppSelector } from '../redux/hooks';
 import { selectActiveMemberships, type ModeChoice } from '../redux/sessionSlice';
 import { expandRoles } from '../services/session/roles';
-
-const MODE_ICONS: Record<ModeChoice['mode'], IconName> = {
-  owner: 'key-outline',
-  reception: 'people-outline',
-  technician: 'construct-outline',
-  storekeeper: 'cube-outline',
-  accountant: 'wallet-outline',
-  customer: 'car-sport-outline',
-};
 
 /** True if the account has more than one role, in any workshop or as a customer. */
 export function useCanSwitchRole(): boolean {
@@ -49,8 +40,7 @@ export function RoleSwitcherSheet({ isVisible, onClose }: RoleSwitcherSheetProps
     return (
       <ListRow
         key={choice.mode}
-        icon={MODE_ICONS[choice.mode]}
-        tone={isCurrent ? 'accent' : 'gray'}
+        {...ROLE_APPEARANCES[choice.mode]}
         title={t(`common.roles.${choice.mode}`)}
         isSelected={isCurrent}
         hasChevron={false}

@@ -33,7 +33,6 @@ export interface ButtonProps extends Action {
   /** Shares the width of a `Row` with its siblings. */
   flex?: boolean;
   accessibilityLabel?: string;
-  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -55,7 +54,6 @@ export function Button({
   isDisabled,
   flex,
   accessibilityLabel = label,
-  testID,
   style,
 }: ButtonProps): ReactElement {
   const theme = useTheme();
@@ -67,7 +65,6 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      testID={testID}
       style={[
         styles.base,
         isCompact && styles.compact,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../constants';
+import { createThemedStyles, radii, spacing, useTheme } from '../../constants';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import { PressableScale } from '../primitives/PressableScale';
@@ -15,7 +15,6 @@ interface ChoiceGroupProps {
 
 interface ChoiceButtonProps {
   option: Option;
-  role: 'radio' | 'checkbox';
   isChecked: boolean;
   isDisabled?: boolean;
   /** Takes an equal share of one row. Otherwise the button is as wide as its label needs. */
@@ -27,7 +26,6 @@ const MAX_SINGLE_ROW_COUNT = 4;
 
 function ChoiceButton({
   option,
-  role,
   isChecked,
   isDisabled,
   isEqualWidth,
@@ -37,10 +35,9 @@ function ChoiceButton({
   const tone = option.tone ?? 'accent';
   const { foreground, tint } = useTheme().tones[tone];
   const contentTone = isChecked ? tone : 'secondary';
-  const icon = role === 'checkbox' && isChecked ? 'checkmark-circle' : option.icon;
   return (
     <PressableScale
-      role={role}
+      role="radio"
       aria-checked={isChecked}
       accessibilityLabel={option.label}
       disabled={isDisabled}
@@ -53,7 +50,7 @@ function ChoiceButton({
         isDisabled && !isChecked && styles.disabled,
       ]}
     >
-      {icon && <Icon name={icon} size={16} tone={contentTone} />}
+      {option.icon && <Icon name={option.icon} size={16} tone={contentTone} />}
       <AppText variant="buttonCompact" tone={contentTone} isCentered style={styles.label}>
         {option.label}
       </AppText>
@@ -75,7 +72,6 @@ export function ChoiceButtons<Value extends string>({
         <ChoiceButton
           key={option.value}
           option={option}
-          role="radio"
           isChecked={option.value === value}
           isDisabled={isDisabled}
           isEqualWidth={options.length <= MAX_SINGLE_ROW_COUNT}
@@ -86,46 +82,9 @@ export function ChoiceButtons<Value extends string>({
   );
 }
 
-interface MultiChoiceButtonsProps<Value extends string> extends ChoiceGroupProps {
-  options: readonly Option<Value>[];
-  values: readonly Value[];
-  onChange: (values: Value[]) => void;
-}
-
-export function MultiChoiceButtons<Value extends string>({
-  options,
-  values,
-  onChange,
-  accessibilityLabel,
-  isDisabled,
-}: MultiChoiceButtonsProps<Value>): ReactElement {
-  const styles = useStyles();
-  const toggleValue = (toggled: Value): void =>
-    onChange(
-      values.includes(toggled) ? values.filter(value => value !== toggled) : [...values, toggled],
-    );
-  return (
-    <View role="group" aria-label={accessibilityLabel} style={styles.group}>
-      {options.map(option => (
-        <ChoiceButton
-          key={option.value}
-          option={option}
-          role="checkbox"
-          isChecked={values.includes(option.value)}
-          isDisabled={isDisabled}
-          isEqualWidth={false}
-          onPress={() => toggleValue(option.value)}
-        />
-      ))}
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

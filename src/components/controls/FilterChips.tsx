@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../constants';
+import { createThemedStyles, radii, spacing } from '../../constants';
 import { formatNumber } from '../../utils';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
@@ -85,7 +85,7 @@ export function FilterChips<Value extends string>({
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
   row: { gap: 6, paddingHorizontal: spacing.screen },
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

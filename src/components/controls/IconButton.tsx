@@ -17,7 +17,6 @@ export interface IconButtonProps {
   variant?: IconButtonVariant;
   badgeCount?: number;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 const MAX_BADGE_COUNT = 99;
@@ -35,7 +34,6 @@ export function IconButton({
   variant = 'plain',
   badgeCount = 0,
   isDisabled,
-  testID,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   const hasBadge = badgeCount > 0;
@@ -46,7 +44,6 @@ export function IconButton({
       }
       disabled={isDisabled}
       onPress={onPress}
-      testID={testID}
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View style={[styles.shape, variant !== 'plain' && styles[variant]]}>

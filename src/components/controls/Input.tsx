@@ -8,10 +8,11 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
   /** Keeps an email, phone number, code or amount left-to-right in Arabic. */
   isLtr?: boolean;
+  isCentered?: boolean;
 }
 
 /** A themed `TextInput` without a frame, aligned to the layout's start. */
-export function Input({ isLtr, style, ...inputProps }: InputProps): ReactElement {
+export function Input({ isLtr, isCentered, style, ...inputProps }: InputProps): ReactElement {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const isRtl = useIsRtl();
@@ -24,6 +25,7 @@ export function Input({ isLtr, style, ...inputProps }: InputProps): ReactElement
       style={[
         styles.input,
         isRtl ? styles.alignedRight : styles.alignedLeft,
+        isCentered && styles.centered,
         isLtr && styles.ltr,
         style,
       ]}
@@ -48,5 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
   alignedLeft: { textAlign: 'left' },
   alignedRight: { textAlign: 'right' },
+  centered: { textAlign: 'center' },
   ltr: { writingDirection: 'ltr' },
 }));

@@ -24,7 +24,7 @@ export function SearchField({
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, value === '' && styles.withoutButton]}>
       <Icon name="search-outline" tone="secondary" />
       <Input
         role="searchbox"
@@ -33,6 +33,7 @@ export function SearchField({
         value={value}
         onChangeText={onChangeText}
         autoFocus={autoFocus}
+        numberOfLines={1}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -60,4 +61,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withoutButton: { paddingEnd: spacing.sm },
 }));

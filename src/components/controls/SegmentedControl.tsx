@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../../constants';
+import { createThemedStyles, radii, shadows, spacing } from '../../constants';
 import { AppText } from '../primitives/AppText';
 import { PressableScale } from '../primitives/PressableScale';
 import type { SelectionProps } from './Option';
@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.chip, backgroundColor: colors.track },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

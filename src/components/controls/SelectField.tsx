@@ -17,7 +17,6 @@ export interface SelectFieldProps extends FieldProps {
   isDisabled?: boolean;
   onPress: () => void;
   onClear?: () => void;
-  testID?: string;
 }
 
 /** A field that shows a selected value and opens a picker when pressed. */
@@ -28,7 +27,6 @@ export function SelectField({
   isDisabled,
   onPress,
   onClear,
-  testID,
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +40,6 @@ export function SelectField({
           accessibilityLabel={text ? `${label}, ${text}` : label}
           accessibilityHint={error}
           disabled={isDisabled}
-          testID={testID}
           style={styles.target}
           onPress={() => {
             Keyboard.dismiss();
@@ -88,6 +85,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.card,
+    paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { QueryError } from './QueryError';
 
 interface PagedListProps<Item> extends Pick<
   ListProps<Item>,
-  'renderItem' | 'variant' | 'header' | 'footer' | 'testID'
+  'renderItem' | 'variant' | 'header' | 'footer'
 > {
   query: PagedQuery<Page<Item>>;
   /** Shown when the list has no rows and no search is active. */

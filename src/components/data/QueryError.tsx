@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTranslateError } from '../../hooks';
 import { toApiError } from '../../services/api/errors';
-import { EmptyState, ErrorState } from '../feedback/EmptyState';
+import type { Action } from '../controls/Button';
+import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 
 interface QueryErrorProps {
   error: unknown;
@@ -13,26 +14,39 @@ interface QueryErrorProps {
 export function QueryError({ error, onRetry, isCompact }: QueryErrorProps): ReactElement {
   const { t } = useTranslation();
   const translateError = useTranslateError();
-  const retry = (): void => void onRetry();
-  const { code } = toApiError(error);
+  const retryAction: Action = {
+    label: t('common.actions.retry'),
+    icon: 'refresh',
+    onPress: () => void onRetry(),
+  };
 
-  if (code !== 'connection_failed') {
-    return (
-      <ErrorState
-        message={translateError(error)}
-        onRetry={code === 'not_found' ? undefined : retry}
-        isCompact={isCompact}
-      />
-    );
+  function describeError(): EmptyStateProps {
+    switch (toApiError(error).code) {
+      case 'connection_failed':
+        return {
+          icon: 'cloud-offline-outline',
+          tone: 'gray',
+          title: t('shell.offline.title'),
+          message: t('shell.offline.message'),
+          action: retryAction,
+        };
+      case 'not_found':
+        return {
+          icon: 'document-outline',
+          tone: 'gray',
+          title: t('common.states.notFoundTitle'),
+          message: translateError(error),
+        };
+      default:
+        return {
+          icon: 'alert-circle-outline',
+          tone: 'red',
+          title: t('common.states.errorTitle'),
+          message: translateError(error),
+          action: retryAction,
+        };
+    }
   }
-  return (
-    <EmptyState
-      icon="cloud-offline-outline"
-      tone="gray"
-      title={t('shell.offline.title')}
-      message={t('shell.offline.message')}
-      action={{ label: t('common.actions.retry'), icon: 'refresh', onPress: retry }}
-      isCompact={isCompact}
-    />
-  );
+
+  return <EmptyState {...describeError()} isCompact={isCompact} />;
 }

@@ -1,19 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { isRetryableError, toApiError } from '../../services/api/errors';
 import { Screen } from '../screen/Screen';
+import { getDisplayedData, type QueryState } from './queryState';
 import { QueryView } from './QueryView';
 
 interface QueryScreenProps<Data> {
   /** The title while the record loads or fails to. */
   title: string;
-  /** The result of a generated `use...Query` hook. */
-  query: {
-    currentData?: Data;
-    error?: unknown;
-    isFetching: boolean;
-    fulfilledTimeStamp?: number;
-    refetch(): unknown;
-  };
+  query: QueryState<Data> & { fulfilledTimeStamp?: number };
   /** Skips the cached record, which would become a form's outdated default values. */
   requiresFreshData?: boolean;
   /** Renders the whole `Screen`. */
@@ -29,10 +22,9 @@ export function QueryScreen<Data>({
 }: QueryScreenProps<Data>): ReactElement {
   const [cachedAt] = useState(query.fulfilledTimeStamp);
   const isOutdated = requiresFreshData && query.fulfilledTimeStamp === cachedAt;
-  const isRefused = Boolean(query.error) && !isRetryableError(toApiError(query.error));
+  const data = getDisplayedData(query);
 
-  if (query.currentData !== undefined && !isOutdated && !isRefused)
-    return children(query.currentData);
+  if (data !== undefined && !isOutdated) return children(data);
   return (
     <Screen title={title}>
       <QueryView query={{ ...query, currentData: undefined }}>{() => null}</QueryView>

@@ -23,7 +23,8 @@ interface BarChartProps {
 }
 
 const MIN_BAR_HEIGHT = 3;
-const MAX_LABEL_COUNT = 7;
+const MAX_WIDE_BAR_COUNT = 7;
+const DENSE_LABEL_COUNT = 5;
 
 /** Negative values hang below the baseline. Long series label every few bars. */
 export function BarChart({
@@ -36,8 +37,8 @@ export function BarChart({
   const maxValue = Math.max(0, ...bars.map(bar => bar.value));
   const minValue = Math.min(0, ...bars.map(bar => bar.value));
   const scale = height / (maxValue - minValue || 1);
-  const labelInterval = Math.ceil(bars.length / MAX_LABEL_COUNT);
-  const isDense = labelInterval > 1;
+  const isDense = bars.length > MAX_WIDE_BAR_COUNT;
+  const labelInterval = isDense ? Math.ceil(bars.length / DENSE_LABEL_COUNT) : 1;
   const columnStyle = [styles.column, { height }, isDense && styles.denseColumn];
 
   const renderBar = ({ key, value, accessibilityLabel }: Bar): ReactElement => {

@@ -36,16 +36,10 @@ export function Card({
 }
 
 /** A card of rows with a divider between its direct children. */
-export function RowGroup({
-  children,
-  testID,
-}: {
-  children: ReactNode;
-  testID?: string;
-}): ReactElement {
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Card testID={testID} style={styles.group}>
+    <Card style={styles.group}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (

@@ -16,26 +16,13 @@ interface CountTileProps {
   icon?: IconName;
   tone?: Tone;
   onPress?: () => void;
-  testID?: string;
 }
 
-export function CountTile({
-  label,
-  value,
-  icon,
-  tone,
-  onPress,
-  testID,
-}: CountTileProps): ReactElement {
+export function CountTile({ label, value, icon, tone, onPress }: CountTileProps): ReactElement {
   const isCount = typeof value === 'number';
   const text = isCount ? formatNumber(value) : value;
   return (
-    <Card
-      onPress={onPress}
-      accessibilityLabel={`${label}, ${text}`}
-      testID={testID}
-      style={styles.tile}
-    >
+    <Card onPress={onPress} accessibilityLabel={`${label}, ${text}`} style={styles.tile}>
       <Row gap="xs" justify="space-between">
         <AppText
           variant={isCount && value < 1000 ? 'headline' : 'heading'}

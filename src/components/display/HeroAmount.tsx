@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ContentColor } from '../../constants';
+import { MAX_HEADER_FONT_SCALE, type ContentColor } from '../../constants';
 import { getLanguage } from '../../i18n';
 import { formatAmount, getCurrencySymbol, type CurrencyFormat } from '../../utils';
 import { AppText } from '../primitives/AppText';
@@ -42,6 +42,7 @@ export function HeroAmount({
           tone={tone}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.digits}
         >
           {digits}

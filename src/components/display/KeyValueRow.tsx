@@ -38,7 +38,12 @@ export function KeyValueRow({
       >
         {label}
       </AppText>
-      <AppText variant={variant} tone={valueTone} style={styles.value}>
+      <AppText
+        variant={variant}
+        tone={valueTone}
+        {...(emphasis === 'total' && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+        style={styles.value}
+      >
         {value}
       </AppText>
     </Row>

@@ -36,17 +36,19 @@ export function Summary({
   return (
     <Row style={styles.summary}>
       {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
-      <Stack flex gap="none">
-        <AppText variant="bodyStrong" tone={titleTone} numberOfLines={3}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={3}>
-            {subtitle}
+      <Row flex wrap justify="flex-end" style={styles.body}>
+        <Stack gap="none" style={styles.texts}>
+          <AppText variant="bodyStrong" tone={titleTone} numberOfLines={3}>
+            {title}
           </AppText>
-        ) : null}
-      </Stack>
-      {value ? <AppText variant="bodyStrong">{value}</AppText> : null}
+          {subtitle ? (
+            <AppText variant="caption" tone="secondary" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Stack>
+        {value ? <AppText variant="bodyStrong">{value}</AppText> : null}
+      </Row>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </Row>
   );
@@ -62,8 +64,10 @@ export interface ListRowProps extends SummaryProps {
   accessibilityLabel?: string;
   isSelected?: boolean;
   isDisabled?: boolean;
-  testID?: string;
 }
+
+/** A disabled row is not dimmed, because its subtitle says why it is disabled. */
+const DISABLED_TONES = { tone: 'gray', titleTone: 'secondary' } as const;
 
 /** A row of a `RowGroup`, or of a `List` with `variant="rows"`. */
 export function ListRow({
@@ -73,7 +77,6 @@ export function ListRow({
   accessibilityLabel,
   isSelected,
   isDisabled,
-  testID,
   ...summary
 }: ListRowProps): ReactElement {
   const label =
@@ -82,14 +85,15 @@ export function ListRow({
   const content = (
     <>
       <Stack flex>
-        <Summary {...summary} />
+        <Summary {...summary} {...(isDisabled && DISABLED_TONES)} />
       </Stack>
       {isSelected && <Icon name="checkmark-circle" size={22} tone="accent" />}
-      {hasChevron && <Icon name="chevron-forward" size={16} tone="secondary" />}
+      {isDisabled && <Icon name="lock-closed-outline" size={16} tone="secondary" />}
+      {hasChevron && !isDisabled && <Icon name="chevron-forward" size={16} tone="secondary" />}
     </>
   );
   return (
-    <Row testID={testID} style={isDisabled && styles.disabled}>
+    <Row>
       {onPress ? (
         <PressableScale
           accessibilityLabel={label}
@@ -110,6 +114,9 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   summary: { gap: 10 },
+  body: { columnGap: 10, rowGap: 0 },
+  // A value that would leave the texts less than this basis moves below them.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   trailing: { maxWidth: '55%' },
   row: {
     flex: 1,
@@ -119,5 +126,4 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 11,
   },
-  disabled: { opacity: 0.5 },
 });

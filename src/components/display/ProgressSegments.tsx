@@ -21,7 +21,7 @@ export function ProgressSegments({
   const { t } = useTranslation();
   const styles = useStyles();
   const segmentCount = Math.min(total, MAX_SEGMENT_COUNT);
-  const filledCount = Math.floor((current * segmentCount) / total);
+  const filledCount = Math.max(Math.sign(current), Math.floor((current * segmentCount) / total));
   const filledStyle = isOnBrand ? styles.filledOnBrand : styles.filled;
   const emptyStyle = isOnBrand ? styles.emptyOnBrand : styles.empty;
   return (

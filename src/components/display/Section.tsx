@@ -22,7 +22,7 @@ export function Section({ title, detail, action, onSeeAll, children }: SectionPr
   const styles = useStyles();
   const seeAllAction = onSeeAll && {
     label: t('common.actions.seeAll'),
-    accessibilityLabel: t('home.seeAllOf', { section: title }),
+    accessibilityLabel: t('common.actions.seeAllOf', { section: title }),
     onPress: onSeeAll,
   };
   const titleAction = action ?? seeAllAction;

@@ -28,16 +28,13 @@ export function EmptyState({
   secondaryAction,
   isCompact,
 }: EmptyStateProps): ReactElement {
-  const { tones } = useTheme();
-  const diameter = isCompact ? 52 : 112;
+  const { colors, tones } = useTheme();
+  const diameter = isCompact ? 52 : 96;
+  // The gray tint would not show on the screen's background.
+  const backgroundColor = tone === 'gray' ? colors.border : tones[tone].tint;
   return (
     <Stack gap={isCompact ? 'sm' : 'lg'} style={isCompact ? styles.compact : styles.full}>
-      <View
-        style={[
-          styles.circle,
-          { width: diameter, height: diameter, backgroundColor: tones[tone].tint },
-        ]}
-      >
+      <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
         <Icon name={icon} size={diameter * 0.46} tone={tone} />
       </View>
       <Stack gap={isCompact ? 'none' : 'sm'}>
@@ -62,27 +59,6 @@ export function EmptyState({
   );
 }
 
-interface ErrorStateProps {
-  title?: string;
-  message?: string;
-  onRetry?: () => void;
-  isCompact?: boolean;
-}
-
-export function ErrorState({ title, message, onRetry, isCompact }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="red"
-      title={title ?? t('common.states.errorTitle')}
-      message={message ?? t('common.states.errorMessage')}
-      action={onRetry && { label: t('common.actions.retry'), icon: 'refresh', onPress: onRetry }}
-      isCompact={isCompact}
-    />
-  );
-}
-
 export function NoResultsState({
   query,
   ...props
@@ -104,7 +80,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xl,
-    paddingVertical: 56,
+    paddingVertical: 40,
   },
   compact: { padding: spacing.md },
   circle: {

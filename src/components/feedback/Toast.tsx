@@ -3,9 +3,10 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, shadows, spacing, type Tone } from '../../constants';
+import { createThemedStyles, radii, shadows, sizes, spacing, type Tone } from '../../constants';
+import { IconBadge } from '../display/IconBadge';
 import { AppText } from '../primitives/AppText';
-import { Icon, type IconName } from '../primitives/Icon';
+import type { IconName } from '../primitives/Icon';
 
 type ToastKind = 'success' | 'error' | 'info';
 
@@ -15,14 +16,17 @@ const TOAST_KINDS: Record<ToastKind, { icon: IconName; tone: Tone; durationMs: n
   error: { icon: 'alert-circle', tone: 'red', durationMs: 6000 },
 };
 
+/** Keeps a toast below the header's Back button and actions. */
+const HEADER_CLEARANCE = sizes.touchTarget + spacing.md;
+const FADE_DISTANCE = 48;
+
 function Toast({ title, kind }: { title?: string; kind: ToastKind }): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const { icon, tone } = TOAST_KINDS[kind];
   return (
-    <View role="alert" style={[styles.toast, { marginTop: top + spacing.sm }]}>
-      <Icon name={icon} size={24} tone={tone} />
-      <AppText weight="medium" style={styles.message}>
+    <View role="alert" style={styles.toast}>
+      <IconBadge icon={icon} tone={tone} size={30} />
+      <AppText weight="medium" tone="onBrand" style={styles.message}>
         {title}
       </AppText>
     </View>
@@ -43,19 +47,31 @@ export function showToast(
     duration: TOAST_KINDS[kind].durationMs,
     queueMode: 'reset',
     onPress,
-    // A confirmation must not block the header buttons under it.
-    containerStyle: kind === 'success' ? { pointerEvents: 'none' } : undefined,
+    // A confirmation must not block the controls under it.
+    containerProps: kind === 'success' ? { pointerEvents: 'none' } : undefined,
   });
 }
 
 /** Mount once, after the navigator, inside the gesture and safe area providers. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
+  const top = Math.max(useSafeAreaInsets().top, spacing.sm) + HEADER_CLEARANCE;
   // The library keeps a dismissed toast mounted off screen, where a screen reader would find it.
   const [isShown, setIsShown] = useState(false);
   return (
     <View aria-hidden={!isShown} style={styles.host}>
-      <NotifierRoot onShown={() => setIsShown(true)} onHidden={() => setIsShown(false)} />
+      <NotifierRoot
+        containerStyle={translateY => ({
+          top,
+          opacity: translateY.interpolate({
+            inputRange: [-FADE_DISTANCE, 0],
+            outputRange: [0, 1],
+            extrapolate: 'clamp',
+          }),
+        })}
+        onShown={() => setIsShown(true)}
+        onHidden={() => setIsShown(false)}
+      />
     </View>
   );
 }
@@ -67,12 +83,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     marginHorizontal: spacing.md,
-    padding: spacing.card,
+    padding: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
+    backgroundColor: colors.banner,
+    boxShadow: shadows.floating,
   },
   message: { flex: 1 },
 }));

@@ -21,6 +21,9 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** Arabic letters such as a final ي descend below the line box by up to this share of the font size. */
+const DESCENDER_OVERFLOW = 0.2;
+
 /**
  * Text aligned to the layout's start whatever its script. In a right-to-left layout, a string
  * without Arabic letters (a phone number, VIN, code or amount) keeps its left-to-right order.
@@ -36,8 +39,12 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const theme = useTheme();
   const isRtl = useIsRtl();
+  const descenderRoom = Math.round(typography[variant].fontSize * DESCENDER_OVERFLOW);
   const appearance: TextStyle = {
     ...typography[variant],
+    // Enlarges the area that the text is clipped to, and leaves the layout unchanged.
+    paddingBottom: descenderRoom,
+    marginBottom: -descenderRoom,
     color: getContentColor(theme, tone),
     writingDirection: isRtl ? 'rtl' : 'ltr',
     ...(weight && { fontFamily: fontFamilies[weight] }),

@@ -3,20 +3,21 @@ import { StatusBar, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../constants';
+import { createThemedStyles, radii, spacing } from '../../constants';
 import type { Action } from '../controls/Button';
 import { Logo } from '../display/Logo';
 import { AppText } from '../primitives/AppText';
 import { Gradient } from '../primitives/Gradient';
 import { Icon } from '../primitives/Icon';
 import { PressableScale } from '../primitives/PressableScale';
+import { BackButton } from './BackButton';
 
 interface BrandScreenProps {
   title: string;
   subtitle: string;
   /** A pill in the top corner, such as the language switch. */
   cornerAction?: Action;
-  testID?: string;
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -27,13 +28,13 @@ export function BrandScreen({
   title,
   subtitle,
   cornerAction,
-  testID,
+  onBack,
   children,
 }: BrandScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View testID={testID} style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StatusBar barStyle="light-content" />
       <View style={styles.backdrop}>
         <Gradient kind="header" />
@@ -52,6 +53,11 @@ export function BrandScreen({
           <AppText tone="onBrand" isCentered>
             {subtitle}
           </AppText>
+          {onBack && (
+            <View style={styles.back}>
+              <BackButton onPress={onBack} />
+            </View>
+          )}
           {cornerAction && (
             <PressableScale
               accessibilityLabel={cornerAction.label}
@@ -84,16 +90,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: 44,
     paddingBottom: spacing.xl,
   },
+  back: { position: 'absolute', top: spacing.sm, start: spacing.screen },
   cornerAction: {
     position: 'absolute',
     top: spacing.sm,
     end: spacing.screen,
-    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: spacing.card,
-    borderRadius: radii.button,
+    borderRadius: radii.pill,
     backgroundColor: colors.onBrandShade,
   },
   panel: {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, radii, sizes, spacing } from '../../constants';
+import { createThemedStyles, MAX_HEADER_FONT_SCALE, radii, spacing } from '../../constants';
 import { formatMoney, formatNumber } from '../../utils';
 import { HeroAmount, type HeroAmountProps } from '../display/HeroAmount';
 import { AppText } from '../primitives/AppText';
@@ -16,7 +16,6 @@ export interface HeaderStat {
   /** A count or a formatted amount; undefined while loading. */
   value: number | string | undefined;
   onPress: () => void;
-  testID?: string;
 }
 
 type HeaderHero = Omit<HeroAmountProps, 'tone' | 'amount'> & {
@@ -59,17 +58,21 @@ function Hero({ amount, onPress, ...heroProps }: HeaderHero): ReactElement {
   );
 }
 
-function StatTile({ label, value, onPress, testID }: HeaderStat): ReactElement {
+function StatTile({ label, value, onPress }: HeaderStat): ReactElement {
   const styles = useStyles();
   const text = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <PressableScale
       accessibilityLabel={text ? `${label}, ${text}` : label}
       onPress={onPress}
-      testID={testID}
       style={styles.stat}
     >
-      <AppText variant="caption" tone="onBrand" numberOfLines={2}>
+      <AppText
+        variant="caption"
+        tone="onBrand"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {label}
       </AppText>
       {text === undefined ? (
@@ -80,6 +83,7 @@ function StatTile({ label, value, onPress, testID }: HeaderStat): ReactElement {
           tone="onBrand"
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={text.length > MAX_HEADING_SIZE_LENGTH && styles.longValue}
         >
           {text}
@@ -100,7 +104,13 @@ export function HomeHeader({
   const styles = useStyles();
   const titles = (
     <>
-      <AppText role="heading" variant="title" tone="onBrand" numberOfLines={1}>
+      <AppText
+        role="heading"
+        variant="title"
+        tone="onBrand"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {title}
       </AppText>
       <Row gap="xs">
@@ -109,6 +119,7 @@ export function HomeHeader({
           weight="medium"
           tone="onBrand"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.subtitle}
         >
           {subtitle}
@@ -146,7 +157,7 @@ export function HomeHeader({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  titles: { flex: 1, minHeight: sizes.touchTarget, gap: 2 },
+  titles: { flex: 1, gap: 2 },
   subtitle: { flexShrink: 1 },
   heroPlaceholder: {
     width: 180,
@@ -155,11 +166,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: spacing.sm,
     backgroundColor: colors.onBrandOverlay,
   },
-  stats: { flexDirection: 'row', gap: 10 },
+  stats: { flexDirection: 'row', gap: spacing.sm },
   stat: {
     flex: 1,
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: 7,
     borderRadius: radii.button,
     backgroundColor: colors.onBrandShade,

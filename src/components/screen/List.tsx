@@ -11,7 +11,7 @@ import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'keyExtractor' | 'getItemType' | 'testID'
+  'keyExtractor' | 'getItemType'
 > {
   items: readonly Item[];
   renderItem: (item: Item, index: number) => ReactElement;
@@ -51,8 +51,8 @@ export function List<Item>({
     }
     return (
       <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+        {index > 0 && <Divider />}
         {renderItem(item, index)}
-        {!isLast && <Divider />}
       </View>
     );
   };
@@ -95,7 +95,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingTop: spacing.md },
   spaced: { paddingBottom: spacing.md },
+  // FlashList ignores a height change of one point, so each cell has one above and one below its item.
   row: {
+    paddingBottom: 1,
     paddingHorizontal: spacing.card,
     borderStartWidth: 1,
     borderEndWidth: 1,
@@ -104,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   firstRow: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
   lastRow: {
+    paddingBottom: 0,
     borderBottomWidth: 1,
     borderBottomStartRadius: radii.card,
     borderBottomEndRadius: radii.card,

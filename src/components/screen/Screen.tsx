@@ -1,11 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../constants';
@@ -26,7 +22,6 @@ export interface ScreenProps extends ScreenHeaderProps {
   /** The bottom action bar. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
   floatingAction?: Action;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   testID?: string;
   children?: ReactNode;
 }
@@ -41,7 +36,6 @@ export function Screen({
   onRefresh,
   footer,
   floatingAction,
-  scrollRef,
   testID,
   children,
   ...headerProps
@@ -67,7 +61,6 @@ export function Screen({
       <View style={styles.body}>
         {isScrollable ? (
           <KeyboardAwareScrollView
-            ref={scrollRef}
             bottomOffset={footerClearance + FOCUSED_FIELD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,14 +1,13 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sizes } from '../../constants';
-import { IconButton } from '../controls/IconButton';
+import { MAX_HEADER_FONT_SCALE, sizes } from '../../constants';
 import { SearchField, type SearchFieldProps } from '../controls/SearchField';
 import { ProgressSegments } from '../display/ProgressSegments';
 import { AppText } from '../primitives/AppText';
 import { Row, Stack } from '../primitives/Stack';
+import { BackButton } from './BackButton';
 import { HeaderActions, type HeaderAction } from './HeaderActions';
 import { HeaderSurface } from './HeaderSurface';
 
@@ -38,26 +37,29 @@ export function ScreenHeader({
   search,
   progress,
 }: ScreenHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const popStack = useStackBackHandler();
   const goBack = onBack ?? popStack;
   return (
     <HeaderSurface>
       <Row style={styles.titleRow}>
-        {goBack && (
-          <IconButton
-            variant="header"
-            icon="chevron-back"
-            label={t('common.actions.back')}
-            onPress={goBack}
-          />
-        )}
+        {goBack && <BackButton onPress={goBack} />}
         <Stack flex gap="none">
-          <AppText role="heading" variant="title" tone="onBrand" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="title"
+            tone="onBrand"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" tone="onBrand" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              tone="onBrand"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           ) : null}

@@ -29,16 +29,9 @@ interface TabBarItemProps {
   label: string;
   isActive: boolean;
   onPress: () => void;
-  testID?: string;
 }
 
-export function TabBarItem({
-  icon,
-  label,
-  isActive,
-  onPress,
-  testID,
-}: TabBarItemProps): ReactElement {
+export function TabBarItem({ icon, label, isActive, onPress }: TabBarItemProps): ReactElement {
   const styles = useStyles();
   const tone = isActive ? 'onBrand' : 'secondary';
   return (
@@ -48,7 +41,6 @@ export function TabBarItem({
       accessibilityLabel={label}
       haptic="selection"
       onPress={onPress}
-      testID={testID}
       style={styles.item}
     >
       {isActive && <Gradient kind="button" borderRadius={radii.button} />}
@@ -70,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: 6,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

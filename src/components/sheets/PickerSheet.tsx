@@ -20,8 +20,6 @@ export interface PickerOption<Value extends string = string> extends Option<Valu
   description?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Extra text that the built-in search matches. */
-  keywords?: string;
 }
 
 export interface PickerSheetProps<Value extends string>
@@ -45,8 +43,8 @@ function filterOptions<Value extends string>(
   query: string,
 ): PickerOption<Value>[] {
   const normalizedQuery = normalizeSearchText(query);
-  return options.filter(({ label, description, keywords }) =>
-    normalizeSearchText([label, description, keywords].join(' ')).includes(normalizedQuery),
+  return options.filter(({ label, description }) =>
+    normalizeSearchText([label, description].join(' ')).includes(normalizedQuery),
   );
 }
 

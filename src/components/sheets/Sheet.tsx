@@ -20,7 +20,6 @@ export interface SheetProps extends ModalProps {
   isDirty?: boolean;
   /** False makes the sheet tall and gives the children its whole body, for a `List`. */
   isScrollable?: boolean;
-  testID?: string;
   children?: ReactNode;
 }
 
@@ -61,7 +60,6 @@ export function Sheet({
   footer,
   isDirty,
   isScrollable = true,
-  testID,
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -87,7 +85,6 @@ export function Sheet({
           title={title}
           subtitle={subtitle}
           isTall={!isScrollable}
-          testID={testID}
           onDismiss={requestClose}
         >
           {isScrollable ? (

@@ -15,7 +15,6 @@ interface SheetSurfaceProps {
   title: string;
   subtitle?: string;
   isTall: boolean;
-  testID?: string;
   /** Runs on the Close button, a downward swipe and the screen reader's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
@@ -26,7 +25,6 @@ export function SheetSurface({
   title,
   subtitle,
   isTall,
-  testID,
   onDismiss,
   children,
 }: SheetSurfaceProps): ReactElement {
@@ -40,7 +38,6 @@ export function SheetSurface({
   return (
     <GestureHandlerRootView style={sizeStyle}>
       <Animated.View
-        testID={testID}
         onAccessibilityEscape={onDismiss}
         style={[styles.panel, sizeStyle, { paddingBottom }, swipe.style]}
       >
@@ -85,5 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   header: { paddingBottom: spacing.xs, paddingStart: spacing.screen, paddingEnd: spacing.sm },
-  titles: { paddingTop: spacing.sm },
+  titles: { paddingVertical: spacing.sm },
 }));

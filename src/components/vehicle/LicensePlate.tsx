@@ -41,12 +41,13 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
   plate: {
     flexDirection: 'row',
     maxWidth: 160,
+    paddingVertical: 2,
     borderRadius: 6,
     borderWidth: 1,
     borderColor: isDark ? colors.paper : colors.ink,
     backgroundColor: colors.paper,
   },
   reversed: { flexDirection: 'row-reverse' },
-  segment: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: 2, color: colors.ink },
-  separator: { width: 1, backgroundColor: colors.ink },
+  segment: { flexShrink: 1, paddingHorizontal: 6, color: colors.ink },
+  separator: { width: 1, marginVertical: -2, backgroundColor: colors.ink },
 }));

@@ -8,6 +8,26 @@ interface VehiclePath {
 export const DRAWING_WIDTH = 400;
 export const DRAWING_HEIGHT = 220;
 
+/** The tyres, mirrors and body, which look the same from the front and the rear. */
+const END_VIEW_BODY: VehiclePath[] = [
+  {
+    fill: 'outline',
+    d: 'M103 150h16a7 7 0 0 1 7 7v30a7 7 0 0 1 -7 7h-16a7 7 0 0 1 -7 -7v-30a7 7 0 0 1 7 -7z',
+  },
+  {
+    fill: 'outline',
+    d: 'M281 150h16a7 7 0 0 1 7 7v30a7 7 0 0 1 -7 7h-16a7 7 0 0 1 -7 -7v-30a7 7 0 0 1 7 -7z',
+  },
+  {
+    fill: 'body',
+    d: 'M112 84l-6-10c-8-3-20-2-23 2-2 4 0 9 5 10zM288 84l6-10c8-3 20-2 23 2 2 4 0 9-5 10z',
+  },
+  {
+    fill: 'body',
+    d: 'M200 26c-22 0-42 1-54 4-7 2-11 6-14 12l-20 42c-12 8-19 18-20 32v44c0 9 5 14 14 14h188c9 0 14-5 14-14v-44c-1-14-8-24-20-32l-20-42c-3-6-7-10-14-12-12-3-32-4-54-4z',
+  },
+];
+
 /** Paths in paint order. The right view is the left view, flipped. */
 export const VEHICLE_DRAWINGS: Record<'top' | 'front' | 'rear' | 'left', VehiclePath[]> = {
   top: [
@@ -39,22 +59,7 @@ export const VEHICLE_DRAWINGS: Record<'top' | 'front' | 'rear' | 'left', Vehicle
     },
   ],
   front: [
-    {
-      fill: 'outline',
-      d: 'M103 150h16a7 7 0 0 1 7 7v30a7 7 0 0 1 -7 7h-16a7 7 0 0 1 -7 -7v-30a7 7 0 0 1 7 -7z',
-    },
-    {
-      fill: 'outline',
-      d: 'M281 150h16a7 7 0 0 1 7 7v30a7 7 0 0 1 -7 7h-16a7 7 0 0 1 -7 -7v-30a7 7 0 0 1 7 -7z',
-    },
-    {
-      fill: 'body',
-      d: 'M112 84l-6-10c-8-3-20-2-23 2-2 4 0 9 5 10zM288 84l6-10c8-3 20-2 23 2 2 4 0 9-5 10z',
-    },
-    {
-      fill: 'body',
-      d: 'M200 26c-22 0-42 1-54 4-7 2-11 6-14 12l-20 42c-12 8-19 18-20 32v44c0 9 5 14 14 14h188c9 0 14-5 14-14v-44c-1-14-8-24-20-32l-20-42c-3-6-7-10-14-12-12-3-32-4-54-4z',
-    },
+    ...END_VIEW_BODY,
     {
       fill: 'glass',
       d: 'M200 35c-19 0-36 1-48 3-5 1-8 3-10 8l-16 34c22-2 48-3 74-3s52 1 74 3l-16-34c-2-5-5-7-10-8-12-2-29-3-48-3z',
@@ -75,22 +80,7 @@ export const VEHICLE_DRAWINGS: Record<'top' | 'front' | 'rear' | 'left', Vehicle
     },
   ],
   rear: [
-    {
-      fill: 'outline',
-      d: 'M103 150h16a7 7 0 0 1 7 7v30a7 7 0 0 1 -7 7h-16a7 7 0 0 1 -7 -7v-30a7 7 0 0 1 7 -7z',
-    },
-    {
-      fill: 'outline',
-      d: 'M281 150h16a7 7 0 0 1 7 7v30a7 7 0 0 1 -7 7h-16a7 7 0 0 1 -7 -7v-30a7 7 0 0 1 7 -7z',
-    },
-    {
-      fill: 'body',
-      d: 'M112 84l-6-10c-8-3-20-2-23 2-2 4 0 9 5 10zM288 84l6-10c8-3 20-2 23 2 2 4 0 9-5 10z',
-    },
-    {
-      fill: 'body',
-      d: 'M200 26c-22 0-42 1-54 4-7 2-11 6-14 12l-20 42c-12 8-19 18-20 32v44c0 9 5 14 14 14h188c9 0 14-5 14-14v-44c-1-14-8-24-20-32l-20-42c-3-6-7-10-14-12-12-3-32-4-54-4z',
-    },
+    ...END_VIEW_BODY,
     {
       fill: 'glass',
       d: 'M200 37c-18 0-34 1-45 3-5 1-8 3-10 8l-11 24c20-1 42-2 66-2s46 1 66 2l-11-24c-2-5-5-7-10-8-11-2-27-3-45-3z',

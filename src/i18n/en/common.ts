@@ -24,6 +24,7 @@ export const common = {
     save: 'Save',
     search: 'Search',
     seeAll: 'See all',
+    seeAllOf: 'See all: {{section}}',
     send: 'Send',
     share: 'Share',
   },
@@ -54,7 +55,7 @@ export const common = {
     saved: 'Saved',
     copied: 'Copied',
     errorTitle: "That didn't load",
-    errorMessage: 'Check your connection and try again.',
+    notFoundTitle: 'No longer available',
     noResultsTitle: 'No results',
     noResultsMessage:
       'Nothing matches “{{query, isolate}}”. Check the spelling or try fewer words.',
