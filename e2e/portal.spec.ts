@@ -34,6 +34,14 @@ test('a link opened while signed out shows the estimate after sign-in', async ({
   await expect(getVisibleText(page, 'My cars')).toBeVisible();
 });
 
+test('a link opened while signed out says why sign-in is needed', async ({ workshop, openApp }) => {
+  const { path } = await createSentEstimate(workshop.owner);
+
+  const page = await openApp(null, { path });
+
+  await expect(getVisibleText(page, /to review your estimate/)).toBeVisible();
+});
+
 test('a customer answers from the home and follows the order', async ({
   workshop,
   openApp,

@@ -13,6 +13,15 @@ test('sign-in and registration', async ({ openApp, t }) => {
   await capture(page, 'register');
 });
 
+test('a refused sign-in from an estimate link', async ({ openApp, t }) => {
+  const page = await openApp(null, { path: '/approvals/token' });
+  await getField(page, t('common.labels.email')).fill(createUniqueEmail());
+  await getField(page, t('auth.password')).fill('wrong password');
+  await getButton(page, t('auth.signIn')).click();
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'sign-in-refused');
+});
+
 test('password reset', async ({ openApp, t }) => {
   const page = await openApp(null);
   await getButton(page, t('auth.forgotPassword')).click();

@@ -26,6 +26,15 @@ test('owner home while loading', async ({ openApp, getSeededUser, t }) => {
   await capture(page, 'home-loading', { isLoading: true });
 });
 
+test('owner home that failed to load', async ({ openApp, workshop, t }) => {
+  const timeoutResponse = { status: 408, json: { code: 'request_timeout' } };
+  const page = await openApp(workshop.owner, {
+    prepare: newPage => newPage.route('**/home?*', route => route.fulfill(timeoutResponse)),
+  });
+  await getButton(page, t('common.actions.retry')).waitFor();
+  await capture(page, 'home-error');
+});
+
 test('money', async ({ openApp, getSeededUser, t }) => {
   const page = await openApp(await getSeededUser('owner'));
   await openTab(page, t('shell.tabs.money'));
@@ -39,6 +48,16 @@ test('search', async ({ openApp, getSeededUser, t }) => {
 
   await page.getByRole('searchbox').fill('4821');
   await capture(page, 'search-results');
+
+  await getButton(page, /^Toyota Camry/)
+    .first()
+    .click();
+  await getButton(page, t('common.actions.back')).click();
+  await page.getByRole('searchbox').clear();
+  await capture(page, 'search-recent');
+
+  await page.getByRole('searchbox').fill('Toyota');
+  await capture(page, 'search-full-group');
 
   await page.getByRole('searchbox').fill('zzzz');
   await capture(page, 'search-no-results');

@@ -3,6 +3,7 @@ import type { Translation } from '../types';
 
 export const auth: Translation<typeof english> = {
   tagline: 'ورشتك، من استلام السيارة حتى السداد.',
+  approvalPrompt: 'سجّل الدخول أو أنشئ حسابًا لمراجعة عرض السعر.',
   yourName: 'اسمك',
   password: 'كلمة المرور',
   newPassword: 'كلمة المرور الجديدة',
@@ -11,7 +12,7 @@ export const auth: Translation<typeof english> = {
   forgotPassword: 'نسيت كلمة المرور؟',
   signIn: 'تسجيل الدخول',
   or: 'أو',
-  newHere: 'جديد هنا؟',
+  newHere: 'ليس لديك حساب؟',
   startFree: 'ابدأ مجانًا',
   privacyPolicy: 'سياسة الخصوصية',
   providers: {
@@ -34,7 +35,7 @@ export const auth: Translation<typeof english> = {
     resent: 'أرسلنا رمزًا جديدًا.',
     invalidLength: 'أدخل الأرقام الثمانية الواردة في الرسالة.',
     emailTitle: 'سنرسل إليك رمزًا بالبريد',
-    checkTitle: 'تفقّد بريدك',
+    checkTitle: 'تحقق من بريدك',
     sentTo: 'أرسلنا رمزًا من 8 أرقام إلى {{email, isolate}}، وهو صالح لمدة 15 دقيقة.',
   },
   reset: {

@@ -32,7 +32,7 @@ export const onboarding: Translation<typeof english> = {
     customerDescription: 'تابع سياراتك وعروض الأسعار والفواتير.',
     success: {
       staff: 'أُرسل طلبك إلى {{name, isolate}}',
-      customer: 'تم ربط حسابك بـ {{name, isolate}}',
+      customer: 'تم ربط حسابك مع {{name, isolate}}',
     },
   },
   pending: {

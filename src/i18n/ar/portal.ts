@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const portal: Translation<typeof english> = {
   callWorkshop: 'اتصل بالورشة',
   stages: {
-    checked_in: 'تم الاستلام',
+    checked_in: 'استلمتها الورشة',
     inspecting: 'قيد الفحص',
     awaiting_approval: 'بانتظار موافقتك',
     in_progress: 'قيد الإصلاح',
@@ -20,9 +20,9 @@ export const portal: Translation<typeof english> = {
     emptyMessage: 'تظهر سيارتك هنا عندما تستلمها الورشة.',
     unconfirmedTitle: 'اعرض كل سياراتك وفواتيرك',
     unconfirmedMessage:
-      'الرابط يفتح أمر عمل واحداً فقط. اطلب من الورشة تأكيد حسابك أو إعطاءك رمز الربط.',
+      'الرابط يفتح طلبًا واحدًا فقط. اطلب من الورشة تأكيد حسابك أو إعطاءك رمز الربط.',
     enterCode: 'إدخال الرمز',
-    workshops: 'ورشي',
+    workshops: 'الورش المرتبطة',
     addWorkshop: 'إضافة برمز',
   },
   pendingEstimate: {
@@ -37,18 +37,18 @@ export const portal: Translation<typeof english> = {
     emptyMessage: 'تظهر هنا كل زيارة للورشة مع فحصها وفاتورتها.',
   },
   order: {
-    title: 'أمر عمل',
-    numberedTitle: 'أمر عمل رقم {{number}}',
+    title: 'الطلب',
+    numberedTitle: 'طلب رقم {{number}}',
     promised: 'موعد التسليم {{time}}',
-    checkedIn: 'استُلمت {{time}}',
+    checkedIn: 'دخلت الورشة {{time}}',
     approvedWork: 'الأعمال التي وافقت عليها',
     inspection: 'نتائج الفحص',
-    checkIn: 'عند الاستلام',
+    checkIn: 'عند دخول الورشة',
     passedItems_zero: 'لا توجد بنود سليمة',
     passedItems_one: 'بند واحد سليم',
     passedItems_two: 'بندان سليمان',
     passedItems_few: '{{count}} بنود سليمة',
-    passedItems_many: '{{count}} بنداً سليماً',
+    passedItems_many: '{{count}} بندًا سليمًا',
     passedItems_other: '{{count}} بند سليم',
   },
   invoices: {

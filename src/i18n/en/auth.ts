@@ -1,5 +1,6 @@
 export const auth = {
   tagline: 'Your workshop, from check-in to paid.',
+  approvalPrompt: 'Sign in or create an account to review your estimate.',
   yourName: 'Your name',
   password: 'Password',
   newPassword: 'New password',

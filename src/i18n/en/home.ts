@@ -7,7 +7,6 @@ export const home = {
   owner: {
     stages: 'Cars by stage',
     deliveredToday: 'Delivered',
-    attention: 'Needs attention',
   },
   gettingStarted: {
     title: 'Get started',
@@ -27,11 +26,11 @@ export const home = {
   reception: {
     booked: 'Booked today',
     ready: 'Ready to hand over',
-    noReadyTitle: 'No cars are ready yet',
+    noReadyTitle: 'No cars are ready',
     noReadyMessage: 'A car appears here when its last job is done.',
     appointments: "Today's appointments",
     noAppointmentsTitle: 'No more appointments today',
-    book: 'Book an appointment',
+    book: 'Book',
   },
   storekeeper: {
     title: 'Parts store',
@@ -64,6 +63,7 @@ export const home = {
     reportsHint: 'Revenue, collections, tax and parts',
   },
   alerts: {
+    title: 'Needs attention',
     emptyTitle: 'All clear',
     emptyMessage: 'Nothing needs you right now.',
     late_one: '{{count}} car past promised time',
@@ -80,6 +80,8 @@ export const home = {
     shortagesHint: 'Order from a supplier',
     overdueInvoices_one: '{{count}} overdue invoice',
     overdueInvoices_other: '{{count}} overdue invoices',
+    unpaidInvoices_one: '{{count}} unpaid invoice',
+    unpaidInvoices_other: '{{count}} unpaid invoices',
     oldest_one: 'oldest {{count}} day',
     oldest_other: 'oldest {{count}} days',
     overdueBills_one: '{{count}} overdue supplier bill',

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText, Button, PressableScale, Row, Stack, type Action } from '../../components';
-import { sizes } from '../../constants';
 import { useOpenPrivacyPolicy } from './useOpenPrivacyPolicy';
 
 /** The link between Sign in and Register, and the privacy policy. */
@@ -30,6 +29,6 @@ export function AuthFooter({ prompt, action }: { prompt: string; action: Action 
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  link: { justifyContent: 'center' },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -19,7 +19,13 @@ export function EmailCodeField<Values extends FieldValues, Output>({
 
   return (
     <Stack gap="xs">
-      <FormTextField {...fieldProps} kind="oneTimeCode" isLarge label={t('auth.code.label')} />
+      <FormTextField
+        {...fieldProps}
+        kind="oneTimeCode"
+        isLarge
+        isCentered
+        label={t('auth.code.label')}
+      />
       <Button
         variant="text"
         isCompact
@@ -34,4 +40,4 @@ export function EmailCodeField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ resend: { alignSelf: 'flex-end' } });
+const styles = StyleSheet.create({ resend: { alignSelf: 'center' } });

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button, Screen } from '../../components';
-import { emailSchema, FormTextField, useZodForm } from '../../forms';
+import { emailSchema, useZodForm } from '../../forms';
 import { useSubmit } from '../../hooks';
+import { EmailField } from './EmailField';
 import { Intro } from './Intro';
 
 const emailStepSchema = z.object({ email: emailSchema() });
@@ -36,14 +37,7 @@ export function EmailStep({
       footer={<Button label={t('auth.code.send')} isLoading={isSubmitting} onPress={sendCode} />}
     >
       <Intro icon="mail-outline" title={t('auth.code.emailTitle')} message={message} />
-      <FormTextField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('common.labels.email')}
-        placeholder="name@example.com"
-        onSubmit={sendCode}
-      />
+      <EmailField form={form} name="email" onSubmit={sendCode} />
     </Screen>
   );
 }

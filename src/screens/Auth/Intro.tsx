@@ -15,12 +15,14 @@ export function Intro({ icon, tone = 'accent', title, message }: IntroProps): Re
   return (
     <Stack align="center" style={styles.intro}>
       <IconBadge icon={icon} tone={tone} size={64} />
-      <AppText role="heading" variant="title" isCentered>
-        {title}
-      </AppText>
-      <AppText tone="secondary" isCentered>
-        {message}
-      </AppText>
+      <Stack gap="xs">
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        <AppText tone="secondary" isCentered>
+          {message}
+        </AppText>
+      </Stack>
     </Stack>
   );
 }

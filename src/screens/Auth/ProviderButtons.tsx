@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button } from '../../components';
+import { AppText, Button, Divider, Row, Stack } from '../../components';
 import { useDeviceServices } from '../../device';
 import { useSubmit } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
@@ -47,9 +47,17 @@ export function ProviderButtons(): ReactElement | null {
   if (providers.length === 0) return null;
   return (
     <>
-      <AppText variant="caption" tone="secondary" isCentered>
-        {t('auth.or')}
-      </AppText>
+      <Row gap="md">
+        <Stack flex>
+          <Divider />
+        </Stack>
+        <AppText variant="caption" tone="secondary">
+          {t('auth.or')}
+        </AppText>
+        <Stack flex>
+          <Divider />
+        </Stack>
+      </Row>
       {providers.map(configuration => (
         <ProviderButton key={configuration.provider} configuration={configuration} />
       ))}

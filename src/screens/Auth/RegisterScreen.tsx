@@ -6,8 +6,10 @@ import { emailSchema, FormTextField, textSchema, useZodForm } from '../../forms'
 import { useSessionActions, useSubmit } from '../../hooks';
 import { getLanguage } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
+import { useAppSelector } from '../../redux/hooks';
 import { useRegisterUserMutation } from '../../services/api/generated';
 import { AuthFooter } from './AuthFooter';
+import { EmailField } from './EmailField';
 import { ProviderButtons } from './ProviderButtons';
 import { newPasswordSchema } from './schemas';
 import { useFieldRefusal } from './useFieldRefusal';
@@ -21,6 +23,7 @@ const registrationSchema = z.object({
 export function RegisterScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasApprovalLink = useAppSelector(state => Boolean(state.session.approvalToken));
   const { startSession } = useSessionActions();
   const [registerUser] = useRegisterUserMutation();
   const form = useZodForm(registrationSchema, { display_name: '', email: '', password: '' });
@@ -36,7 +39,11 @@ export function RegisterScreen(): ReactElement {
   const createAccount = form.handleSubmit(submit);
 
   return (
-    <BrandScreen title={t('auth.startFree')} subtitle={t('auth.register.subtitle')}>
+    <BrandScreen
+      title={t('auth.startFree')}
+      subtitle={t(hasApprovalLink ? 'auth.approvalPrompt' : 'auth.register.subtitle')}
+      onBack={() => navigation.goBack()}
+    >
       <FormTextField
         form={form}
         name="display_name"
@@ -46,14 +53,7 @@ export function RegisterScreen(): ReactElement {
         label={t('auth.yourName')}
         next="email"
       />
-      <FormTextField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('common.labels.email')}
-        placeholder="name@example.com"
-        next="password"
-      />
+      <EmailField form={form} name="email" next="password" />
       <FormTextField
         form={form}
         name="password"

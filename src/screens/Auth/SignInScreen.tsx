@@ -7,8 +7,10 @@ import { spacing } from '../../constants';
 import { emailSchema, FormTextField, useZodForm } from '../../forms';
 import { useSessionActions, useSubmit } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
+import { useAppSelector } from '../../redux/hooks';
 import { useSignInMutation } from '../../services/api/generated';
 import { AuthFooter } from './AuthFooter';
+import { EmailField } from './EmailField';
 import { ProviderButtons } from './ProviderButtons';
 import { useLanguageToggle } from './useLanguageChange';
 
@@ -18,6 +20,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const languageToggle = useLanguageToggle();
+  const hasApprovalLink = useAppSelector(state => Boolean(state.session.approvalToken));
   const { startSession } = useSessionActions();
   const [requestTokens] = useSignInMutation();
   const form = useZodForm(signInSchema, { email: '', password: '' });
@@ -32,17 +35,10 @@ export function SignInScreen(): ReactElement {
   return (
     <BrandScreen
       title={t('common.appName')}
-      subtitle={t('auth.tagline')}
+      subtitle={t(hasApprovalLink ? 'auth.approvalPrompt' : 'auth.tagline')}
       cornerAction={languageToggle}
     >
-      <FormTextField
-        form={form}
-        name="email"
-        kind="email"
-        label={t('common.labels.email')}
-        placeholder="name@example.com"
-        next="password"
-      />
+      <EmailField form={form} name="email" next="password" />
       <FormTextField
         form={form}
         name="password"
@@ -69,5 +65,5 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.sm, marginEnd: -spacing.sm },
 });

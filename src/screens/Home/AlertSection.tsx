@@ -30,7 +30,7 @@ export function AlertSection({
         icon: 'checkmark-done',
         tone: 'green',
         title: t('home.alerts.emptyTitle'),
-        message: t('home.alerts.emptyMessage'),
+        subtitle: t('home.alerts.emptyMessage'),
       }}
     >
       {alerts.map(alert => (

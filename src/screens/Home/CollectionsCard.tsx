@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BarChart, Card, PressableScale, Summary } from '../../components';
-import { sizes, spacing } from '../../constants';
+import { spacing } from '../../constants';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { RecentCollections } from '../../services/api/generated';
@@ -37,5 +37,5 @@ export function CollectionsCard({ collections }: { collections: RecentCollection
 }
 
 const styles = StyleSheet.create({
-  total: { minHeight: sizes.touchTarget, marginVertical: -spacing.sm, justifyContent: 'center' },
+  total: { marginVertical: -spacing.sm, justifyContent: 'center' },
 });

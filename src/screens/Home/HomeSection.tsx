@@ -1,18 +1,19 @@
 import { Children, type ReactElement } from 'react';
 import {
-  Card,
-  EmptyState,
+  Button,
+  ListRow,
   RowGroup,
   Section,
-  type EmptyStateProps,
+  type Action,
   type SectionProps,
+  type SummaryProps,
 } from '../../components';
 
 interface HomeSectionProps extends SectionProps {
   /** `rows` joins the children in one card. */
   variant?: 'cards' | 'rows';
-  /** Shown when there are no children. */
-  empty?: EmptyStateProps;
+  /** The single row that is shown when there are no children. */
+  empty?: SummaryProps & { action?: Action };
 }
 
 export function HomeSection({
@@ -25,9 +26,12 @@ export function HomeSection({
   return (
     <Section {...sectionProps}>
       {empty && Children.toArray(children).length === 0 ? (
-        <Card>
-          <EmptyState isCompact tone="gray" {...empty} />
-        </Card>
+        <RowGroup>
+          <ListRow
+            {...empty}
+            action={empty.action && <Button {...empty.action} variant="tinted" isCompact />}
+          />
+        </RowGroup>
       ) : (
         content
       )}

@@ -19,7 +19,7 @@ function OwnerSections({ home }: { home: OwnerHome }): ReactElement {
   const navigation = useAppNavigation();
   const alertSection = (
     <AlertSection
-      title={t('home.owner.attention')}
+      title={t('home.alerts.title')}
       buildAlerts={context => buildOwnerAlerts(home, context)}
       isHiddenWhenEmpty={Boolean(home.getting_started)}
     />

@@ -4,6 +4,7 @@ import { Screen } from '../../components';
 import { QueryView } from '../../components/data';
 import { useFormatters } from '../../hooks';
 import { RoleHomeHeader, useAppNavigation } from '../../navigation';
+import type { ReceptionHome } from '../../services/api/generated';
 import { AppointmentRow } from '../Appointments/AppointmentRow';
 import { ReadyOrderCard } from '../WorkOrders/ReadyOrderCard';
 import { buildOrderAlerts } from './alerts';
@@ -22,6 +23,13 @@ export function ReceptionHomeScreen(): ReactElement {
   const title = formatLongDate(date);
   const openAppointments = (): void => navigation.navigate('Appointments', { date });
   const openReadyOrders = (): void => navigation.navigate('WorkOrders', { stage: 'ready' });
+
+  /** The section omits customers who have arrived, whom the header's tile counts. */
+  function describeAppointmentCount(home: ReceptionHome): string | undefined {
+    const counts = { current: home.appointments.length, total: home.appointment_count };
+    const isPartial = counts.current > 0 && counts.current < counts.total;
+    return isPartial ? t('common.labels.progress', counts) : undefined;
+  }
 
   const stats = [
     {
@@ -51,13 +59,18 @@ export function ReceptionHomeScreen(): ReactElement {
       <QueryView query={query} skeleton={<HomeSkeleton shape="cards" />}>
         {home => (
           <>
+            <AlertSection
+              isHiddenWhenEmpty
+              title={t('home.alerts.title')}
+              buildAlerts={context => buildOrderAlerts(home.orders, context)}
+            />
             <HomeSection
               title={t('home.reception.ready')}
               onSeeAll={openReadyOrders}
               empty={{
                 icon: 'key-outline',
                 title: t('home.reception.noReadyTitle'),
-                message: t('home.reception.noReadyMessage'),
+                subtitle: t('home.reception.noReadyMessage'),
               }}
             >
               {home.ready_orders.map(order => (
@@ -66,6 +79,7 @@ export function ReceptionHomeScreen(): ReactElement {
             </HomeSection>
             <HomeSection
               title={t('home.reception.appointments')}
+              detail={describeAppointmentCount(home)}
               variant="rows"
               onSeeAll={openAppointments}
               empty={{
@@ -81,11 +95,6 @@ export function ReceptionHomeScreen(): ReactElement {
                 <AppointmentRow key={appointment.id} appointment={appointment} />
               ))}
             </HomeSection>
-            <AlertSection
-              isHiddenWhenEmpty
-              title={t('home.owner.attention')}
-              buildAlerts={context => buildOrderAlerts(home.orders, context)}
-            />
           </>
         )}
       </QueryView>

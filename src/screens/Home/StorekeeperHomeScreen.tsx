@@ -46,7 +46,7 @@ export function StorekeeperHomeScreen(): ReactElement {
               empty={{
                 icon: 'cube-outline',
                 title: t('home.storekeeper.noRequestsTitle'),
-                message: t('home.storekeeper.noRequestsMessage'),
+                subtitle: t('home.storekeeper.noRequestsMessage'),
               }}
             >
               {home.requested.items.map(request => (

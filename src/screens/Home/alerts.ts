@@ -170,9 +170,15 @@ export function buildOwnerAlerts(home: OwnerHome, context: AlertContext): HomeAl
   ];
 }
 
+/** Returns 0 when the overdue row already shows every unpaid record. */
+function countUnlessAllOverdue(unpaid: OpenBalance, overdue: OpenBalance): number {
+  return unpaid.count > overdue.count ? unpaid.count : 0;
+}
+
 export function buildAccountantAlerts(home: AccountantHome, context: AlertContext): HomeAlert[] {
   const { navigate, formatMoney } = context;
   const { order_views: views, unpaid_bills: bills } = home;
+  const { unpaid_invoices: invoices } = home.money;
   const nextDueDate = home.money.overdue_bills.count === 0 && bills.earliest_due_date;
   return [
     buildOverdueInvoicesAlert(home.money, context),
@@ -185,9 +191,17 @@ export function buildAccountantAlerts(home: AccountantHome, context: AlertContex
       onPress: () => navigate('WorkOrders', { view: 'ready_to_invoice' }),
     },
     buildUninvoicedAlert(views.delivered_without_invoice, context),
+    {
+      count: countUnlessAllOverdue(invoices, home.money.overdue_invoices),
+      icon: 'time-outline',
+      tone: 'blue',
+      title: i18n.t('home.alerts.unpaidInvoices', { count: invoices.count }),
+      subtitle: formatMoney(invoices.amount),
+      onPress: () => navigate('Invoices', { filter: 'unpaid' }),
+    },
     buildOverdueBillsAlert(home.money, context),
     {
-      count: bills.count,
+      count: countUnlessAllOverdue(bills, home.money.overdue_bills),
       icon: 'business-outline',
       tone: 'amber',
       title: i18n.t('home.alerts.unpaidBills', { count: bills.count }),

@@ -72,6 +72,7 @@ it.each([
   ['accountant', 'Last 7 days', 'Payments', { from: '2027-01-04', to: '2027-01-10' }],
   ['accountant', 'Sunday, 10 January', 'Payments', DAY],
   ['accountant', '1 car ready to invoice', 'WorkOrders', { view: 'ready_to_invoice' }],
+  ['accountant', '2 unpaid invoices', 'Invoices', { filter: 'unpaid' }],
   ['accountant', '4 supplier bills due', 'SupplierBills', { filter: 'unpaid' }],
   ['accountant', 'January 2027 payroll', 'Payroll', { month: '2027-01', filter: 'unpaid' }],
 ])('opens the filtered list from the %s figure "%s"', async (role, label, name, params) => {

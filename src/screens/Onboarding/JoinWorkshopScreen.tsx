@@ -57,6 +57,7 @@ export function JoinWorkshopScreen(): ReactElement {
         name="code"
         kind="code"
         isLarge
+        isCentered
         label={t('onboarding.join.code')}
         onSubmit={sendCode}
       />

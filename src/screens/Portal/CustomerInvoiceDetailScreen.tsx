@@ -8,6 +8,7 @@ import { useGetPortalInvoiceQuery, type PortalInvoiceDetail } from '../../servic
 import { describeInvoiceDocument, describeReceiptDocument } from '../Invoices/documents';
 import { InvoiceCard } from '../Invoices/InvoiceCard';
 import { PaymentRow } from '../Invoices/PaymentRow';
+import { usePdfPrefetch } from '../Invoices/usePdfPrefetch';
 import { useServerDocument } from '../Invoices/useServerDocument';
 import { WorkshopRow } from './WorkshopRow';
 
@@ -22,6 +23,7 @@ function CustomerInvoice({ invoice, workshop, onRefresh }: CustomerInvoiceProps)
   const formatters = useFormatters(workshop);
   const { shareDocument, printDocument, isPreparing } = useServerDocument();
   const invoiceDocument = describeInvoiceDocument(invoice, PORTAL_PATH);
+  usePdfPrefetch(invoiceDocument);
   return (
     <Screen
       title={invoice.number}

@@ -9,7 +9,7 @@ import { getDocumentChipProps } from '../Invoices/appearances';
 export function PortalInvoiceRow({ invoice }: { invoice: PortalInvoice }): ReactElement {
   const navigation = useAppNavigation();
   const { formatMoney, formatDate } = useFormatters(invoice.workshop);
-  const vehicleTitle = formatVehicleTitle(invoice.vehicle);
+  const vehicleTitle = formatVehicleTitle({ ...invoice.vehicle, year: null });
   const total = formatMoney(invoice.total);
   return (
     <ListRow

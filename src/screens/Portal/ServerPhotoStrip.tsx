@@ -3,7 +3,7 @@ import { PhotoStrip } from '../../components';
 import { useServerFiles } from '../../hooks';
 import type { MediaUrls } from '../../services/api/generated';
 
-const THUMBNAIL_SIZE = 76;
+const THUMBNAIL_SIZE = 92;
 
 /** Renders nothing without photos. */
 export function ServerPhotoStrip({ photos }: { photos: MediaUrls[] }): ReactElement | null {

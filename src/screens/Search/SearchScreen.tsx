@@ -89,7 +89,11 @@ export function SearchScreen(): ReactElement {
         {groups.map(group => (
           <Section
             key={group}
-            title={t(`search.groups.${group}`)}
+            title={t(
+              isCustomer && group === 'work_orders'
+                ? 'portal.orders.title'
+                : `search.groups.${group}`,
+            )}
             onSeeAll={getSeeAllHandler(results, group)}
           >
             {renderMatches(listMatches(results, group))}
