@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, useTheme, type Tone } from '../../constants';
 import { Button, type Action } from '../controls/Button';
@@ -19,6 +19,9 @@ export interface EmptyStateProps {
   isCompact?: boolean;
 }
 
+/** The height of a header, a tab bar and the state. A third of the rest goes above the state. */
+const OCCUPIED_HEIGHT = 560;
+
 export function EmptyState({
   icon,
   title,
@@ -29,11 +32,15 @@ export function EmptyState({
   isCompact,
 }: EmptyStateProps): ReactElement {
   const { colors, tones } = useTheme();
+  const paddingTop = Math.max(spacing.xl, (useWindowDimensions().height - OCCUPIED_HEIGHT) / 3);
   const diameter = isCompact ? 52 : 96;
   // The gray tint would not show on the screen's background.
   const backgroundColor = tone === 'gray' ? colors.border : tones[tone].tint;
   return (
-    <Stack gap={isCompact ? 'sm' : 'lg'} style={isCompact ? styles.compact : styles.full}>
+    <Stack
+      gap={isCompact ? 'sm' : 'lg'}
+      style={isCompact ? styles.compact : [styles.full, { paddingTop }]}
+    >
       <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
         <Icon name={icon} size={diameter * 0.46} tone={tone} />
       </View>
@@ -76,12 +83,7 @@ export function NoResultsState({
 }
 
 const styles = StyleSheet.create({
-  full: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingVertical: 40,
-  },
+  full: { padding: spacing.xl },
   compact: { padding: spacing.md },
   circle: {
     alignSelf: 'center',

@@ -108,7 +108,7 @@ export function HomeHeader({
         role="heading"
         variant="title"
         tone="onBrand"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {title}

@@ -46,6 +46,14 @@ export function buildOrderAlerts(
       onPress: () => navigate('WorkOrders', { view: 'late' }),
     },
     {
+      count: views.awaiting_estimate,
+      icon: 'create-outline',
+      tone: 'violet',
+      title: i18n.t('home.alerts.awaitingEstimate', { count: views.awaiting_estimate }),
+      subtitle: i18n.t('home.alerts.awaitingEstimateHint'),
+      onPress: () => navigate('WorkOrders', { view: 'awaiting_estimate' }),
+    },
+    {
       count: views.stalled_estimate,
       icon: 'document-text-outline',
       tone: 'amber',

@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Notice, RowGroup, Screen, Section, type Action } from '../../components';
+import {
+  Card,
+  Notice,
+  RowGroup,
+  Screen,
+  Section,
+  Summary,
+  VehicleOutline,
+  type Action,
+} from '../../components';
 import { QueryView } from '../../components/data';
 import { useFormatters } from '../../hooks';
 import { RoleHomeHeader, useAppNavigation } from '../../navigation';
@@ -64,12 +73,10 @@ function HomeContent({ home }: { home: PortalHome }): ReactElement {
         <OwnedVehicleCard key={item.vehicle.id} {...item} />
       ))}
       {vehicleCount === 0 && (
-        <EmptyState
-          isCompact
-          icon="car-sport-outline"
-          title={t('portal.home.emptyTitle')}
-          message={t('portal.home.emptyMessage')}
-        />
+        <Card>
+          <VehicleOutline isCropped view="left" accessibilityLabel={t('portal.home.emptyTitle')} />
+          <Summary title={t('portal.home.emptyTitle')} subtitle={t('portal.home.emptyMessage')} />
+        </Card>
       )}
       {home.has_unconfirmed_link && (
         <Notice
