@@ -11,7 +11,7 @@ import {
   waitForOutput,
 } from './support';
 import { checkInVehicle, createVehicle, fillDetails, registerVehicle } from './support/checkIn';
-import { createSentEstimate, sendEstimate } from './support/estimates';
+import { createSentEstimate, createUrgentFinding, sendEstimate } from './support/estimates';
 import { createOrderInProgress, createReadyOrder, requestPart } from './support/workOrders';
 
 const getOrderCards = (page: Page) => page.getByRole('button', { name: /, #\d+, / });
@@ -93,6 +93,32 @@ test('leads a lone owner from approval to handover by the primary button', async
   await getButton(page, 'Confirm handover').click();
 
   await expect(getVisibleText(page, 'Delivered')).toBeVisible();
+});
+
+test("issues a lone owner's requested parts by the primary button", async ({
+  workshop,
+  openApp,
+}) => {
+  const order = await createOrderInProgress(workshop.owner);
+  const request = await requestPart(workshop.owner, order.id);
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'WorkOrderDetail', { workOrderId: order.id });
+
+  await getButton(page, 'Issue parts').click();
+
+  await expect(getButton(page, 'Start')).toBeVisible();
+  expect((await workshop.owner.get(`/parts/${request.part_id}`)).on_hand).toBe('8');
+});
+
+test('badges an inspected car that needs an estimate', async ({ workshop, openApp }) => {
+  const order = await checkInVehicle(workshop.owner);
+  await createUrgentFinding(workshop.owner, order.id);
+  await workshop.owner.post(`/work-orders/${order.id}/inspection/finish`);
+  const page = await openApp(workshop.owner);
+
+  await openScreen(page, 'WorkOrders');
+
+  await expect(getOrderCards(page)).toContainText('Needs an estimate');
 });
 
 test('asks the owner for a reason to hand over an unpaid car', async ({ workshop, openApp }) => {

@@ -185,7 +185,7 @@ export const estimates = {
   packages: {
     title: 'Service packages',
     explanation:
-      'Prices include tax. The starter packages come with example prices, so set your own.',
+      'Prices include tax. The starter packages come with example prices, so set your own. A part leaves stock only if its line is linked to a stock part.',
     choose: 'Choose a package',
     add: 'New package',
     edit: 'Edit package',

@@ -72,14 +72,11 @@ export function CustomerOrders({ customerId }: CustomerSectionProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListWorkOrdersQuery({ customerId, limit: SHOWN_ROW_COUNT });
-  const seeAllAction = {
-    label: t('common.actions.seeAll'),
-    onPress: () => navigation.navigate('WorkOrders', { customerId }),
-  };
+  const openList = (): void => navigation.navigate('WorkOrders', { customerId });
   return (
     <Section
       title={t('customers.orders')}
-      action={query.currentData?.next_cursor ? seeAllAction : undefined}
+      onSeeAll={query.currentData?.next_cursor ? openList : undefined}
     >
       <QueryView query={query} skeleton={<ListSkeleton count={1} />} isCompact>
         {({ items }) =>
@@ -98,14 +95,11 @@ export function CustomerInvoices({ customerId }: CustomerSectionProps): ReactEle
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useListInvoicesQuery({ customerId, limit: SHOWN_ROW_COUNT });
-  const seeAllAction = {
-    label: t('common.actions.seeAll'),
-    onPress: () => navigation.navigate('Invoices', { customerId }),
-  };
+  const openList = (): void => navigation.navigate('Invoices', { customerId });
   return (
     <Section
       title={t('customers.invoices')}
-      action={query.currentData?.next_cursor ? seeAllAction : undefined}
+      onSeeAll={query.currentData?.next_cursor ? openList : undefined}
     >
       <QueryView query={query} skeleton={<ListSkeleton variant="rows" count={1} />} isCompact>
         {({ items }) =>

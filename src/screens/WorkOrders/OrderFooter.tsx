@@ -37,7 +37,7 @@ export function OrderFooter({ office, steps, actions }: OrderFooterProps): React
             {...actions.getAction(steps.primary, steps.task)}
             flex
             variant={steps.primary === 'addExtraWork' ? 'tinted' : 'primary'}
-            isLoading={actions.isTaskSubmitting}
+            isLoading={actions.isSubmitting}
           />
         )}
       </Row>

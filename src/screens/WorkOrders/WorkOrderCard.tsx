@@ -51,6 +51,12 @@ function useBadges(order: WorkOrderSummary): ReactElement[] {
     const label = t(`workOrders.stalledEstimates.${stalledEstimate}.title`);
     badges.push(<StatusChip key="estimate" icon="alert-circle-outline" tone="red" label={label} />);
   }
+  if (order.is_awaiting_estimate) {
+    const label = t('workOrders.views.awaiting_estimate');
+    badges.push(
+      <StatusChip key="unestimated" icon="document-text-outline" tone="amber" label={label} />,
+    );
+  }
   if (order.priority > 0 && stage !== 'ready')
     badges.push(<PriorityChip key="priority" priority={order.priority} />);
   if (order.is_waiting_for_parts) badges.push(<WaitingForPartsChip key="parts" />);

@@ -10,6 +10,7 @@ function findSteps(role, stage, office = {}, fields = {}) {
   const order = {
     stage,
     tasks: [],
+    part_requests: [],
     inspectionStatus: 'todo',
     office: role === 'technician' ? undefined : { payment_state: 'not_invoiced', ...office },
     ...fields,
@@ -61,6 +62,22 @@ it.each([
   const steps = findSteps('reception', 'checked_in', {}, { technician_id: technicianId });
   expect(steps?.primary).toBe(expected);
 });
+
+it.each([
+  ['issueParts', 'me', false],
+  ['startTask', 'me', true],
+  ['startTask', 'colleague', false],
+])(
+  'offers the owner %s when the technician is %s and is_short is %s',
+  (expected, technicianId, isShort) => {
+    const fields = {
+      technician_id: technicianId,
+      tasks: [buildTask('todo', technicianId)],
+      part_requests: [{ status: 'requested', is_short: isShort }],
+    };
+    expect(findSteps('owner', 'in_progress', APPROVED, fields)?.primary).toBe(expected);
+  },
+);
 
 it('asks reception to assign an unassigned task', () => {
   const tasks = [buildTask('todo', null)];

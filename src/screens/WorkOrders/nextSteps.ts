@@ -1,6 +1,11 @@
 import type { OfficeView, Role, Task } from '../../services/api/generated';
 import { isTaskOpen } from '../Tasks/taskState';
-import { isBeforeEstimate, isClearedForHandover, type DisplayedOrder } from './orderState';
+import {
+  isBeforeEstimate,
+  isClearedForHandover,
+  listIssuableRequests,
+  type DisplayedOrder,
+} from './orderState';
 
 export type Step =
   | 'inspect'
@@ -13,6 +18,7 @@ export type Step =
   | 'recordAnswer'
   | 'assign'
   | 'addTask'
+  | 'issueParts'
   | 'startTask'
   | 'completeTask'
   | 'invoice'
@@ -41,6 +47,7 @@ export function findNextSteps(order: DisplayedOrder, viewer: Viewer): NextSteps 
   if (isBeforeEstimate(order))
     return findIntakeSteps(order, viewer) ?? findTaskSteps(order, viewer);
   if (!office) return findTaskSteps(order, viewer);
+  if (hasPartsToIssue(order, viewer)) return { primary: 'issueParts' };
   if (order.stage === 'ready') return findReadySteps(office, viewer);
   if (order.stage === 'awaiting_approval') {
     return findEstimateSteps(office, viewer) ?? findTaskSteps(order, viewer);
@@ -54,6 +61,15 @@ export function findEstimateStep(office: OfficeView): Step | undefined {
   if (office.has_draft_estimate) return 'continueEstimate';
   if (office.approved_total) return 'addExtraWork';
   return office.estimate_state ? 'newEstimate' : 'writeEstimate';
+}
+
+/** A viewer who both repairs the vehicle and keeps the store has no colleague to issue its parts. */
+function hasPartsToIssue(order: DisplayedOrder, { hasRole, membershipId }: Viewer): boolean {
+  return (
+    order.technician_id === membershipId &&
+    hasRole('storekeeper') &&
+    listIssuableRequests(order).length > 0
+  );
 }
 
 function findIntakeSteps(order: DisplayedOrder, { hasRole }: Viewer): NextSteps | undefined {

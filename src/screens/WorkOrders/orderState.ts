@@ -1,4 +1,10 @@
-import type { OfficeView, Task, TaskStatus, WorkOrderDetail } from '../../services/api/generated';
+import type {
+  OfficeView,
+  PartRequest,
+  Task,
+  TaskStatus,
+  WorkOrderDetail,
+} from '../../services/api/generated';
 import type { WithPending } from '../Tasks/taskState';
 
 /** An order with this device's queued writes laid over it. */
@@ -24,6 +30,11 @@ export function getInspectionStatus(order: WorkOrderDetail): TaskStatus {
 
 export function countOpenPartRequests(order: WorkOrderDetail): number {
   return order.part_requests.filter(request => request.status === 'requested').length;
+}
+
+/** Returns the open part requests that the stock covers. */
+export function listIssuableRequests(order: WorkOrderDetail): PartRequest[] {
+  return order.part_requests.filter(request => request.status === 'requested' && !request.is_short);
 }
 
 /** Tells whether payment allows a handover without the owner's override. */

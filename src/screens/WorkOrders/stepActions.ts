@@ -13,6 +13,7 @@ const STEP_ICONS: Record<Step, IconName> = {
   recordAnswer: 'create-outline',
   assign: 'person-outline',
   addTask: 'add',
+  issueParts: 'cube-outline',
   startTask: 'play',
   completeTask: 'checkmark',
   invoice: 'receipt-outline',

@@ -1,17 +1,21 @@
 import { useDisclosure, type Action, type Disclosure } from '../../components';
 import { useSubmit } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
-import { useUpdateWorkOrderMutation, type Task } from '../../services/api/generated';
+import {
+  useIssuePartRequestMutation,
+  useUpdateWorkOrderMutation,
+  type Task,
+} from '../../services/api/generated';
 import { useTaskProgress } from '../Tasks/useTaskProgress';
 import type { Step } from './nextSteps';
-import type { DisplayedOrder } from './orderState';
+import { listIssuableRequests, type DisplayedOrder } from './orderState';
 import { buildStepAction } from './stepActions';
 import { useReadyMessage } from './useReadyMessage';
 
 export interface OrderActions {
   /** `task` is the one that `startTask` or `completeTask` acts on. */
   getAction(step: Step, task?: Task): Action;
-  isTaskSubmitting: boolean;
+  isSubmitting: boolean;
   assignTechnician(technicianId: string | null): void;
   sheets: Record<'addTask' | 'cancel' | 'handover' | 'schedule' | 'technician', Disclosure>;
 }
@@ -25,6 +29,10 @@ export function useOrderActions(order: DisplayedOrder): OrderActions {
   const assignment = useSubmit((technicianId: string | null) =>
     updateWorkOrder({ id: order.id, workOrderUpdate: { technician_id: technicianId } }).unwrap(),
   );
+  const [issuePartRequest] = useIssuePartRequestMutation();
+  const partIssue = useSubmit(async () => {
+    for (const { id } of listIssuableRequests(order)) await issuePartRequest({ id }).unwrap();
+  });
   const sheets = {
     addTask: useDisclosure(),
     cancel: useDisclosure(),
@@ -48,6 +56,7 @@ export function useOrderActions(order: DisplayedOrder): OrderActions {
     recordAnswer: () => navigate('RecordResponse', { workOrderId }),
     assign: sheets.technician.open,
     addTask: sheets.addTask.open,
+    issueParts: () => partIssue.submit(),
     startTask: task => task && progress.submit(task, 'started'),
     completeTask: task => task && progress.submit(task, 'done'),
     invoice: () => navigate('InvoicePreview', { workOrderId }),
@@ -59,7 +68,7 @@ export function useOrderActions(order: DisplayedOrder): OrderActions {
 
   return {
     getAction: (step, task) => buildStepAction(step, () => handlers[step](task)),
-    isTaskSubmitting: progress.isSubmitting,
+    isSubmitting: progress.isSubmitting || partIssue.isSubmitting,
     assignTechnician: assignment.submit,
     sheets,
   };
