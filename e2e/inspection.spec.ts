@@ -173,7 +173,7 @@ test.describe('a reordered checklist', () => {
       const page = await openApp(workshop.owner);
       await openScreen(page, 'ChecklistSettings');
 
-      await getButton(page, 'Change the order').click();
+      await getButton(page, 'Reorder items').click();
       await getButton(page, `Move ${movedName} up`).click();
       await getButton(page, 'Save').click();
       await expect(getButton(page, 'Save')).toBeHidden();

@@ -113,7 +113,7 @@ test("issues a lone owner's requested parts by the primary button", async ({
 test('badges an inspected car that needs an estimate', async ({ workshop, openApp }) => {
   const order = await checkInVehicle(workshop.owner);
   await createUrgentFinding(workshop.owner, order.id);
-  await workshop.owner.post(`/work-orders/${order.id}/inspection/finish`);
+  await workshop.owner.post(`/work-orders/${order.id}/finish-inspection`);
   const page = await openApp(workshop.owner);
 
   await openScreen(page, 'WorkOrders');

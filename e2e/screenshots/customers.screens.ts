@@ -21,6 +21,7 @@ test('customers', async ({ openApp, getSeededUser, t }) => {
 
   await getButton(page, t('common.actions.more')).click();
   await getButton(page, t('customers.transfer.action')).click();
+  await page.getByText(t('customers.transfer.chooseOwner')).waitFor();
   await capture(page, 'customer-picker');
 });
 

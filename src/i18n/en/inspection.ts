@@ -41,7 +41,7 @@ export const inspection = {
     itemCount_one: '{{count}} item',
     itemCount_other: '{{count}} items',
     add: 'Add item',
-    reorder: 'Change the order',
+    reorder: 'Reorder items',
     moveUp: 'Move {{name}} up',
     moveDown: 'Move {{name}} down',
     addToSection: 'Add to {{section}}',

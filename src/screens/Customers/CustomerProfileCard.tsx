@@ -15,15 +15,23 @@ export function CustomerProfileCard({ customer }: { customer: Customer }): React
     <Card>
       <Row gap="md">
         <Avatar name={name} />
-        <Stack flex gap="none">
+        <Stack flex>
           <AppText variant="heading">{name}</AppText>
-          <AppText tone="secondary" selectable>
+        </Stack>
+      </Row>
+      <DashedRule />
+      <Row>
+        <Stack flex>
+          <AppText
+            variant={phone ? 'bodyStrong' : 'body'}
+            tone={phone ? 'primary' : 'secondary'}
+            selectable
+          >
             {phone ?? t('customers.noPhone')}
           </AppText>
         </Stack>
         {phone ? <PhoneButtons phone={phone} /> : null}
       </Row>
-      <DashedRule />
       {email && <KeyValueRow label={t('common.labels.email')} value={email} />}
       <KeyValueRow
         label={t('customers.form.language')}

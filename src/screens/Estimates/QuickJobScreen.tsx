@@ -94,6 +94,7 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
         </>
       }
     >
+      <TechnicianField form={form} name="technician_id" />
       <Section title={t('estimates.packages.title')}>
         <QueryView
           isCompact
@@ -128,7 +129,6 @@ function QuickJobForm({ workOrderId, overview }: QuickJobFormProps): ReactElemen
           }
         </QueryView>
       </Section>
-      <TechnicianField form={form} name="technician_id" />
       <FormTextField
         form={form}
         name="signer_name"

@@ -5,14 +5,12 @@ import {
   Button,
   EmptyState,
   Notice,
-  PendingUploadChip,
-  Row,
   Screen,
   useDisclosure,
   useRecordDisclosure,
 } from '../../components';
 import { QueryScreen } from '../../components/data';
-import { useIsOnline, useQueuedWrites, useSubmit } from '../../hooks';
+import { useQueuedWrites, useSubmit } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
 import { useGetInspectionQuery, type Inspection } from '../../services/api/generated';
 import { formatVehicleTitle, joinDetails } from '../../utils';
@@ -56,7 +54,6 @@ function OpenInspection({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
   const { work_order_id: workOrderId, complaint } = inspection;
   const queuedWrites = useQueuedWrites('inspection', workOrderId);
   const writes = useInspectionWrites(inspection);
@@ -111,10 +108,7 @@ function OpenInspection({
         )
       }
     >
-      <Row wrap gap="xs">
-        <RatingCounts rows={rows} />
-        {!isOnline && queuedWrites.length > 0 && <PendingUploadChip />}
-      </Row>
+      <RatingCounts rows={rows} />
       {queuedWrites.some(write => write.refusal) && (
         <Notice
           tone="red"

@@ -66,6 +66,7 @@ export function findEstimateStep(office: OfficeView): Step | undefined {
 /** A viewer who both repairs the vehicle and keeps the store has no colleague to issue its parts. */
 function hasPartsToIssue(order: DisplayedOrder, { hasRole, membershipId }: Viewer): boolean {
   return (
+    order.stage !== 'awaiting_approval' &&
     order.technician_id === membershipId &&
     hasRole('storekeeper') &&
     listIssuableRequests(order).length > 0

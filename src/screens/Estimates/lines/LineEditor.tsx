@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import {
   Button,
   Card,
-  EmptyState,
   FieldError,
   Row,
   RowGroup,
   Section,
   showToast,
+  Summary,
   useDisclosure,
 } from '../../../components';
 import { limits } from '../../../constants';
@@ -97,11 +97,11 @@ export function LineEditor({ renderSuggestions, hasPackages }: LineEditorProps):
       <Section title={t('estimates.lines.title')}>
         {fields.length === 0 ? (
           <Card>
-            <EmptyState
-              isCompact
+            <Summary
               icon="document-text-outline"
+              tone="gray"
               title={t('estimates.lines.emptyTitle')}
-              message={t('estimates.lines.emptyMessage')}
+              subtitle={t('estimates.lines.emptyMessage')}
             />
           </Card>
         ) : (
