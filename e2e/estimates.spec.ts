@@ -19,6 +19,7 @@ import {
   getEstimateTotal,
   sendEstimate,
 } from './support/estimates';
+import { createOrderInProgress, requestPart } from './support/workOrders';
 
 async function addLabourLine(page: Page, description: string, unitPrice: string) {
   await getButton(page, 'Add labour').click();
@@ -208,6 +209,22 @@ test('declined work is offered again in the next estimate', async ({ workshop, o
   await getButton(page, 'Add Replace brake pads').click();
 
   await expect(getEstimateTotal(page).last()).toContainText('230.00');
+});
+
+test('a part that was issued without a line is offered as extra work', async ({
+  workshop,
+  openApp,
+}) => {
+  const order = await createOrderInProgress(workshop.owner);
+  const request = await requestPart(workshop.owner, order.id);
+  await workshop.owner.post(`/part-requests/${request.id}/issue`);
+  const page = await openApp(await workshop.addMember('reception'));
+  await openScreen(page, 'EstimateEditor', { workOrderId: order.id });
+
+  await getButton(page, 'Add Brake pad set').click();
+
+  await expect(getEstimateTotal(page)).toContainText('345.00');
+  await expect(getVisibleText(page, 'Parts not billed yet')).toBeHidden();
 });
 
 test('extra work is approved at the counter without sending a link', async ({

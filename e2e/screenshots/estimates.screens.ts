@@ -6,6 +6,7 @@ import {
   drawSignature,
   sendEstimate,
 } from '../support/estimates';
+import { requestPart } from '../support/workOrders';
 import { capture, getButton, openScreen, test } from './support';
 
 async function listBrakeAndOilLines({ owner }: TestWorkshop) {
@@ -16,6 +17,7 @@ async function listBrakeAndOilLines({ owner }: TestWorkshop) {
 test('estimate editor', async ({ openApp, workshop, t }) => {
   const { id: workOrderId } = await checkInVehicle(workshop.owner);
   await createUrgentFinding(workshop.owner, workOrderId);
+  await requestPart(workshop.owner, workOrderId);
   const page = await openApp(workshop.owner);
   await openScreen(page, 'EstimateEditor', { workOrderId });
   await capture(page, 'estimate-editor-empty');

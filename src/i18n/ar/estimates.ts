@@ -61,6 +61,7 @@ export const estimates: Translation<typeof english> = {
     saveDraft: 'حفظ المسودة',
     draftSaved: 'حُفظت المسودة',
     fromInspection: 'من الفحص',
+    unbilledParts: 'قطع لم تُحتسب بعد',
     declinedEarlier: 'أعمال رُفضت سابقًا',
     addSuggestion: 'إضافة {{title}}',
     revision: 'عرض السعر هذا لدى العميل. الحفظ أو الإرسال يُنشئ نسخة جديدة ويوقف الرابط السابق.',

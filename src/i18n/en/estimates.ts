@@ -58,6 +58,7 @@ export const estimates = {
     saveDraft: 'Save draft',
     draftSaved: 'Draft saved',
     fromInspection: 'From the inspection',
+    unbilledParts: 'Parts not billed yet',
     declinedEarlier: 'Declined earlier',
     addSuggestion: 'Add {{title}}',
     revision:
