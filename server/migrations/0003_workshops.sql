@@ -36,6 +36,8 @@ CREATE TABLE memberships (
     roles staff_role[] NOT NULL,
     status membership_status NOT NULL,
     monthly_base numeric(15, 3) CHECK (monthly_base >= 0),
+    -- When the member last stopped being active.
+    left_at timestamptz,
     created_at timestamptz NOT NULL,
     UNIQUE (workshop_id, id),
     UNIQUE (workshop_id, user_id),

@@ -13,6 +13,8 @@ CREATE TABLE tasks (
     done_at timestamptz,
     -- Time of the finished work intervals; a started task adds the time since started_at.
     worked_seconds int NOT NULL DEFAULT 0 CHECK (worked_seconds >= 0),
+    -- The part of worked_seconds from before the current technician took the task.
+    inherited_seconds int NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL,
     UNIQUE (workshop_id, id),
     FOREIGN KEY (workshop_id, work_order_id) REFERENCES work_orders (workshop_id, id),
@@ -23,5 +25,5 @@ CREATE TABLE tasks (
 CREATE INDEX ON tasks (workshop_id, work_order_id);
 CREATE INDEX ON tasks (workshop_id, line_id) WHERE line_id IS NOT NULL;
 CREATE INDEX ON tasks (workshop_id, technician_id) WHERE status IN ('todo', 'started');
-CREATE INDEX ON tasks (workshop_id, done_at) INCLUDE (technician_id, worked_seconds)
+CREATE INDEX ON tasks (workshop_id, done_at) INCLUDE (technician_id, worked_seconds, inherited_seconds)
     WHERE status = 'done';

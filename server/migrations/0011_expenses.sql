@@ -40,6 +40,11 @@ CREATE TABLE payroll_entries (
     FOREIGN KEY (workshop_id, membership_id) REFERENCES memberships (workshop_id, id)
 );
 
+-- A member with base pay who is active, or was until a time in or after the month.
+CREATE FUNCTION is_on_payroll(m memberships, month_start timestamptz)
+RETURNS boolean LANGUAGE sql IMMUTABLE
+RETURN m.monthly_base IS NOT NULL AND (m.status = 'active' OR m.left_at >= month_start);
+
 -- The one definition of the payroll list's filter, for its rows and its totals.
 CREATE FUNCTION matches_payroll_filter(e payroll_entries, month text, is_unpaid boolean)
 RETURNS boolean LANGUAGE sql IMMUTABLE

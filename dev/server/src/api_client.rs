@@ -107,6 +107,12 @@ impl ApiClient {
         self.send_json(Method::DELETE, path, None).await
     }
 
+    pub async fn post_form(&self, path: &str, form: &str) -> ApiResponse {
+        let content_type = "application/x-www-form-urlencoded";
+        self.send_request(Method::POST, path, content_type, form.into())
+            .await
+    }
+
     pub async fn upload_file(
         &self,
         path: &str,

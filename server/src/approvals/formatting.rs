@@ -34,6 +34,17 @@ pub fn format_date(locale: Locale, date: Date) -> String {
 pub fn get_currency_symbol(locale: Locale, currency_code: &str) -> &str {
     match (locale, currency_code) {
         (Locale::Ar, "SAR") => "ر.س",
+        (Locale::Ar, "AED") => "د.إ",
+        (Locale::Ar, "BHD") => "د.ب",
+        (Locale::Ar, "OMR") => "ر.ع",
+        (Locale::Ar, "KWD") => "د.ك",
+        (Locale::Ar, "QAR") => "ر.ق",
+        (Locale::Ar, "JOD") => "د.أ",
+        (Locale::Ar, "EGP") => "ج.م",
+        (Locale::Ar, "IQD") => "د.ع",
+        (Locale::Ar, "MAD") => "د.م",
+        (Locale::Ar, "TND") => "د.ت",
+        (Locale::Ar, "DZD") => "د.ج",
         _ => currency_code,
     }
 }

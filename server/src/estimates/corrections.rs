@@ -15,7 +15,7 @@ use super::queries::load_estimate;
 use crate::http::validation::validate_reason;
 use crate::http::{ApiError, ApiResult, OrNotFound, RECEPTION, Staff, ValidJson, ValidPath};
 use crate::infra::changes::ChangeSubject;
-use crate::part_requests::cancel_request_of_line;
+use crate::part_requests::cancel_open_requests;
 use crate::tasks::cancel_task_of_line;
 use crate::work_orders::enums::{Stage, WorkOrderEventKind};
 use crate::work_orders::events::{EventDetails, record_event};
@@ -54,7 +54,7 @@ pub async fn withdraw_estimate_line(
     let reason = body.reason.trim();
     let estimate_id =
         mark_line_withdrawn(&mut transaction, &staff, order.id, line_id, reason).await?;
-    cancel_request_of_line(&mut transaction, &staff, line_id).await?;
+    cancel_open_requests(&mut transaction, &staff, order.id, Some(line_id)).await?;
     cancel_task_of_line(&mut transaction, &staff, &mut order, line_id).await?;
     let estimate = load_estimate(&mut transaction, &staff, order.id, estimate_id).await?;
     let change = staff.build_change(ChangeSubject::WorkOrder(order.id));

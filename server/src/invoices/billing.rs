@@ -198,7 +198,7 @@ async fn list_billable_lines(
     tax_rate: Decimal,
 ) -> sqlx::Result<Vec<InvoiceLine>> {
     sqlx::query!(
-        r#"SELECT kind, description AS "description!", description_ar, qty AS "qty!",
+        r#"SELECT kind, part_id, description AS "description!", description_ar, qty AS "qty!",
                unit_price AS "unit_price!", line_total AS "line_total!", taxable AS "taxable!"
            FROM billable_lines WHERE workshop_id = $1 AND work_order_id = $2
            ORDER BY version, position"#,
@@ -210,6 +210,7 @@ async fn list_billable_lines(
         let tax = calculate_percentage(&scope.workshop.currency, row.line_total, applied_rate);
         InvoiceLine {
             kind: row.kind,
+            part_id: row.part_id,
             description: row.description,
             description_ar: row.description_ar,
             qty: row.qty.into(),

@@ -12,9 +12,7 @@ use super::snapshot::InvoiceSnapshot;
 use crate::audit::log_document_action;
 use crate::documents::{DocumentLanguage, DocumentLayout, Label, load_logo_data_url};
 use crate::http::{ApiError, ApiResult};
-use crate::money::group_digits;
 use crate::state::AppState;
-use crate::workshops::enums::OdometerUnit;
 use crate::workshops::scope::WorkshopScope;
 
 #[derive(Template)]
@@ -96,16 +94,5 @@ impl InvoiceTemplate<'_> {
             tax_name
         };
         self.layout.build_label(tax_name, arabic_name)
-    }
-
-    fn format_odometer(&self) -> String {
-        let unit = match self.snapshot.odometer_unit {
-            OdometerUnit::Km => "km",
-            OdometerUnit::Mi => "mi",
-        };
-        format!(
-            "{} {unit}",
-            group_digits(&self.snapshot.odometer.to_string())
-        )
     }
 }

@@ -11,6 +11,7 @@ use crate::http::error_codes::FieldErrorCode;
 use crate::http::{ApiError, ApiResult, OrNotFound};
 use crate::workshops::address::Address;
 use crate::workshops::enums::OdometerUnit;
+use crate::workshops::queries::load_stored_workshop;
 use crate::workshops::scope::WorkshopScope;
 
 #[derive(Clone, Serialize, Deserialize)]
@@ -66,30 +67,19 @@ pub async fn load_seller(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
 ) -> sqlx::Result<Seller> {
-    let row = sqlx::query!(
-        "SELECT name, phone, tax_number, commercial_registration, building_number, street, district,
-             city, postal_code, logo_media_id, odometer_unit
-         FROM workshops WHERE id = $1",
-        scope.workshop.id,
-    )
-    .fetch_one(connection)
-    .await?;
+    let details = load_stored_workshop(connection, scope.workshop.id)
+        .await?
+        .details;
     Ok(Seller {
         party: Party {
-            name: row.name,
-            phone: row.phone,
-            tax_number: row.tax_number,
-            commercial_registration: row.commercial_registration,
-            address: Address {
-                building_number: row.building_number,
-                street: row.street,
-                district: row.district,
-                city: row.city,
-                postal_code: row.postal_code,
-            },
+            name: details.name,
+            phone: details.phone,
+            tax_number: details.tax_number,
+            commercial_registration: details.commercial_registration,
+            address: details.address,
         },
-        logo_media_id: row.logo_media_id,
-        odometer_unit: row.odometer_unit,
+        logo_media_id: details.logo_media_id,
+        odometer_unit: details.odometer_unit,
     })
 }
 

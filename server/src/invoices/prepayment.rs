@@ -95,6 +95,7 @@ fn build_charges(scope: &WorkshopScope, gross: Decimal, taxable: bool) -> Charge
     let net = gross - tax;
     let line = InvoiceLine {
         kind: None,
+        part_id: None,
         description: "Deposit on approved work".to_owned(),
         description_ar: Some("عربون عن الأعمال المعتمدة".to_owned()),
         qty: Decimal::ONE.into(),

@@ -5,7 +5,6 @@ use rust_decimal::Decimal;
 
 use super::enums::{InvoiceKind, InvoiceStatus};
 use super::snapshot::{AppliedPrepayment, InvoiceSnapshot};
-use crate::estimates::enums::LineKind;
 use crate::money::{Currency, Totals};
 
 /// What a document adds to reports.
@@ -88,7 +87,8 @@ pub fn calculate_reported_amounts(
     }
     let prepayments = snapshot.prepayments.iter();
     let prepaid_tax: Decimal = prepayments.map(|item| item.tax.to_decimal()).sum();
-    let part_lines = (snapshot.lines.iter()).filter(|line| line.kind == Some(LineKind::Part));
+    // Only a stock part has a cost to set against its revenue.
+    let part_lines = snapshot.lines.iter().filter(|line| line.part_id.is_some());
     let parts_subtotal: Decimal = part_lines.map(|line| line.line_total.to_decimal()).sum();
     let revenue = snapshot.get_total_before_tax().to_decimal();
     let parts_share =

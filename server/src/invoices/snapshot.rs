@@ -41,6 +41,8 @@ pub struct InvoiceSnapshot {
 pub struct InvoiceLine {
     /// Absent on the line of a prepayment invoice.
     pub kind: Option<LineKind>,
+    /// The stock part that the line bills.
+    pub part_id: Option<Uuid>,
     pub description: String,
     pub description_ar: Option<String>,
     pub qty: Quantity,

@@ -8,13 +8,13 @@ use crate::check_in::enums::{DamageType, VehicleView};
 use crate::documents::{DocumentLayout, Label, load_document_layout};
 use crate::http::ApiResult;
 use crate::inspections::enums::InspectionRating;
-use crate::money::group_digits;
 use crate::part_requests::enums::PartRequestStatus;
 use crate::state::AppState;
 use crate::tasks::enums::TaskStatus;
 use crate::work_orders::detail::{WorkOrderDetail, load_work_order};
 use crate::work_orders::visibility::Audience;
 use crate::workshops::calendar::Calendar;
+use crate::workshops::queries::load_stored_workshop;
 use crate::workshops::scope::WorkshopScope;
 
 /// Each drawing is 400 by 220.
@@ -48,7 +48,7 @@ struct JobCardTemplate<'a> {
     calendar: &'a Calendar,
     order: WorkOrderDetail,
     customer_phone: Option<String>,
-    odometer_unit: String,
+    odometer: String,
 }
 
 pub async fn render_job_card(
@@ -71,12 +71,9 @@ pub async fn render_job_card(
         )
     });
 
-    let odometer_unit = sqlx::query_scalar!(
-        r#"SELECT odometer_unit::text AS "unit!" FROM workshops WHERE id = $1"#,
-        scope.workshop.id,
-    )
-    .fetch_one(&mut *connection)
-    .await?;
+    let details = load_stored_workshop(connection, scope.workshop.id)
+        .await?
+        .details;
     let office = order.office.take();
     let locale = office
         .as_ref()
@@ -85,8 +82,8 @@ pub async fn render_job_card(
         layout: load_document_layout(connection, state, scope, locale).await?,
         calendar: &scope.workshop.calendar,
         customer_phone: office.and_then(|office| office.customer_phone),
+        odometer: details.odometer_unit.format_reading(order.odometer),
         order,
-        odometer_unit,
     };
     Ok(template.render()?)
 }
@@ -95,14 +92,6 @@ impl JobCardTemplate<'_> {
     fn format_time(&self, time: &Timestamp) -> String {
         let local_time = self.calendar.get_local_time(*time);
         local_time.strftime("%Y-%m-%d %H:%M").to_string()
-    }
-
-    fn format_odometer(&self) -> String {
-        format!(
-            "{} {}",
-            group_digits(&self.order.odometer.to_string()),
-            self.odometer_unit
-        )
     }
 
     /// Numbers the marks across all views, as the app does.

@@ -36,17 +36,21 @@ pub async fn insert_owner(
 
 pub async fn update_membership(
     connection: &mut PgConnection,
+    scope: &WorkshopScope,
     id: Uuid,
     status: MembershipStatus,
     roles: &[Role],
     monthly_base: Option<Decimal>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE memberships SET status = $2, roles = $3, monthly_base = $4 WHERE id = $1",
+        "UPDATE memberships SET status = $2, roles = $3, monthly_base = $4,
+             left_at = CASE WHEN status = 'active' AND status <> $2 THEN $5 ELSE left_at END
+         WHERE id = $1",
         id,
         status,
         roles as _,
         monthly_base,
+        scope.now,
     )
     .execute(connection)
     .await?;

@@ -41,7 +41,7 @@ pub async fn change_membership(
         currency.check_decimal_places("monthly_base", amount)?;
     }
 
-    queries::update_membership(connection, id, status, &roles, monthly_base).await?;
+    queries::update_membership(connection, scope, id, status, &roles, monthly_base).await?;
     if queries::count_owners(connection, scope.workshop.id).await? == 0 {
         let message = format!("membership {id} is the last owner");
         return Err(ApiError::conflict(WorkshopErrorCode::LastOwner, message)

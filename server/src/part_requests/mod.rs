@@ -10,7 +10,7 @@ mod service;
 use utoipa_axum::routes;
 
 pub use self::order_changes::{
-    cancel_open_requests, cancel_request_of_line, create_requests_for_lines, return_issued_parts,
+    cancel_open_requests, create_requests_for_lines, return_issued_parts,
 };
 pub use self::queries::list_order_requests;
 use crate::router::ApiRouter;

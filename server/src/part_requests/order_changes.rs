@@ -44,33 +44,19 @@ pub async fn create_requests_for_lines(
     record_creation_events(connection, scope, order, &request_ids).await
 }
 
+/// Cancels the order's open requests: that of `line_id`, or else all. An issued one stays issued.
 pub async fn cancel_open_requests(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
     work_order_id: Uuid,
+    line_id: Option<Uuid>,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE part_requests SET status = 'cancelled', resolved_at = $3
-         WHERE workshop_id = $1 AND work_order_id = $2 AND status = 'requested'",
+        "UPDATE part_requests SET status = 'cancelled', resolved_at = $4
+         WHERE workshop_id = $1 AND work_order_id = $2 AND status = 'requested'
+             AND ($3::uuid IS NULL OR line_id = $3)",
         scope.workshop.id,
         work_order_id,
-        scope.now,
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Cancels the line's request if it is still open. An issued one stays issued.
-pub async fn cancel_request_of_line(
-    connection: &mut PgConnection,
-    scope: &WorkshopScope,
-    line_id: Uuid,
-) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE part_requests SET status = 'cancelled', resolved_at = $3
-         WHERE workshop_id = $1 AND line_id = $2 AND status = 'requested'",
-        scope.workshop.id,
         line_id,
         scope.now,
     )

@@ -10,6 +10,7 @@ use crate::http::extractors::deserialize_nullable;
 use crate::http::validation::{
     Validation, build_error, validate_amount, validate_date, validate_note,
 };
+use crate::http::{ApiError, ApiResult};
 use crate::memberships::enums::Role;
 use crate::money::Money;
 use crate::workshops::scope::WorkshopScope;
@@ -76,9 +77,9 @@ pub struct PayrollSummary {
     pub month_amount: Money,
     pub unpaid_count: i64,
     pub unpaid_amount: Money,
-    /// Active members who have base pay but no entry: generating adds them.
+    /// Members who have base pay but no entry: generating adds them.
     pub missing_entry_count: i64,
-    /// Active members who have neither base pay nor an entry: generating skips them.
+    /// Active members, other than owners, who have neither base pay nor an entry: generating skips them.
     pub missing_base_count: i64,
 }
 
@@ -90,8 +91,21 @@ pub struct PayrollPage {
     pub summary: PayrollSummary,
 }
 
-/// Returns the first day of a `YYYY-MM` month.
-pub fn parse_month(month: &str) -> Option<civil::Date> {
+/// Returns the first day of a validated or stored `YYYY-MM` month.
+pub fn get_first_day(month: &str) -> ApiResult<civil::Date> {
+    parse_month(month).ok_or_else(|| ApiError::internal(format!("month {month} is invalid")))
+}
+
+pub fn get_month_start(scope: &WorkshopScope, month: &str) -> ApiResult<Timestamp> {
+    let first_day = get_first_day(month)?.into();
+    Ok(scope
+        .workshop
+        .calendar
+        .get_range(first_day, first_day)?
+        .start)
+}
+
+fn parse_month(month: &str) -> Option<civil::Date> {
     let first_day = format!("{month}-01").parse().ok();
     first_day.filter(|_| month.len() == "YYYY-MM".len())
 }

@@ -3,10 +3,10 @@ use jiff::civil::Date;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{PayrollEntry, parse_month};
+use super::models::{PayrollEntry, get_first_day};
 use super::queries::load_payroll_entry;
 use crate::documents::{DocumentLayout, load_document_layout};
-use crate::http::{ApiError, ApiResult};
+use crate::http::ApiResult;
 use crate::money::Currency;
 use crate::state::AppState;
 use crate::workshops::scope::WorkshopScope;
@@ -39,8 +39,7 @@ pub async fn render_payslip_document(
     let document = PayslipDocument {
         layout: load_document_layout(connection, state, scope, locale).await?,
         currency: &scope.workshop.currency,
-        first_day: parse_month(&entry.month)
-            .ok_or_else(|| ApiError::internal(format!("month {} is invalid", entry.month)))?,
+        first_day: get_first_day(&entry.month)?,
         paid_date: entry.paid_at.map(|time| calendar.get_date(time).to_jiff()),
         entry,
     };

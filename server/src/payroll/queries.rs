@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{PayrollEntry, PayrollFilter, PayrollPage, PayrollSummary};
+use super::models::{PayrollEntry, PayrollFilter, PayrollPage, PayrollSummary, get_month_start};
 use crate::http::{ApiResult, OrNotFound, PageQuery};
 use crate::workshops::scope::WorkshopScope;
 
@@ -36,15 +36,17 @@ pub async fn summarize_payroll(
                 sum(net) FILTER (WHERE matches_payroll_filter(e, $2, true)) AS unpaid_amount,
                 count(*) AS "month_count!", sum(net) AS month_amount
             FROM payroll_entries e WHERE workshop_id = $1 AND month = $2) entries,
-           (SELECT count(monthly_base) AS "missing_entry_count!",
-                count(*) FILTER (WHERE monthly_base IS NULL) AS "missing_base_count!"
+           (SELECT count(*) FILTER (WHERE is_on_payroll(m, $4)) AS "missing_entry_count!",
+                count(*) FILTER (WHERE status = 'active' AND monthly_base IS NULL
+                    AND 'owner' <> ALL (roles)) AS "missing_base_count!"
             FROM memberships m
-            WHERE workshop_id = $1 AND status = 'active' AND NOT EXISTS (
+            WHERE workshop_id = $1 AND NOT EXISTS (
                 SELECT FROM payroll_entries e
                 WHERE e.workshop_id = $1 AND e.month = $2 AND e.membership_id = m.id)) members"#,
         scope.workshop.id,
         month,
         filter.unpaid,
+        get_month_start(scope, &month)?,
     )
     .fetch_one(connection)
     .await?;

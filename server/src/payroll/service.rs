@@ -1,7 +1,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{PayrollEntry, PayrollEntryUpdate};
+use super::models::{PayrollEntry, PayrollEntryUpdate, get_month_start};
 use super::queries::load_payroll_entry;
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
@@ -11,7 +11,7 @@ use crate::text::trim_optional;
 use crate::workshops::currency_change::lock_currency;
 use crate::workshops::scope::WorkshopScope;
 
-/// Adds an entry for each active member who has base pay and no entry for `month`.
+/// Adds an entry for each member who has base pay and no entry for `month`, unless they left before it.
 pub async fn generate_entries(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
@@ -19,12 +19,13 @@ pub async fn generate_entries(
 ) -> ApiResult<()> {
     let insertion = sqlx::query!(
         "INSERT INTO payroll_entries (id, workshop_id, membership_id, month, base)
-         SELECT gen_random_uuid(), $1, id, $2, round(monthly_base, $3) FROM memberships
-         WHERE workshop_id = $1 AND status = 'active' AND monthly_base IS NOT NULL ORDER BY id
+         SELECT gen_random_uuid(), $1, id, $2, round(monthly_base, $3) FROM memberships m
+         WHERE workshop_id = $1 AND is_on_payroll(m, $4) ORDER BY id
          ON CONFLICT (workshop_id, month, membership_id) DO NOTHING",
         scope.workshop.id,
         month,
         scope.workshop.currency.minor_units.cast_signed(),
+        get_month_start(scope, month)?,
     )
     .execute(&mut *connection)
     .await?;

@@ -37,7 +37,7 @@ pub struct ReportFigures {
     pub collections_by_method: [MethodAmount; 3],
     /// The cost of parts issued less returned.
     pub parts_cost: Money,
-    /// The parts' share of `revenue`, less `parts_cost`.
+    /// The stock parts' share of `revenue`, less `parts_cost`.
     pub parts_margin: Money,
     /// `revenue` per invoice that has any. Null without one.
     pub average_invoice: Option<Money>,
@@ -68,6 +68,7 @@ pub struct TechnicianWork {
     pub membership_id: Uuid,
     pub display_name: String,
     pub task_count: i64,
+    /// Leaves out the time that a colleague spent on a task before it was reassigned.
     pub worked_seconds: i64,
 }
 

@@ -109,7 +109,8 @@ pub async fn list_technician_work(
         r#"SELECT m.id AS membership_id, u.display_name, w.task_count AS "task_count!",
                w.worked_seconds AS "worked_seconds!"
            FROM (
-               SELECT technician_id, count(*) AS task_count, sum(worked_seconds) AS worked_seconds
+               SELECT technician_id, count(*) AS task_count,
+                   sum(worked_seconds - inherited_seconds) AS worked_seconds
                FROM tasks
                WHERE workshop_id = $1 AND status = 'done' AND done_at >= $2 AND done_at < $3
                GROUP BY technician_id) w

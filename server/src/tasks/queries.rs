@@ -86,8 +86,12 @@ pub async fn save_task_status(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE tasks SET status = $2, technician_id = $3,
-             worked_seconds = worked_seconds + CASE WHEN status = 'started'
-                 THEN greatest(0, extract(epoch FROM $4::timestamptz - started_at))::int ELSE 0 END,
+             (worked_seconds, inherited_seconds) = (
+                 SELECT total, CASE WHEN technician_id IS DISTINCT FROM $3 THEN total
+                     ELSE inherited_seconds END
+                 FROM (SELECT worked_seconds + CASE WHEN status = 'started'
+                     THEN greatest(0, extract(epoch FROM $4::timestamptz - started_at))::int
+                     ELSE 0 END) worked (total)),
              started_at = CASE $2::task_status
                  WHEN 'started' THEN $4 WHEN 'done' THEN coalesce(started_at, $4) END,
              done_at = CASE WHEN $2::task_status = 'done' THEN greatest($4, started_at) END

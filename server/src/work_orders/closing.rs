@@ -96,7 +96,7 @@ async fn close_pending_records(
     id: Uuid,
 ) -> ApiResult<()> {
     estimates::expire_open_estimates(connection, scope, id).await?;
-    part_requests::cancel_open_requests(connection, scope, id).await
+    part_requests::cancel_open_requests(connection, scope, id, None).await
 }
 
 /// Returns the error that refuses a handover without an override, if payment does not allow one.

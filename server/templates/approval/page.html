@@ -40,7 +40,7 @@
       {% if form.has_decision_error %}<p class="error" role="alert">{{ text.decision_error }}</p>{% endif %}
       {% for line in estimate.approval.lines -%}
       <fieldset>
-        {%- call parts::line_details(line, "legend") %}{% endcall -%}
+        {%- call parts::line_details(estimate, line, "legend") %}{% endcall -%}
         <div class="choices"><label><input type="radio" name="line_{{ loop.index0 }}" value="declined"
           {%- if let LineDecision::Declined = form.decisions[loop.index0] %} checked{% endif %}>{{ text.decline }}</label>
           {#- -#}
@@ -77,7 +77,7 @@
     {% call parts::vehicle(estimate) %}{% endcall %}
     {% for line in estimate.approval.lines -%}
     <section>
-      {%- call parts::line_details(line, "h3") %}{% endcall -%}
+      {%- call parts::line_details(estimate, line, "h3") %}{% endcall -%}
       {% if line.is_withdrawn -%}
       <span class="chip gray">{{ text.withdrawn }}</span>
       {%- else if line.decision == LineDecision::Approved -%}

@@ -10,13 +10,13 @@
 {% endmacro %}
 
 {# Repeated up to 200 times within the page's 100 kB, so it writes no whitespace between tags. #}
-{% macro line_details(line, heading_tag) -%}
+{% macro line_details(estimate, line, heading_tag) -%}
 <{{ heading_tag }}><bdi>{{ self.get_description(line) }}</bdi><b>{{ line.line_total.format_grouped() }}</b></{{ heading_tag }}>
 {#- -#}
 <p class="row"><span>{{ self.get_kind_label(line) }} · <bdi>{{ line.qty }} × {{ line.unit_price.format_grouped() }}</bdi></span>
   {%- if let Some(amount) = line.line_total_with_tax -%}
   {{ text.with_tax }} {{ amount.format_grouped() }}
-  {%- else if !line.taxable -%}
+  {%- else if !line.taxable && !estimate.approval.tax_rate.to_decimal().is_zero() -%}
   {{ text.not_taxed }}
   {%- endif -%}
 </p>

@@ -27,15 +27,11 @@
 </dl>
 
 <div class="cards">
-  <section class="card">
-    <h3>{{ layout.build_label("Customer", "العميل") }}</h3>
-    <p class="name"><bdi>{{ snapshot.buyer.name }}</bdi></p>
-    {{ parts::party_details(snapshot.buyer) }}
-  </section>
+  {{ parts::customer_card(snapshot.buyer) }}
   <section class="card">
     <h3>{{ layout.build_label("Vehicle", "السيارة") }}</h3>
     {{ parts::vehicle_details(snapshot.vehicle) }}
-    <p class="identifier">{{ layout.build_label("Odometer", "العداد") }} <b class="number" dir="ltr">{{ self.format_odometer() }}</b></p>
+    <p class="identifier">{{ layout.build_label("Odometer", "العداد") }} <b class="number" dir="ltr">{{ snapshot.odometer_unit.format_reading(*snapshot.odometer) }}</b></p>
   </section>
 </div>
 

@@ -35,7 +35,7 @@
   {% if let Some(promised_at) = order.promised_at %}
   {{ parts::number_fact(layout.build_label("Promised", "موعد التسليم"), self.format_time(promised_at)) }}
   {% endif %}
-  {{ parts::number_fact(layout.build_label("Odometer", "العداد"), self.format_odometer()) }}
+  {{ parts::number_fact(layout.build_label("Odometer", "العداد"), odometer) }}
   {% if let Some(technician_name) = order.technician_name %}
   {{ parts::fact(layout.build_label("Technician", "الفني"), technician_name) }}
   {% endif %}

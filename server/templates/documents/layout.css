@@ -11,6 +11,8 @@
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body { font: 9.5pt/1.5 Document, sans-serif; color: #101828; background: #fff; overflow-wrap: break-word; }
+/* Keeps a border at the edge of the page area from being clipped. */
+body { padding-inline: 0.3mm; }
 @media screen { body { max-width: 210mm; margin: 0 auto; padding: 10mm; } }
 b, h1, h2, th, dd, .name { font-weight: 600; }
 .number { white-space: nowrap; font-variant-numeric: tabular-nums; unicode-bidi: isolate; }
@@ -56,7 +58,7 @@ h2 + .lines { margin-top: 0; }
 .totals { width: 105mm; margin-inline-start: auto; }
 .totals th { font-weight: 400; }
 .totals th, .totals td { padding: 1.2mm 2mm; }
-.totals td { text-align: end; }
+.totals td { width: 1%; text-align: right; }
 .totals .strong th, .totals .strong td { border-top: 0.25mm dashed #98a2b3; font-weight: 600; }
 .totals .grand th, .totals .grand td { padding-block: 2.5mm; background: #fff1f0; font-size: 11pt; font-weight: 600; }
 .totals .grand th { border-start-start-radius: 2.5mm; border-end-start-radius: 2.5mm; }

@@ -28,6 +28,14 @@
 {%- endif %}
 {%- endmacro %}
 
+{% macro customer_card(party) -%}
+<section class="card">
+  <h3>{{ layout.build_label("Customer", "العميل") }}</h3>
+  <p class="name"><bdi>{{ party.name }}</bdi></p>
+  {{ party_details(party) }}
+</section>
+{%- endmacro %}
+
 {% macro vehicle_details(vehicle) -%}
 <p class="name"><bdi>{{ vehicle.make }} {{ vehicle.model }}{% if let Some(year) = vehicle.year %} {{ year }}{% endif %}</bdi></p>
 {% if let Some(plate) = vehicle.plate -%}

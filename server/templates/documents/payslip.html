@@ -17,7 +17,7 @@
   {% if let Some(date) = paid_date %}
   {{ parts::number_fact(layout.build_label("Paid on", "تاريخ الصرف"), date) }}
   {% else %}
-  {{ parts::fact(layout.build_label("Status", "الحالة"), layout.build_label("Not paid yet", "لم يُصرف بعد")) }}
+  <div><dt>{{ layout.build_label("Status", "الحالة") }}</dt><dd>{{ layout.build_label("Not paid yet", "لم يُصرف بعد") }}</dd></div>
   {% endif %}
 </dl>
 

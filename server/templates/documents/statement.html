@@ -12,11 +12,7 @@
 </dl>
 
 <div class="cards">
-  <section class="card">
-    <h3>{{ layout.build_label("Customer", "العميل") }}</h3>
-    <p class="name"><bdi>{{ customer.name }}</bdi></p>
-    {{ parts::party_details(customer) }}
-  </section>
+  {{ parts::customer_card(customer) }}
 </div>
 
 <table class="lines">

@@ -278,3 +278,16 @@ async fn rated_item_follows_the_reordered_checklist(pool: PgPool) {
     let get_first_position = |list: &str| inspection[list][0]["position"].as_i64().unwrap();
     assert!(get_first_position("unrated_items") < get_first_position("items"));
 }
+
+#[sqlx::test]
+async fn inspection_refuses_more_than_200_items(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let order = create_test_order(&owner).await;
+    let finding = json!({ "name": "Horn", "rating": "ok" });
+    save_ratings(&owner, &order, json!({ "items": vec![&finding; 200] })).await;
+
+    let path = build_order_path(&order, "/inspection-items");
+    let response = owner.post(path, json!({ "items": [finding] })).await;
+
+    response.expect_error(409, "too_many_inspection_items");
+}

@@ -1,4 +1,3 @@
-use axum::http::Method;
 use miftah_dev::api_client::ApiResponse;
 use serde_json::json;
 use sqlx::PgPool;
@@ -7,11 +6,7 @@ use crate::support::accounts::{TEST_EMAIL, read_emailed_code, register_email};
 use crate::support::{ApiClient, TestApp};
 
 async fn submit_form(app: &TestApp, form: &str) -> ApiResponse {
-    let content_type = "application/x-www-form-urlencoded";
-    let anonymous = &app.anonymous;
-    anonymous
-        .send_request(Method::POST, "/account-deletion", content_type, form.into())
-        .await
+    app.anonymous.post_form("/account-deletion", form).await
 }
 
 /// Registers a user, passes the first step, and returns the second step's form.

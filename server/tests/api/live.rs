@@ -172,10 +172,7 @@ async fn customer_receives_only_changes_of_linked_order(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
     let customer = workshop.app.create_user("Faisal").await;
-    customer
-        .post(sent.build_token_path("/link"), json!({}))
-        .await
-        .expect_ok();
+    sent.open_link(&customer).await;
     let mut socket = LiveSocket::subscribe(&workshop.app, &customer, None).await;
 
     create_test_order(&workshop.owner).await;
@@ -193,10 +190,8 @@ async fn socket_closes_when_member_is_removed(pool: PgPool) {
     let member = workshop.add_member("reception").await;
     let mut socket = LiveSocket::subscribe_member(&workshop, &member.client).await;
 
-    let path = format!("/memberships/{}", member.membership_id);
     workshop
-        .owner
-        .patch(path, json!({ "status": "removed" }))
+        .remove_member(&member.membership_id)
         .await
         .expect_ok();
 

@@ -162,10 +162,7 @@ async fn ready_vehicle_notifies_linked_customer(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
     let customer = workshop.app.create_user("Faisal").await;
-    customer
-        .post(sent.build_token_path("/link"), json!({}))
-        .await
-        .expect_ok();
+    sent.open_link(&customer).await;
     sent.respond(&customer, &[0]).await;
 
     complete_tasks(&workshop.owner, &sent.order).await;

@@ -48,6 +48,15 @@ impl Fixture {
         )
     }
 
+    async fn render_payslip(&self, update: Value) -> String {
+        let path = self.generate_entry().await;
+        self.accountant.patch(&path, update).await.expect_ok();
+        self.accountant
+            .get(format!("{path}/document"))
+            .await
+            .get_text()
+    }
+
     async fn generate_paid_entry(&self) -> String {
         let path = self.generate_entry().await;
         self.accountant
@@ -59,8 +68,9 @@ impl Fixture {
 }
 
 #[sqlx::test]
-async fn generate_skips_members_without_base_pay(pool: PgPool) {
+async fn generate_skips_and_counts_staff_without_base_pay(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
+    fixture.workshop.add_member("technician").await;
 
     let payroll = fixture.generate_payroll("2027-01").await;
 
@@ -69,7 +79,7 @@ async fn generate_skips_members_without_base_pay(pool: PgPool) {
 }
 
 #[sqlx::test]
-async fn generate_skips_removed_members(pool: PgPool) {
+async fn generate_includes_removed_member_through_the_month_of_removal(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
     let membership_id = fixture
         .workshop
@@ -77,17 +87,18 @@ async fn generate_skips_removed_members(pool: PgPool) {
         .await
         .membership_id;
     fixture.set_base_pay(&membership_id, "3000").await;
-    let path = format!("/memberships/{membership_id}");
     fixture
         .workshop
-        .owner
-        .patch(path, json!({ "status": "removed" }))
+        .remove_member(&membership_id)
         .await
         .expect_ok();
 
+    let january = fixture.generate_payroll("2027-01").await;
+    let february = fixture.generate_payroll("2027-02").await;
+
     assert_eq!(
-        fixture.generate_payroll("2027-01").await["total_amount"],
-        "4000.00"
+        [&january["total_amount"], &february["total_amount"]],
+        ["7000.00", "4000.00"]
     );
 }
 
@@ -258,18 +269,8 @@ async fn default_month_follows_the_workshop_time_zone(pool: PgPool) {
 #[sqlx::test]
 async fn payslip_shows_period_and_net_pay(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
-    let path = fixture.generate_entry().await;
-    fixture
-        .accountant
-        .patch(&path, json!({ "additions": "250" }))
-        .await
-        .expect_ok();
 
-    let html = fixture
-        .accountant
-        .get(format!("{path}/document"))
-        .await
-        .get_text();
+    let html = fixture.render_payslip(json!({ "additions": "250" })).await;
 
     for expected in ["2027-01-31", "4,250.00", "صافي الراتب", "Not paid yet"] {
         assert!(html.contains(expected), "payslip lacks {expected}");
@@ -279,18 +280,10 @@ async fn payslip_shows_period_and_net_pay(pool: PgPool) {
 #[sqlx::test]
 async fn payslip_shows_note_as_text(pool: PgPool) {
     let fixture = Fixture::create(pool).await;
-    let path = fixture.generate_entry().await;
-    fixture
-        .accountant
-        .patch(&path, json!({ "note": "<b>Overtime" }))
-        .await
-        .expect_ok();
 
     let html = fixture
-        .accountant
-        .get(format!("{path}/document"))
-        .await
-        .get_text();
+        .render_payslip(json!({ "note": "<b>Overtime" }))
+        .await;
 
     assert!(html.contains("Overtime") && !html.contains("<b>Overtime"));
 }

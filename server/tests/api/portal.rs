@@ -6,8 +6,8 @@ use crate::support::check_in::{
 };
 use crate::support::estimates::{
     approve_lines, build_labour_line, create_approved_order, create_sent_estimate,
-    create_stock_line, create_urgent_finding, link_customer_account, redeem_link_code, save_draft,
-    send_estimate,
+    create_stock_line, create_urgent_finding, link_customer_account, redeem_link_code,
+    save_labour_draft, send_estimate,
 };
 use crate::support::invoices::{issue_invoice, pay_invoice};
 use crate::support::work_orders::{complete_tasks, deliver_order, load_order};
@@ -75,12 +75,7 @@ async fn customer_receives_no_note_draft_cost_or_code(pool: PgPool) {
         )
         .await
         .expect_ok();
-    save_draft(
-        &workshop.owner,
-        &order,
-        json!([build_labour_line("Unsent work", "10")]),
-    )
-    .await;
+    save_labour_draft(&workshop.owner, &order, "Unsent work", "10").await;
     let customer = link_customer_account(&workshop, &order).await;
 
     for path in ["home", "orders", &format!("orders/{order_id}")] {
@@ -127,10 +122,7 @@ async fn forwarded_link_shows_that_order_and_no_older_invoice(pool: PgPool) {
     .await;
     let stranger = workshop.app.create_user("Stranger").await;
 
-    stranger
-        .post(sent.build_token_path("/link"), json!({}))
-        .await
-        .expect_ok();
+    sent.open_link(&stranger).await;
 
     assert_eq!(
         list_field_values(&load_portal(&stranger, "orders").await, "id"),

@@ -3552,9 +3552,9 @@ export type MethodAmount = {
   method: PaymentMethod;
 };
 export type PayrollSummary = {
-  /** Active members who have neither base pay nor an entry: generating skips them. */
+  /** Active members, other than owners, who have neither base pay nor an entry: generating skips them. */
   missing_base_count: number;
-  /** Active members who have base pay but no entry: generating adds them. */
+  /** Members who have base pay but no entry: generating adds them. */
   missing_entry_count: number;
   month: string;
   month_amount: Money;
@@ -3727,6 +3727,8 @@ export type InvoiceLine = {
   description_ar?: string | null;
   kind?: LineKind | null;
   line_total: Money;
+  /** The stock part that the line bills. */
+  part_id?: string | null;
   qty: Quantity;
   /** Informational: the document's tax is rounded once and can differ from the sum of these. */
   tax: Money;
@@ -4240,7 +4242,7 @@ export type ReportFigures = Period & {
   collections_by_method: MethodAmount[];
   /** The cost of parts issued less returned. */
   parts_cost: Money;
-  /** The parts' share of `revenue`, less `parts_cost`. */
+  /** The stock parts' share of `revenue`, less `parts_cost`. */
   parts_margin: Money;
   /** Final invoices net of tax, less their credit notes. */
   revenue: Money;
@@ -4266,6 +4268,7 @@ export type TechnicianWork = {
   display_name: string;
   membership_id: string;
   task_count: number;
+  /** Leaves out the time that a colleague spent on a task before it was reassigned. */
   worked_seconds: number;
 };
 export type Report = ReportFigures & {

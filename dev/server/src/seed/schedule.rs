@@ -1,4 +1,4 @@
-//! Which car visits when, and how far each visit has come.
+//! Each visit's check-in time and last step.
 
 use jiff::civil::{Date, Weekday};
 use jiff::tz::TimeZone;

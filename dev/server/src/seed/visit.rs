@@ -1,4 +1,4 @@
-//! One car's way through the workshop, each step as the role that does it.
+//! The steps of one vehicle's visit, each sent as the role that does it.
 
 use jiff::{SignedDuration, Timestamp};
 use serde_json::{Value, json};

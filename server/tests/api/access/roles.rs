@@ -1,6 +1,5 @@
 use std::collections::BTreeSet;
 
-use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
@@ -98,10 +97,8 @@ async fn pending_member_is_refused_every_staff_operation(pool: PgPool) {
 async fn removed_member_is_refused_every_staff_operation(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let member = workshop.add_member("owner").await;
-    let path = format!("/memberships/{}", member.membership_id);
     workshop
-        .owner
-        .patch(path, json!({ "status": "removed" }))
+        .remove_member(&member.membership_id)
         .await
         .expect_ok();
 

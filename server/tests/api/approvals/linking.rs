@@ -1,18 +1,11 @@
 use crate::support::TEST_PASSWORD;
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::estimates::{SentEstimate, create_sent_estimate, link_customer_account};
+use crate::support::estimates::{create_sent_estimate, link_customer_account};
 use crate::support::{ApiClient, TestApp, create_test_workshop};
 
 const CUSTOMER_EMAIL: &str = "faisal@example.com";
-
-async fn open_link(user: &ApiClient, sent: &SentEstimate) -> Value {
-    user.post(sent.build_token_path("/link"), json!({}))
-        .await
-        .expect_ok()["access"]
-        .clone()
-}
 
 async fn register_with_customer_email(app: &TestApp) -> ApiClient {
     app.anonymous
@@ -37,7 +30,7 @@ async fn verified_customer_email_links_customer(pool: PgPool) {
     let sent = create_sent_estimate(&workshop.owner).await;
     let user = register_verified_customer(&workshop.app).await;
 
-    assert_eq!(open_link(&user, &sent).await, "customer");
+    assert_eq!(sent.open_link(&user).await, "customer");
 }
 
 #[sqlx::test]
@@ -46,7 +39,7 @@ async fn unverified_customer_email_grants_one_order(pool: PgPool) {
     let sent = create_sent_estimate(&workshop.owner).await;
     let user = register_with_customer_email(&workshop.app).await;
 
-    assert_eq!(open_link(&user, &sent).await, "order");
+    assert_eq!(sent.open_link(&user).await, "order");
 }
 
 #[sqlx::test]
@@ -56,7 +49,7 @@ async fn existing_customer_link_is_not_overwritten(pool: PgPool) {
     link_customer_account(&workshop, &sent.order).await;
     let user = register_verified_customer(&workshop.app).await;
 
-    assert_eq!(open_link(&user, &sent).await, "order");
+    assert_eq!(sent.open_link(&user).await, "order");
 }
 
 #[sqlx::test]
@@ -64,7 +57,7 @@ async fn staff_preview_links_nothing(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
 
-    assert_eq!(open_link(&workshop.owner, &sent).await, "staff_preview");
+    assert_eq!(sent.open_link(&workshop.owner).await, "staff_preview");
 
     assert_eq!(
         workshop.owner.get("/me").await.expect_ok()["is_customer"],

@@ -51,12 +51,7 @@ async fn answered_estimate_never_expires(pool: PgPool) {
     sent.respond(&workshop.app.anonymous, &[1]).await;
     workshop.app.set_time("2027-06-01T10:00:00Z");
 
-    let approval = workshop
-        .app
-        .anonymous
-        .get(sent.build_token_path(""))
-        .await
-        .expect_ok();
+    let approval = sent.request_approval(&workshop.app).await.expect_ok();
 
     assert_eq!(approval["signer_name"], "Faisal");
 }
@@ -69,12 +64,7 @@ async fn get_approval_shows_finding_with_photos(pool: PgPool) {
     line["inspection_item_id"] = create_urgent_finding(&workshop.owner, &order).await["id"].clone();
     let sent = send_estimate(&workshop.owner, &order, json!([line])).await;
 
-    let approval = workshop
-        .app
-        .anonymous
-        .get(sent.build_token_path(""))
-        .await
-        .expect_ok();
+    let approval = sent.request_approval(&workshop.app).await.expect_ok();
 
     let finding = &approval["lines"][0]["finding"];
     assert_eq!(
@@ -94,12 +84,7 @@ async fn get_approval_shows_saudi_prices_with_vat(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
 
-    let approval = workshop
-        .app
-        .anonymous
-        .get(sent.build_token_path(""))
-        .await
-        .expect_ok();
+    let approval = sent.request_approval(&workshop.app).await.expect_ok();
 
     assert_eq!(approval["lines"][1]["line_total_with_tax"], "230.00");
 }
@@ -109,12 +94,7 @@ async fn get_requests_do_not_mark_link_viewed(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
 
-    workshop
-        .app
-        .anonymous
-        .get(sent.build_token_path(""))
-        .await
-        .expect_ok();
+    sent.request_approval(&workshop.app).await.expect_ok();
     workshop
         .app
         .anonymous
@@ -157,4 +137,20 @@ async fn staff_preview_does_not_mark_link_viewed(pool: PgPool) {
         .expect_ok();
 
     assert_eq!(load_viewed_time(&workshop.owner, &sent).await, Value::Null);
+}
+
+#[sqlx::test]
+async fn closing_the_workshop_invalidates_link(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let sent = create_sent_estimate(&workshop.owner).await;
+
+    workshop
+        .owner
+        .post("/workshop/close", json!({}))
+        .await
+        .expect_ok();
+
+    sent.request_approval(&workshop.app)
+        .await
+        .expect_error(410, "estimate_withdrawn");
 }

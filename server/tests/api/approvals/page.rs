@@ -1,12 +1,11 @@
-use axum::http::Method;
 use miftah_dev::api_client::ApiResponse;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::support::check_in::create_test_order;
 use crate::support::estimates::{
-    SentEstimate, build_labour_line, create_sent_estimate, load_estimate_overview, save_draft,
-    send_estimate,
+    SentEstimate, build_labour_line, create_sent_estimate, load_estimate_overview,
+    save_labour_draft, send_estimate,
 };
 use crate::support::work_orders::load_order;
 use crate::support::{ApiClient, TestApp, create_test_workshop};
@@ -21,10 +20,7 @@ async fn load_page(app: &TestApp, sent: &SentEstimate, query: &str) -> ApiRespon
 
 async fn submit_form(app: &TestApp, sent: &SentEstimate, form: &str) -> ApiResponse {
     let path = format!("/approvals/{}?lang=en", sent.token);
-    let content_type = "application/x-www-form-urlencoded";
-    app.anonymous
-        .send_request(Method::POST, &path, content_type, form.into())
-        .await
+    app.anonymous.post_form(&path, form).await
 }
 
 async fn load_latest_estimate(client: &ApiClient, sent: &SentEstimate) -> Value {
@@ -198,12 +194,7 @@ async fn expired_page_takes_no_answer(pool: PgPool) {
 async fn replaced_page_shows_no_lines(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
-    save_draft(
-        &workshop.owner,
-        &sent.order,
-        json!([build_labour_line("Wax", "20")]),
-    )
-    .await;
+    save_labour_draft(&workshop.owner, &sent.order, "Wax", "20").await;
 
     let page = load_page(&workshop.app, &sent, "?lang=en").await.get_text();
 

@@ -1,4 +1,3 @@
-use axum::http::Method;
 use miftah_dev::api_client::ApiResponse;
 use miftah_server::auth::providers::models::IdentityProvider::{self, Apple, Google};
 use miftah_server::infra::background_jobs::run_due_jobs;
@@ -21,15 +20,9 @@ fn authorize_in_browser(test: &ProviderTest, provider: IdentityProvider) -> (Str
 }
 
 async fn post_apple_callback(test: &ProviderTest, form: String) -> ApiResponse {
-    let content_type = "application/x-www-form-urlencoded";
-    let anonymous = &test.app.anonymous;
-    anonymous
-        .send_request(
-            Method::POST,
-            "/auth/apple/callback",
-            content_type,
-            form.into(),
-        )
+    test.app
+        .anonymous
+        .post_form("/auth/apple/callback", &form)
         .await
 }
 

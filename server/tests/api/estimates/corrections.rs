@@ -132,3 +132,20 @@ async fn corrected_line_is_refused_on_open_order(pool: PgPool) {
 
     response.expect_error(409, "correction_not_allowed");
 }
+
+#[sqlx::test]
+async fn withdraw_line_keeps_the_requests_of_other_lines(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let lines = json!([
+        build_labour_line("Fit pads", "100"),
+        create_stock_line(&owner).await
+    ]);
+    let order = create_approved_order(&owner, lines).await;
+
+    withdraw_line(&owner, &order, 0).await.expect_ok();
+
+    assert_eq!(
+        load_order(&owner, &order).await["part_requests"][0]["status"],
+        "requested"
+    );
+}

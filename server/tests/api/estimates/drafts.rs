@@ -5,7 +5,7 @@ use sqlx::PgPool;
 use crate::support::check_in::create_test_order;
 use crate::support::estimates::{
     build_estimates_path, build_labour_line, create_approved_order, create_sent_estimate,
-    create_stock_line, create_urgent_finding, load_estimate_overview, save_draft,
+    create_stock_line, create_urgent_finding, load_estimate_overview, save_labour_draft,
 };
 use crate::support::{ApiClient, TestWorkshop, create_test_workshop, get_id, list_field_values};
 
@@ -32,19 +32,9 @@ async fn save_estimate_returns_lines_with_totals(pool: PgPool) {
 async fn save_estimate_replaces_lines_of_existing_draft(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let order = create_test_order(&workshop.owner).await;
-    let first = save_draft(
-        &workshop.owner,
-        &order,
-        json!([build_labour_line("Wash", "10")]),
-    )
-    .await;
+    let first = save_labour_draft(&workshop.owner, &order, "Wash", "10").await;
 
-    let second = save_draft(
-        &workshop.owner,
-        &order,
-        json!([build_labour_line("Wax", "20")]),
-    )
-    .await;
+    let second = save_labour_draft(&workshop.owner, &order, "Wax", "20").await;
 
     assert_eq!(second["id"], first["id"]);
     assert_eq!(second["subtotal"], "20.00");
@@ -55,12 +45,7 @@ async fn save_estimate_starts_new_version_and_expires_sent_one(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let sent = create_sent_estimate(&workshop.owner).await;
 
-    save_draft(
-        &workshop.owner,
-        &sent.order,
-        json!([build_labour_line("Wax", "20")]),
-    )
-    .await;
+    save_labour_draft(&workshop.owner, &sent.order, "Wax", "20").await;
 
     let overview = load_estimate_overview(&workshop.owner, &sent.order).await;
     assert_eq!(list_field_values(&overview, "version"), [2, 1]);
@@ -78,12 +63,7 @@ async fn save_estimate_keeps_sent_estimate_when_revision_is_invalid(pool: PgPool
         .await;
 
     response.expect_field_error("lines", "required");
-    workshop
-        .app
-        .anonymous
-        .get(sent.build_token_path(""))
-        .await
-        .expect_ok();
+    sent.request_approval(&workshop.app).await.expect_ok();
 }
 
 #[sqlx::test]
@@ -167,12 +147,7 @@ async fn save_estimate_is_refused_while_final_invoice_stands(pool: PgPool) {
 async fn withdraw_estimate_deletes_draft(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let order = create_test_order(&workshop.owner).await;
-    let draft = save_draft(
-        &workshop.owner,
-        &order,
-        json!([build_labour_line("Wash", "10")]),
-    )
-    .await;
+    let draft = save_labour_draft(&workshop.owner, &order, "Wash", "10").await;
 
     let path = format!(
         "{}/{}/withdraw",

@@ -8,7 +8,7 @@ use sqlx::PgPool;
 use crate::support::check_in::create_test_order;
 use crate::support::estimates::{
     approve_lines, build_estimates_path, build_labour_line, create_approved_order,
-    create_sent_estimate, create_stock_line, load_estimate_overview, save_draft,
+    create_sent_estimate, create_stock_line, load_estimate_overview, save_labour_draft,
 };
 use crate::support::work_orders::{complete_tasks, list_order_tasks, load_order};
 use crate::support::{ApiClient, create_test_workshop, get_id, list_field_values};
@@ -240,12 +240,7 @@ async fn record_response_stores_signer_channel_and_recorder(pool: PgPool) {
 async fn record_response_approves_draft_that_was_never_sent(pool: PgPool) {
     let workshop = create_test_workshop(pool).await;
     let order = create_test_order(&workshop.owner).await;
-    let draft = save_draft(
-        &workshop.owner,
-        &order,
-        json!([build_labour_line("Wash", "10")]),
-    )
-    .await;
+    let draft = save_labour_draft(&workshop.owner, &order, "Wash", "10").await;
     let body = json!({
         "signer_name": "Faisal", "channel": "counter", "approved_line_ids": [draft["lines"][0]["id"]],
     });

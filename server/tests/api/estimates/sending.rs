@@ -92,12 +92,7 @@ async fn send_estimate_refuses_email_without_address(pool: PgPool) {
         .await;
 
     response.expect_error(409, "customer_email_missing");
-    workshop
-        .app
-        .anonymous
-        .get(sent.build_token_path(""))
-        .await
-        .expect_ok();
+    sent.request_approval(&workshop.app).await.expect_ok();
 }
 
 #[sqlx::test]
@@ -141,7 +136,7 @@ async fn resend_invalidates_earlier_link(pool: PgPool) {
         .await
         .expect_ok();
 
-    let response = workshop.app.anonymous.get(sent.build_token_path("")).await;
+    let response = sent.request_approval(&workshop.app).await;
     response.expect_error(410, "estimate_replaced");
 }
 
@@ -173,7 +168,7 @@ async fn withdraw_estimate_invalidates_link(pool: PgPool) {
         .await
         .expect_ok();
 
-    let response = workshop.app.anonymous.get(sent.build_token_path("")).await;
+    let response = sent.request_approval(&workshop.app).await;
     response.expect_error(410, "estimate_withdrawn");
 }
 
@@ -189,6 +184,6 @@ async fn cancel_order_invalidates_link(pool: PgPool) {
         .await
         .expect_ok();
 
-    let response = workshop.app.anonymous.get(sent.build_token_path("")).await;
+    let response = sent.request_approval(&workshop.app).await;
     response.expect_error(410, "estimate_withdrawn");
 }

@@ -33,11 +33,7 @@ impl Fixture {
     }
 
     async fn remove_technician(&self) -> ApiResponse {
-        let path = format!("/memberships/{}", self.technician_id);
-        self.workshop
-            .owner
-            .patch(path, json!({ "status": "removed" }))
-            .await
+        self.workshop.remove_member(&self.technician_id).await
     }
 
     /// Removes the technician after `assignment` has checked them and before it commits.

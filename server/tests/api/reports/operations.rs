@@ -85,3 +85,39 @@ async fn technician_work_sums_finished_tasks(pool: PgPool) {
     assert_eq!(list_row_values(technicians, "task_count"), [1]);
     assert_eq!(list_row_values(technicians, "worked_seconds"), [5400]);
 }
+
+#[sqlx::test]
+async fn technician_work_leaves_out_time_before_reassignment(pool: PgPool) {
+    let workshop = create_test_workshop(pool).await;
+    let owner = &workshop.owner;
+    let task = &list_order_tasks(owner, &create_order_in_progress(owner).await).await[0];
+    send_task_action(owner, task, "start").await.expect_ok();
+    let colleague = workshop.add_member("technician").await;
+    workshop.app.set_time("2027-01-10T11:00:00Z");
+    let assignee = json!({ "technician_id": colleague.membership_id });
+    owner
+        .post(format!("/tasks/{}/assign", get_id(task)), assignee)
+        .await
+        .expect_ok();
+    send_task_action(&colleague.client, task, "start")
+        .await
+        .expect_ok();
+    workshop.app.set_time("2027-01-10T11:10:00Z");
+
+    send_task_action(&colleague.client, task, "complete")
+        .await
+        .expect_ok();
+
+    let technicians = &load_january_report(owner).await["technicians"];
+    assert_eq!(list_row_values(technicians, "worked_seconds"), [600]);
+}
+
+#[sqlx::test]
+async fn parts_margin_leaves_out_part_that_is_not_from_stock(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let line = build_part_line(&json!({ "name": "Used mirror" }), "1", "90");
+
+    issue_invoice(&owner, &create_approved_order(&owner, json!([line])).await).await;
+
+    assert_eq!(load_january_report(&owner).await["parts_margin"], "0.00");
+}

@@ -2,7 +2,7 @@
 
 use serde_json::{Value, json};
 
-use super::ApiClient;
+use super::{ApiClient, merge_fields};
 
 pub async fn create_customer(client: &ApiClient, customer: Value) -> Value {
     client.post("/customers", customer).await.expect_ok()
@@ -27,14 +27,11 @@ pub async fn create_test_vehicle(client: &ApiClient) -> Value {
 
 /// Builds the body of `POST /work-orders`, with the fields of `overrides` on top.
 pub fn build_check_in(vehicle: &Value, overrides: Value) -> Value {
-    let mut body = json!({
+    let body = json!({
         "vehicle_id": vehicle["id"], "odometer": 84200, "fuel_level": 4,
         "complaint": "Squeals when braking",
     });
-    for (field, value) in overrides.as_object().unwrap() {
-        body[field] = value.clone();
-    }
-    body
+    merge_fields(body, overrides)
 }
 
 pub async fn check_in_vehicle(client: &ApiClient, vehicle: &Value, overrides: Value) -> Value {

@@ -1,12 +1,13 @@
 //! Builders of drafts, sent estimates and approved work.
 
+use miftah_dev::api_client::ApiResponse;
 use serde_json::{Value, json};
 
 use super::check_in::create_test_order;
 use super::media::upload_test_image;
 use super::store::{create_part, load_part};
 use super::work_orders::load_order;
-use super::{ApiClient, TestWorkshop, get_id};
+use super::{ApiClient, TestApp, TestWorkshop, get_id};
 
 pub struct SentEstimate {
     pub order: Value,
@@ -47,6 +48,21 @@ pub async fn save_draft(client: &ApiClient, order: &Value, lines: Value) -> Valu
         .post(build_estimates_path(order), body)
         .await
         .expect_ok()
+}
+
+/// Saves a draft of one labour line.
+pub async fn save_labour_draft(
+    client: &ApiClient,
+    order: &Value,
+    description: &str,
+    price: &str,
+) -> Value {
+    save_draft(
+        client,
+        order,
+        json!([build_labour_line(description, price)]),
+    )
+    .await
 }
 
 /// Saves `lines` as an estimate of `order` and sends it without an email.
@@ -103,6 +119,16 @@ impl SentEstimate {
     /// Returns the path of the link's JSON, followed by `suffix`, such as `/respond`.
     pub fn build_token_path(&self, suffix: &str) -> String {
         format!("/estimates/{}{suffix}", self.token)
+    }
+
+    pub async fn request_approval(&self, app: &TestApp) -> ApiResponse {
+        app.anonymous.get(self.build_token_path("")).await
+    }
+
+    /// Opens the link in the app as `user`, and returns the access that it grants.
+    pub async fn open_link(&self, user: &ApiClient) -> Value {
+        let response = user.post(self.build_token_path("/link"), json!({})).await;
+        response.expect_ok()["access"].clone()
     }
 
     /// Builds an answer that approves the lines at `line_indexes`.

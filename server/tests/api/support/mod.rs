@@ -25,3 +25,14 @@ pub fn list_field_values(page: &serde_json::Value, field: &str) -> Vec<serde_jso
         .map(|item| item[field].clone())
         .collect()
 }
+
+/// Returns the JSON object `defaults` with the fields of `overrides` on top.
+fn merge_fields(
+    mut defaults: serde_json::Value,
+    overrides: serde_json::Value,
+) -> serde_json::Value {
+    for (field, value) in overrides.as_object().unwrap() {
+        defaults[field] = value.clone();
+    }
+    defaults
+}

@@ -4,7 +4,7 @@ use miftah_dev::api_client::ApiResponse;
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{ApiClient, get_id};
+use super::{ApiClient, get_id, merge_fields};
 
 /// Creates an oil filter with `on_hand` 10, `min_level` 2, cost 18 and price 35, and a unique SKU.
 /// The fields of `overrides` replace those.
@@ -14,14 +14,11 @@ pub async fn create_part(client: &ApiClient, overrides: Value) -> String {
 }
 
 pub fn build_part(overrides: Value) -> Value {
-    let mut part = json!({
+    let part = json!({
         "sku": Uuid::new_v4(), "name": "Oil filter", "on_hand": "10", "min_level": "2",
         "cost": "18", "price": "35",
     });
-    for (field, value) in overrides.as_object().unwrap() {
-        part[field] = value.clone();
-    }
-    part
+    merge_fields(part, overrides)
 }
 
 pub async fn load_part(client: &ApiClient, part_id: &str) -> Value {
@@ -36,6 +33,12 @@ pub async fn create_part_request(
 ) -> String {
     let request = json!({ "work_order_id": work_order_id, "part_id": part_id, "qty": qty });
     get_id(&client.post("/part-requests", request).await.expect_ok())
+}
+
+/// Requests one of a new part for `order`.
+pub async fn request_new_part(client: &ApiClient, order: &Value) -> String {
+    let part_id = create_part(client, json!({})).await;
+    create_part_request(client, &get_id(order), &part_id, "1").await
 }
 
 pub async fn issue_part_request(client: &ApiClient, request_id: &str) -> Value {

@@ -1,4 +1,4 @@
-use miftah_dev::api_client::{ApiClient, get_id};
+use miftah_dev::api_client::{ApiClient, ApiResponse, get_id};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -57,12 +57,21 @@ impl TestWorkshop {
         }
     }
 
+    pub async fn update_member(&self, membership_id: &str, update: Value) -> ApiResponse {
+        self.owner
+            .patch(format!("/memberships/{membership_id}"), update)
+            .await
+    }
+
+    pub async fn remove_member(&self, membership_id: &str) -> ApiResponse {
+        self.update_member(membership_id, json!({ "status": "removed" }))
+            .await
+    }
+
     /// Adds an active member whose display name is `role`.
     pub async fn add_member(&self, role: &str) -> TestMember {
         let member = self.add_pending_member(role).await;
-        let path = format!("/memberships/{}", member.membership_id);
-        self.owner
-            .patch(path, json!({ "roles": [role], "status": "active" }))
+        self.update_member(&member.membership_id, json!({ "roles": [role] }))
             .await
             .expect_ok();
         member

@@ -2,6 +2,7 @@ use futures_util::future::join_all;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
+use crate::support::estimates::{create_approved_order, create_stock_line};
 use crate::support::work_orders::{
     add_task, create_order_in_progress, create_ready_order, deliver_order, list_order_events,
     list_order_tasks, load_order, send_task_action, update_order,
@@ -193,4 +194,15 @@ async fn cancel_refuses_billed_task(pool: PgPool) {
     send_task_action(&owner, &task, "cancel")
         .await
         .expect_error(409, "task_is_billed");
+}
+
+#[sqlx::test]
+async fn order_whose_only_task_is_cancelled_is_not_ready(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let order = create_approved_order(&owner, json!([create_stock_line(&owner).await])).await;
+    let task = &list_order_tasks(&owner, &order).await[0];
+
+    send_task_action(&owner, task, "cancel").await.expect_ok();
+
+    assert_eq!(load_order(&owner, &order).await["stage"], "in_progress");
 }

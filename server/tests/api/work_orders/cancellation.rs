@@ -4,7 +4,9 @@ use sqlx::PgPool;
 use crate::support::check_in::create_test_order;
 use crate::support::estimates::create_sent_estimate;
 use crate::support::invoices::{issue_invoice, void_invoice};
-use crate::support::store::{create_part, create_part_request, issue_part_request, load_part};
+use crate::support::store::{
+    create_part, create_part_request, issue_part_request, load_part, request_new_part,
+};
 use crate::support::work_orders::{
     build_order_path, cancel_order, create_order_in_progress, create_ready_order, deliver_order,
 };
@@ -58,13 +60,7 @@ async fn cancel_rejects_blank_reason(pool: PgPool) {
 async fn cancel_closes_open_tasks_and_part_requests(pool: PgPool) {
     let owner = create_test_workshop(pool).await.owner;
     let order = create_order_in_progress(&owner).await;
-    create_part_request(
-        &owner,
-        &get_id(&order),
-        &create_part(&owner, json!({})).await,
-        "1",
-    )
-    .await;
+    request_new_part(&owner, &order).await;
 
     let order = cancel_order(&owner, &order).await.expect_ok();
 

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 
 use crate::support::estimates::{build_part_line, create_approved_order};
 use crate::support::invoices::{issue_invoice, pay_invoice};
-use crate::support::store::{create_part, create_part_request, issue_part_request, load_part};
+use crate::support::store::{create_part, issue_part_request, load_part, request_new_part};
 use crate::support::work_orders::{
     build_order_path, complete_tasks, create_order_in_progress, create_ready_order, deliver_order,
     list_order_events, load_order,
@@ -118,13 +118,7 @@ async fn reception_cannot_override(pool: PgPool) {
 async fn handover_cancels_open_part_requests(pool: PgPool) {
     let owner = create_test_workshop(pool).await.owner;
     let order = create_ready_order(&owner).await;
-    create_part_request(
-        &owner,
-        &get_id(&order),
-        &create_part(&owner, json!({})).await,
-        "1",
-    )
-    .await;
+    request_new_part(&owner, &order).await;
 
     let order = deliver_order(&owner, &order).await;
 

@@ -6,12 +6,12 @@ use crate::support::check_in::{
 };
 use crate::support::estimates::create_sent_estimate;
 use crate::support::spreadsheets::import_namesakes;
-use crate::support::store::{create_part, create_part_request};
+use crate::support::store::request_new_part;
 use crate::support::work_orders::{
     add_finding, build_order_path, create_order_in_progress, create_ready_order, deliver_order,
     update_order,
 };
-use crate::support::{ApiClient, create_test_workshop, get_id, list_field_values};
+use crate::support::{ApiClient, create_test_workshop, list_field_values};
 
 async fn list_orders(client: &ApiClient, query: &str) -> Value {
     client
@@ -251,13 +251,7 @@ async fn order_with_open_part_request_is_waiting_for_parts(pool: PgPool) {
     create_order_in_progress(&owner).await;
     let order = create_order_in_progress(&owner).await;
 
-    create_part_request(
-        &owner,
-        &get_id(&order),
-        &create_part(&owner, json!({})).await,
-        "1",
-    )
-    .await;
+    request_new_part(&owner, &order).await;
 
     let page = list_orders(&owner, "").await;
     assert_eq!(

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use crate::support::check_in::create_test_order;
 use crate::support::concurrency::interleave_requests;
 use crate::support::estimates::{
-    build_estimates_path, build_labour_line, create_sent_estimate, save_draft,
+    build_estimates_path, build_labour_line, create_sent_estimate, save_draft, save_labour_draft,
 };
 use crate::support::store::{create_part, create_supplier, create_supplier_bill};
 use crate::support::{ApiClient, TestWorkshop, create_test_workshop, get_id};
@@ -54,12 +54,7 @@ async fn build_bill(owner: &ApiClient) -> Value {
 /// Saves a draft and returns its path.
 async fn create_draft(owner: &ApiClient) -> String {
     let order = create_test_order(owner).await;
-    let draft = save_draft(
-        owner,
-        &order,
-        json!([build_labour_line("Service", "10.50")]),
-    )
-    .await;
+    let draft = save_labour_draft(owner, &order, "Service", "10.50").await;
     format!("{}/{}", build_estimates_path(&order), get_id(&draft))
 }
 
