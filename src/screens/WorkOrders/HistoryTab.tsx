@@ -38,7 +38,6 @@ export function HistoryTab({ workOrderId }: { workOrderId: string }): ReactEleme
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const query = usePagedQuery(api.endpoints.listWorkOrderEvents, { id: workOrderId, limit: 200 });
-  const lastEvent = query.items?.at(-1);
   return (
     <QueryView
       query={{ ...query, currentData: query.items }}
@@ -56,7 +55,7 @@ export function HistoryTab({ workOrderId }: { workOrderId: string }): ReactEleme
               </RowGroup>
             </Section>
           ))}
-          {lastEvent?.kind !== 'checked_in' && query.firstPage?.next_cursor ? (
+          {query.hasNextPage ? (
             <Button
               variant="text"
               label={t('workOrders.showEarlier')}
