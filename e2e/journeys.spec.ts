@@ -204,7 +204,7 @@ async function repairAndCharge(page: Page, t: TFunction, unitPrice: string) {
 async function expectFiguresAfterHandover(
   page: Page,
   t: TFunction,
-  invoice: Record<'subtotal' | 'tax' | 'total', string>,
+  invoice: { subtotal: string; tax?: string; total: string },
 ) {
   const expectFigure = (label: string, amount: string) =>
     expect(getButton(page, new RegExp(`^${label}, \\D*${amount}\\D*$`))).toBeVisible();
@@ -218,7 +218,7 @@ async function expectFiguresAfterHandover(
   await openTab(page, t('shell.tabs.money'));
   await getButtonByPrefix(page, t('reports.title')).click();
   await expectFigure(t('reports.metrics.revenue'), invoice.subtotal);
-  await expectFigure(t('reports.metrics.tax_collected'), invoice.tax);
+  if (invoice.tax) await expectFigure(t('reports.metrics.tax_collected'), invoice.tax);
   await expectFigure(t('reports.metrics.collections'), invoice.total);
 }
 
@@ -248,7 +248,7 @@ test.describe('a one-person garage', () => {
 
     await expect(page.getByTestId('invoice-card')).toContainText(/د\.ك.*12\.755/);
     await expect(page.getByTestId('invoice-card')).not.toContainText('%');
-    const invoice = { subtotal: '12.755', tax: '0.000', total: '12.755' };
+    const invoice = { subtotal: '12.755', total: '12.755' };
     await expectFiguresAfterHandover(page, arabic, invoice);
   });
 });

@@ -11,7 +11,7 @@ async function renderRefusedCheckIn() {
   return app;
 }
 
-async function pressButton(name) {
+async function pressLastButton(name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await advanceTime(500);
 }
@@ -29,14 +29,14 @@ it('announces the refusal in a toast', async () => {
 it('uploads the write on Retry', async () => {
   const { server } = await renderRefusedCheckIn();
   server.routes['POST /work-orders'] = {};
-  await pressButton('Retry');
+  await pressLastButton('Retry');
   expect(screen.getByText('Everything is uploaded')).toBeOnTheScreen();
 });
 
 it('discards the write only after a confirmation', async () => {
   const { store } = await renderRefusedCheckIn();
-  await pressButton('Discard');
+  await pressLastButton('Discard');
   expect(store.getState().queue.writes).toHaveLength(1);
-  await pressButton('Discard');
+  await pressLastButton('Discard');
   expect(store.getState().queue.writes).toEqual([]);
 });

@@ -11,10 +11,10 @@ export function useOpenNotification(): (notification: Notification) => void {
 
   function openRecord(notification: Notification): void {
     const { kind, work_order_id: workOrderId, membership_id: membershipId } = notification;
-    const isForStore = kind === 'part_requested' || kind === 'part_short';
+    const isAboutStock = kind === 'part_requested' || kind === 'part_short';
     if (membershipId && canOpen('TeamMember')) {
       navigationRef.navigate('TeamMember', { membershipId });
-    } else if (isForStore && canOpen('PartRequests')) {
+    } else if (isAboutStock && canOpen('PartRequests')) {
       navigationRef.navigate('PartRequests', {
         filter: kind === 'part_short' ? 'short' : 'requested',
       });
