@@ -166,3 +166,12 @@ test('offers to mark a month paid while a member is left out of it', async ({
   await expect(getButton(page, 'Add 1 member to payroll')).toBeVisible();
   await expect(getButton(page, 'Mark all paid')).toBeVisible();
 });
+
+test('the payroll of a workshop without staff leads to Team', async ({ workshop, openApp }) => {
+  const page = await openApp(workshop.owner);
+  await openScreen(page, 'Payroll');
+
+  await getButton(page, 'Open Team').click();
+
+  await expect(getButton(page, 'Share code')).toBeVisible();
+});

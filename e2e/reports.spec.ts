@@ -61,3 +61,12 @@ test('refuses a last day before the first', async ({ workshop, openApp }) => {
 
   await expect(getVisibleText(page, 'Choose a date on or after the first day.')).toBeVisible();
 });
+
+test('leaves out tax in a workshop that charges none', async ({ createWorkshop, openApp }) => {
+  const { owner } = await createWorkshop({ country: 'KW', tax_number: undefined });
+  const page = await openApp(owner);
+  await openScreen(page, 'Reports');
+
+  await expect(getButton(page, /^Revenue, KWD/)).toBeVisible();
+  await expect(getVisibleText(page, 'Tax collected')).toBeHidden();
+});

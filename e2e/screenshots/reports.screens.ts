@@ -16,7 +16,10 @@ test('reports', async ({ openApp, getSeededUser, t }) => {
 
   const rowScreens = { revenue: 'report-documents', parts_cost: 'report-parts' } as const;
   for (const metric of ['revenue', 'parts_cost'] as const) {
-    await getButton(page, t('home.seeAllOf', { section: t(`reports.metrics.${metric}`) })).click();
+    await getButton(
+      page,
+      t('common.actions.seeAllOf', { section: t(`reports.metrics.${metric}`) }),
+    ).click();
     await capture(page, rowScreens[metric]);
     await getButton(page, t('common.actions.back')).click();
   }

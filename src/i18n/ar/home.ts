@@ -6,7 +6,6 @@ export const home: Translation<typeof english> = {
   invoicedToday: 'فواتير اليوم',
   unpaid: 'غير مسدد',
   forApproval: 'بانتظار الموافقة',
-  seeAllOf: 'عرض الكل: {{section}}',
   owner: {
     stages: 'السيارات حسب المرحلة',
     deliveredToday: 'سُلّمت اليوم',

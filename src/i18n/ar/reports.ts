@@ -47,7 +47,7 @@ export const reports: Translation<typeof english> = {
     title: 'الأداء',
     averageInvoice: 'متوسط الفاتورة',
     approvalRate: 'نسبة البنود المعتمدة',
-    partsMargin: 'هامش ربح القطع',
+    partsMargin: 'هامش ربح قطع المخزون',
   },
   technicians: {
     title: 'الفنيون',

@@ -3,7 +3,6 @@ export const home = {
   invoicedToday: 'Invoiced today',
   unpaid: 'Unpaid',
   forApproval: 'For approval',
-  seeAllOf: 'See all: {{section}}',
   owner: {
     stages: 'Cars by stage',
     deliveredToday: 'Delivered',

@@ -44,7 +44,7 @@ export const reports = {
     title: 'Performance',
     averageInvoice: 'Average invoice',
     approvalRate: 'Lines approved',
-    partsMargin: 'Parts margin',
+    partsMargin: 'Margin on stock parts',
   },
   technicians: {
     title: 'Technicians',

@@ -21,25 +21,10 @@ import { MonthStepper } from './MonthStepper';
 import { PayrollRow } from './PayrollRow';
 import { PayrollTotals } from './PayrollTotals';
 
-function MissingBaseNotice({ count }: { count: number }): ReactElement {
+export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canOpen = useCanOpen();
-  const teamAction = {
-    label: t('expenses.payroll.openTeam'),
-    onPress: () => navigation.navigate('Team'),
-  };
-  return (
-    <Notice
-      tone="blue"
-      message={t('expenses.payroll.missingBase', { count })}
-      action={canOpen('Team') ? teamAction : undefined}
-    />
-  );
-}
-
-export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
-  const { t } = useTranslation();
   const { formatMoney, formatMonth, getToday } = useFormatters();
   const [month, setMonth] = useState(route.params?.month ?? getToday().slice(0, 'YYYY-MM'.length));
   const [filter, setFilter] = useState<'all' | 'unpaid'>(route.params?.filter ?? 'all');
@@ -54,6 +39,10 @@ export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
   const emptyState = summary?.month_count ? 'unpaid' : 'all';
 
   const { missing_entry_count: missingCount = 0, unpaid_count: unpaidCount = 0 } = summary ?? {};
+  const teamAction = canOpen('Team')
+    ? { label: t('expenses.payroll.openTeam'), onPress: () => navigation.navigate('Team') }
+    : undefined;
+  const hasNoStaff = !summary?.month_count && !missingCount && !summary?.missing_base_count;
   const footer = missingCount + unpaidCount > 0 && (
     <>
       {missingCount > 0 && (
@@ -115,7 +104,10 @@ export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
         }
         footer={
           summary?.missing_base_count ? (
-            <MissingBaseNotice count={summary.missing_base_count} />
+            <Notice
+              message={t('expenses.payroll.missingBase', { count: summary.missing_base_count })}
+              action={teamAction}
+            />
           ) : null
         }
         empty={
@@ -124,6 +116,7 @@ export function PayrollScreen({ route }: RouteProps<'Payroll'>): ReactElement {
             icon="people-outline"
             title={t(`expenses.payroll.empty.${emptyState}.title`, { month: formatMonth(month) })}
             message={t(`expenses.payroll.empty.${emptyState}.message`)}
+            action={hasNoStaff ? teamAction : undefined}
           />
         }
       />

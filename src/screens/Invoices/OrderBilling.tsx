@@ -65,7 +65,6 @@ export function OrderBilling({ workOrderId, isDelivered }: OrderBillingProps): R
                     flex
                     isCompact
                     variant="tinted"
-                    icon="receipt-outline"
                     label={t('invoices.billing.preview')}
                     onPress={() => navigation.navigate('InvoicePreview', { workOrderId })}
                   />

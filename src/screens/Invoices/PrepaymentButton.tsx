@@ -35,7 +35,6 @@ export function PrepaymentButton({ workOrderId, limit }: PrepaymentButtonProps):
           flex
           isCompact
           variant="outline"
-          icon="wallet-outline"
           label={t('invoices.billing.takeDeposit')}
           isLoading={isRetrying}
           onPress={paymentSheet.open}

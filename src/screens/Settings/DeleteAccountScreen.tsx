@@ -41,6 +41,13 @@ function DeletionForm({ preview }: { preview: DeletionPreview }): ReactElement {
         />
       }
     >
+      {workshops.length > 0 && (
+        <OwnedWorkshops
+          workshops={workshops}
+          closesWorkshops={closesWorkshops}
+          onChangeClosesWorkshops={setClosesWorkshops}
+        />
+      )}
       <Card>
         <Summary icon="trash-outline" tone="red" title={t('settings.deletion.deletedTitle')} />
         <AppText tone="secondary">{t('settings.deletion.deletedMessage')}</AppText>
@@ -49,13 +56,6 @@ function DeletionForm({ preview }: { preview: DeletionPreview }): ReactElement {
         <Summary icon="archive-outline" tone="blue" title={t('settings.deletion.keptTitle')} />
         <AppText tone="secondary">{t('settings.deletion.keptMessage')}</AppText>
       </Card>
-      {workshops.length > 0 && (
-        <OwnedWorkshops
-          workshops={workshops}
-          closesWorkshops={closesWorkshops}
-          onChangeClosesWorkshops={setClosesWorkshops}
-        />
-      )}
       <FormSheet
         {...confirmation.sheetProps}
         title={t('settings.deletion.confirmTitle')}
