@@ -13,10 +13,8 @@ use tokio::io::DuplexStream;
 use tokio::sync::Semaphore;
 use tokio_util::io::ReaderStream;
 
-use super::billing::{write_invoices, write_payments};
-use super::catalogues::{write_customers, write_parts};
+use super::sheets::RecordSheet;
 use super::workbook::WorkbookWriter;
-use crate::accounts::enums::Locale;
 use crate::http::{ApiError, ApiResult};
 use crate::media::storage::{MediaLocation, MediaVariant};
 use crate::state::AppState;
@@ -41,7 +39,7 @@ type Archive = ZipFileWriter<DuplexStream>;
 pub async fn stream_archive(
     state: AppState,
     scope: WorkshopScope,
-    locale: Locale,
+    workbook: WorkbookWriter,
 ) -> ApiResult<Body> {
     let slot = DOWNLOAD_SLOTS
         .acquire()
@@ -50,7 +48,7 @@ pub async fn stream_archive(
     let (reader, writer) = tokio::io::duplex(BUFFER_BYTES);
     let task = tokio::spawn(tokio::time::timeout(DOWNLOAD_TIMEOUT, async move {
         let _slot = slot;
-        write_archive(&state, &scope, locale, ZipFileWriter::with_tokio(writer)).await
+        write_archive(&state, &scope, workbook, ZipFileWriter::with_tokio(writer)).await
     }));
     // Ending the body with an error tells the client that the file is incomplete.
     let failure = stream::once(task).filter_map(async |outcome| match outcome {
@@ -66,22 +64,18 @@ pub async fn stream_archive(
 async fn write_archive(
     state: &AppState,
     scope: &WorkshopScope,
-    locale: Locale,
+    workbook: WorkbookWriter,
     mut archive: Archive,
 ) -> anyhow::Result<()> {
     let mut transaction = state
         .pool
         .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
         .await?;
-    let workbook = build_workbook(&mut transaction, scope, locale)
+    let workbook_file = build_workbook_file(&mut transaction, scope, workbook)
         .await
         .map_err(|error| anyhow!("{error:?}"))?;
-    archive
-        .write_entry_whole(
-            ZipEntryBuilder::new("workshop.xlsx".into(), Compression::Stored),
-            &workbook,
-        )
-        .await?;
+    let entry = build_entry("workshop.xlsx", Compression::Stored);
+    archive.write_entry_whole(entry, &workbook_file).await?;
 
     let staff = "(SELECT u.id, u.display_name, m.workshop_id FROM users u JOIN memberships m ON m.user_id = u.id)";
     let workshops = "(SELECT *, id AS workshop_id FROM workshops)";
@@ -95,17 +89,21 @@ async fn write_archive(
     Ok(())
 }
 
-async fn build_workbook(
+fn build_entry(path: &str, compression: Compression) -> ZipEntryBuilder {
+    ZipEntryBuilder::new(path.into(), compression)
+}
+
+async fn build_workbook_file(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    locale: Locale,
+    mut workbook: WorkbookWriter,
 ) -> ApiResult<Vec<u8>> {
-    let mut writer = WorkbookWriter::new(locale, &scope.workshop.currency);
-    write_customers(connection, scope, &mut writer).await?;
-    write_parts(connection, scope, &mut writer).await?;
-    write_invoices(connection, scope, None, &mut writer).await?;
-    write_payments(connection, scope, None, &mut writer).await?;
-    writer.build_file().await
+    for sheet in RecordSheet::ALL {
+        sheet
+            .write_records(connection, scope, &mut workbook)
+            .await?;
+    }
+    workbook.build_file().await
 }
 
 /// Writes one JSON object per line. `source` is a constant table name or subquery.
@@ -122,7 +120,7 @@ async fn write_table(
     let mut lines = sqlx::query_scalar::<_, String>(AssertSqlSafe(sql))
         .bind(scope.workshop.id)
         .fetch(connection);
-    let entry = ZipEntryBuilder::new(format!("records/{name}.jsonl").into(), Compression::Deflate);
+    let entry = build_entry(&format!("records/{name}.jsonl"), Compression::Deflate);
     let mut entry = archive.write_entry_stream(entry).await?;
     while let Some(line) = lines.try_next().await? {
         entry.write_all(line.as_bytes()).await?;
@@ -142,10 +140,8 @@ async fn write_xml_documents(
     )
     .fetch(connection);
     while let Some(document) = documents.try_next().await? {
-        let entry = ZipEntryBuilder::new(
-            format!("xml/{}.xml", document.number).into(),
-            Compression::Deflate,
-        );
+        let path = format!("xml/{}.xml", document.number);
+        let entry = build_entry(&path, Compression::Deflate);
         archive
             .write_entry_whole(entry, document.xml.as_bytes())
             .await?;
@@ -173,17 +169,10 @@ async fn write_media(
         let bytes = location
             .read_object(&*state.services.media_store, MediaVariant::FullSize)
             .await?;
-        let name = format!(
-            "media/{}.{}",
-            media.id,
-            media.content_type.trim_start_matches("image/")
-        );
-        archive
-            .write_entry_whole(
-                ZipEntryBuilder::new(name.into(), Compression::Stored),
-                &bytes,
-            )
-            .await?;
+        let extension = media.content_type.trim_start_matches("image/");
+        let path = format!("media/{}.{extension}", media.id);
+        let entry = build_entry(&path, Compression::Stored);
+        archive.write_entry_whole(entry, &bytes).await?;
     }
     Ok(())
 }

@@ -4,7 +4,6 @@ use futures_util::TryStreamExt;
 use sqlx::PgConnection;
 
 use super::workbook::{Cell, Label, WorkbookWriter};
-use crate::accounts::enums::Locale;
 use crate::http::ApiResult;
 use crate::imports::fields::{ImportField, ImportKind};
 use crate::parts::enums::PartUnit;
@@ -16,19 +15,21 @@ pub fn add_catalogue_sheet(writer: &mut WorkbookWriter, kind: ImportKind) -> Api
         ImportKind::Customers => ("Customers", "العملاء"),
         ImportKind::Parts => ("Parts", "قطع الغيار"),
     };
-    let fields = kind
-        .list_fields()
-        .into_iter()
-        .filter(|field| *field != ImportField::LastName);
-    let headers: Vec<Label> = fields
-        .map(|field| {
-            (
-                kind.get_label(field, Locale::En),
-                kind.get_label(field, Locale::Ar),
-            )
-        })
+    let definitions: Vec<_> = kind
+        .list_definitions()
+        .filter(|definition| definition.field != ImportField::LastName)
         .collect();
-    writer.add_sheet(name, &headers)
+    let headers: Vec<Label> = definitions
+        .iter()
+        .map(|definition| (&*definition.label, &*definition.label_ar))
+        .collect();
+    writer.add_sheet(name, &headers)?;
+    for (column_index, definition) in (0..).zip(definitions) {
+        if !definition.field.is_number() {
+            writer.format_column_as_text(column_index)?;
+        }
+    }
+    Ok(())
 }
 
 pub fn get_unit_label(unit: PartUnit) -> Label {

@@ -1,73 +1,18 @@
 use axum::http::header;
 use axum::response::{IntoResponse, Response};
-use jiff_sqlx::Date;
-use serde::Deserialize;
-use utoipa::IntoParams;
-use validator::Validate;
 
 use super::archive::stream_archive;
-use super::billing::{write_invoices, write_payments};
-use super::catalogues::{add_catalogue_sheet, write_customers, write_parts};
+use super::catalogues::add_catalogue_sheet;
+use super::models::{ExportDates, ExportLanguage, TemplateSelection};
 use super::report::write_report;
+use super::sheets::RecordSheet;
 use super::workbook::WorkbookWriter;
-use crate::accounts::enums::Locale;
 use crate::audit::log_document_action;
-use crate::http::error::FieldError;
-use crate::http::error_codes::FieldErrorCode;
-use crate::http::validation::validate_date;
 use crate::http::{ACCOUNTANT, ApiResult, OWNER, RECEPTION, STOREKEEPER, Staff, ValidQuery};
-use crate::imports::fields::ImportKind;
 use crate::reports::periods::Period;
 use crate::reports::service::build_report;
-use crate::workshops::calendar::TimeRange;
-use crate::workshops::scope::WorkshopScope;
 
 const XLSX: &str = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct ExportLanguage {
-    /// The language of the headers. The default is the workshop's.
-    locale: Option<Locale>,
-}
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct ExportDates {
-    /// The first date. Without `from` and `to`, every record is exported.
-    #[validate(custom(function = "validate_date"))]
-    from: Option<Date>,
-    #[validate(custom(function = "validate_date"))]
-    to: Option<Date>,
-}
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct TemplateSelection {
-    #[param(inline)]
-    kind: ImportKind,
-}
-
-impl ExportLanguage {
-    fn get_locale(&self, scope: &WorkshopScope) -> Locale {
-        self.locale.unwrap_or(scope.workshop.locale)
-    }
-
-    fn create_writer(&self, scope: &WorkshopScope) -> WorkbookWriter {
-        WorkbookWriter::new(self.get_locale(scope), &scope.workshop.currency)
-    }
-}
-
-impl ExportDates {
-    fn get_range(&self, scope: &WorkshopScope) -> ApiResult<Option<TimeRange>> {
-        match (self.from, self.to) {
-            (Some(from), Some(to)) => scope.workshop.calendar.get_range(from, to).map(Some),
-            (Some(_), None) => Err(FieldError::new("to", FieldErrorCode::Required).into()),
-            (None, Some(_)) => Err(FieldError::new("from", FieldErrorCode::Required).into()),
-            (None, None) => Ok(None),
-        }
-    }
-}
 
 #[utoipa::path(get, path = "/exports/customers", tag = "exports", params(ExportLanguage),
     responses((status = 200, description = "Customers and vehicles", content_type = XLSX)))]
@@ -75,9 +20,7 @@ pub async fn export_customers(
     staff: Staff<RECEPTION>,
     ValidQuery(language): ValidQuery<ExportLanguage>,
 ) -> ApiResult<Response> {
-    let mut writer = language.create_writer(&staff);
-    write_customers(&mut *staff.acquire_connection().await?, &staff, &mut writer).await?;
-    build_workbook_response("customers", writer).await
+    export_sheet(&staff, language, RecordSheet::Customers).await
 }
 
 #[utoipa::path(get, path = "/exports/parts", tag = "exports", params(ExportLanguage),
@@ -86,9 +29,7 @@ pub async fn export_parts(
     staff: Staff<STOREKEEPER>,
     ValidQuery(language): ValidQuery<ExportLanguage>,
 ) -> ApiResult<Response> {
-    let mut writer = language.create_writer(&staff);
-    write_parts(&mut *staff.acquire_connection().await?, &staff, &mut writer).await?;
-    build_workbook_response("parts", writer).await
+    export_sheet(&staff, language, RecordSheet::Parts).await
 }
 
 #[utoipa::path(get, path = "/exports/invoices", tag = "exports", params(ExportLanguage, ExportDates),
@@ -99,15 +40,7 @@ pub async fn export_invoices(
     ValidQuery(dates): ValidQuery<ExportDates>,
 ) -> ApiResult<Response> {
     let range = dates.get_range(&staff)?;
-    let mut writer = language.create_writer(&staff);
-    write_invoices(
-        &mut *staff.acquire_connection().await?,
-        &staff,
-        range,
-        &mut writer,
-    )
-    .await?;
-    build_workbook_response("invoices", writer).await
+    export_sheet(&staff, language, RecordSheet::Invoices(range)).await
 }
 
 #[utoipa::path(get, path = "/exports/payments", tag = "exports", params(ExportLanguage, ExportDates),
@@ -118,15 +51,7 @@ pub async fn export_payments(
     ValidQuery(dates): ValidQuery<ExportDates>,
 ) -> ApiResult<Response> {
     let range = dates.get_range(&staff)?;
-    let mut writer = language.create_writer(&staff);
-    write_payments(
-        &mut *staff.acquire_connection().await?,
-        &staff,
-        range,
-        &mut writer,
-    )
-    .await?;
-    build_workbook_response("payments", writer).await
+    export_sheet(&staff, language, RecordSheet::Payments(range)).await
 }
 
 #[utoipa::path(get, path = "/exports/report", tag = "exports", params(ExportLanguage, Period),
@@ -169,17 +94,26 @@ pub async fn export_archive(
         staff.workshop.id,
     )
     .await?;
-    let locale = language.get_locale(&staff);
-    let body = stream_archive(staff.user.state, staff.scope, locale).await?;
+    let writer = language.create_writer(&staff);
+    let body = stream_archive(staff.user.state, staff.scope, writer).await?;
     Ok(build_attachment("workshop.zip", "application/zip", body))
 }
 
-async fn build_workbook_response(name: &str, writer: WorkbookWriter) -> ApiResult<Response> {
-    Ok(build_attachment(
-        &format!("{name}.xlsx"),
-        XLSX,
-        writer.build_file().await?,
-    ))
+async fn export_sheet<const ROLES: u8>(
+    staff: &Staff<ROLES>,
+    language: ExportLanguage,
+    sheet: RecordSheet,
+) -> ApiResult<Response> {
+    let mut writer = language.create_writer(staff);
+    sheet
+        .write_records(&mut *staff.acquire_connection().await?, staff, &mut writer)
+        .await?;
+    build_workbook_response(sheet.get_file_stem(), writer).await
+}
+
+async fn build_workbook_response(file_stem: &str, writer: WorkbookWriter) -> ApiResult<Response> {
+    let file = writer.build_file().await?;
+    Ok(build_attachment(&format!("{file_stem}.xlsx"), XLSX, file))
 }
 
 fn build_attachment(file_name: &str, content_type: &str, body: impl IntoResponse) -> Response {

@@ -4,7 +4,9 @@ mod archive;
 mod billing;
 mod catalogues;
 mod handlers;
+mod models;
 mod report;
+mod sheets;
 mod workbook;
 
 use utoipa_axum::routes;

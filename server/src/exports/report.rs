@@ -93,9 +93,15 @@ fn write_figures(report: &Report, writer: &mut WorkbookWriter) -> ApiResult<()> 
         ("Approval rate, %", "نسبة الموافقة %"),
     ]);
 
-    writer.add_sheet(("Summary", "الملخص"), &headers)?;
-    writer.add_row(list_figure_cells(&report.figures))?;
-    writer.add_row(list_figure_cells(&report.previous))?;
+    let summary_headers = [&[("Period", "الفترة")], &headers[..]].concat();
+    writer.add_sheet(("Summary", "الملخص"), &summary_headers)?;
+    for (label, figures) in [
+        (("Selected", "المحددة"), &report.figures),
+        (("Previous", "السابقة"), &report.previous),
+    ] {
+        let label = Cell::from(writer.translate_label(label));
+        writer.add_row([label].into_iter().chain(list_figure_cells(figures)))?;
+    }
     writer.add_sheet(("By period", "حسب الفترة"), &headers)?;
     report
         .series

@@ -6,7 +6,6 @@ use std::sync::LazyLock;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::accounts::enums::Locale;
 use crate::text::normalize_search_text;
 
 const ARABIC_ARTICLE: &str = "ال";
@@ -51,11 +50,12 @@ pub enum ImportField {
 }
 
 #[derive(Deserialize)]
-struct FieldDefinition {
+pub struct FieldDefinition {
     kind: ImportKind,
-    field: ImportField,
-    label: String,
-    label_ar: String,
+    pub field: ImportField,
+    /// The header that exports and templates write.
+    pub label: String,
+    pub label_ar: String,
     /// Separated by `|`.
     aliases: String,
 }
@@ -85,6 +85,22 @@ static FIELDS_BY_HEADER: LazyLock<HashMap<(ImportKind, String), ImportField>> =
         fields
     });
 
+impl ImportField {
+    /// False for a phone or a code, whose leading zeros matter.
+    pub fn is_number(self) -> bool {
+        matches!(
+            self,
+            Self::Reference
+                | Self::PaymentTermsDays
+                | Self::Year
+                | Self::OnHand
+                | Self::MinLevel
+                | Self::Cost
+                | Self::Price
+        )
+    }
+}
+
 impl ImportKind {
     pub fn list_fields(self) -> Vec<ImportField> {
         self.list_definitions()
@@ -97,16 +113,6 @@ impl ImportKind {
             Self::Customers => &[ImportField::Name],
             Self::Parts => &[ImportField::Sku, ImportField::Name],
         }
-    }
-
-    /// Returns the header that exports and templates write for `field`.
-    pub fn get_label(self, field: ImportField, locale: Locale) -> &'static str {
-        let definition = self
-            .list_definitions()
-            .find(|definition| definition.field == field);
-        definition.map_or("", |found| {
-            locale.select_text(&found.label, &found.label_ar)
-        })
     }
 
     /// Also reads a header with a remark or a translation, such as `Price (SAR)` or `Name / الاسم`.
@@ -122,7 +128,7 @@ impl ImportKind {
         })
     }
 
-    fn list_definitions(self) -> impl Iterator<Item = &'static FieldDefinition> {
+    pub fn list_definitions(self) -> impl Iterator<Item = &'static FieldDefinition> {
         DEFINITIONS
             .iter()
             .filter(move |definition| definition.kind == self)

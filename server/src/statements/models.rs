@@ -1,22 +1,9 @@
 use jiff_sqlx::{Date, Timestamp};
-use serde::{Deserialize, Serialize};
-use utoipa::{IntoParams, ToSchema};
+use serde::Serialize;
+use utoipa::ToSchema;
 use uuid::Uuid;
-use validator::Validate;
 
-use crate::http::validation::validate_date;
 use crate::money::Money;
-
-#[derive(Deserialize, Validate, IntoParams)]
-#[into_params(parameter_in = Query)]
-pub struct StatementPeriod {
-    /// The first date, in the workshop's time zone.
-    #[validate(custom(function = "validate_date"))]
-    pub from: Date,
-    /// The last date.
-    #[validate(custom(function = "validate_date"))]
-    pub to: Date,
-}
 
 #[derive(Clone, Copy, Debug, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]

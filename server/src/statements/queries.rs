@@ -2,13 +2,12 @@ use rust_decimal::Decimal;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::models::{CustomerStatement, StatementEntry, StatementEntryKind, StatementPeriod};
+use super::models::{CustomerStatement, StatementEntry, StatementEntryKind};
 use crate::http::ApiResult;
-use crate::http::error::FieldError;
-use crate::http::error_codes::FieldErrorCode;
 use crate::invoices::enums::InvoiceStatusFilter;
 use crate::invoices::lists::summarize_invoices;
 use crate::invoices::models::InvoiceFilter;
+use crate::reports::periods::Period;
 use crate::workshops::calendar::TimeRange;
 use crate::workshops::scope::WorkshopScope;
 
@@ -22,12 +21,9 @@ pub async fn load_statement(
     scope: &WorkshopScope,
     customer_id: Uuid,
     customer_name: String,
-    period: &StatementPeriod,
+    period: Period,
 ) -> ApiResult<CustomerStatement> {
-    if period.to < period.from {
-        return Err(FieldError::new("to", FieldErrorCode::InvalidValue).into());
-    }
-    let range = scope.workshop.calendar.get_range(period.from, period.to)?;
+    let range = period.get_time_range(&scope.workshop.calendar)?;
     let activity = load_activity(connection, scope, customer_id, range).await?;
     let open_filter = InvoiceFilter {
         status: Some(InvoiceStatusFilter::Unpaid),

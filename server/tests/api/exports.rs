@@ -1,7 +1,7 @@
 use std::io::{Cursor, Read};
 
 use calamine::Data;
-use serde_json::json;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 use zip::ZipArchive;
 
@@ -111,13 +111,34 @@ async fn payment_export_holds_only_the_requested_dates(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn invoice_export_rejects_reversed_dates(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+
+    let response = owner
+        .get("/exports/invoices?from=2027-02-01&to=2027-01-01")
+        .await;
+
+    response.expect_field_error("to", "out_of_range");
+}
+
+#[sqlx::test]
+async fn template_has_the_headers_of_the_export(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    import_file(&owner, "parts", PARTS).await;
+
+    let rows = export_rows(&owner, "import-template?kind=parts").await;
+
+    assert_eq!(rows, export_rows(&owner, "parts").await[..1]);
+}
+
+#[sqlx::test]
 async fn report_export_holds_the_period_revenue(pool: PgPool) {
     let owner = create_test_workshop(pool).await.owner;
     create_test_invoice(&owner).await;
 
     let rows = export_rows(&owner, "report?from=2027-01-01&to=2027-01-31").await;
 
-    assert_eq!(rows[1][2], Data::Float(200.0));
+    assert_eq!(rows[1][3], Data::Float(200.0));
 }
 
 #[sqlx::test]
@@ -126,7 +147,7 @@ async fn report_export_writes_date_before_1900_as_text(pool: PgPool) {
 
     let rows = export_rows(&owner, "report?from=1900-01-01&to=1900-01-31").await;
 
-    assert_eq!(rows[2][0], Data::String("1899-12-01".into()));
+    assert_eq!(rows[2][1], Data::String("1899-12-01".into()));
 }
 
 #[sqlx::test]
@@ -143,6 +164,21 @@ async fn archive_holds_each_saudi_xml_document(pool: PgPool) {
             .await
             .body
     );
+}
+
+#[sqlx::test]
+async fn archive_omits_link_codes(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let customer = owner.post("/customers", json!({ "name": "Maha" })).await;
+
+    let line = read_entry(
+        &mut download_archive(&owner).await,
+        "records/customers.jsonl",
+    );
+
+    let record: Value = serde_json::from_slice(&line).unwrap();
+    assert_eq!(record["id"], customer.expect_ok()["id"]);
+    assert_eq!(record.get("link_code"), None);
 }
 
 #[sqlx::test]

@@ -98,7 +98,7 @@ async fn statement_rejects_reversed_period(pool: PgPool) {
     owner
         .get(path)
         .await
-        .expect_field_error("to", "invalid_value");
+        .expect_field_error("to", "out_of_range");
 }
 
 #[sqlx::test]
