@@ -7,7 +7,9 @@ mod handlers;
 mod models;
 mod numbers;
 mod parts;
+mod progress;
 mod record;
+mod service;
 mod spreadsheet;
 mod table;
 
@@ -18,12 +20,12 @@ use crate::http::upload::MULTIPART_OVERHEAD_BYTES;
 use crate::router::ApiRouter;
 
 const MAX_FILE_BYTES: usize = 10 * 1024 * 1024;
-const INSERT_BATCH_SIZE: usize = 5000;
 
 pub fn build_routes() -> ApiRouter {
     ApiRouter::new()
         .routes(routes!(handlers::import_customers))
         .routes(routes!(handlers::import_parts))
+        .routes(routes!(handlers::get_import_progress))
         .layer(DefaultBodyLimit::max(
             MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES,
         ))

@@ -3,6 +3,7 @@ use utoipa::{IntoParams, ToSchema};
 use validator::Validate;
 
 use super::fields::ImportField;
+use crate::http::validation::{MAX_NAME_LENGTH, validate_name};
 
 const MAX_LISTED_ERROR_COUNT: usize = 1000;
 const MAX_EXAMPLE_COUNT: usize = 5;
@@ -18,7 +19,7 @@ pub struct ImportUpload {
     file: Vec<u8>,
 }
 
-#[derive(Deserialize, Validate, IntoParams)]
+#[derive(Clone, Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct ImportOptions {
     /// Reports the result and stores nothing.
@@ -30,6 +31,26 @@ pub struct ImportOptions {
     /// The file has no header row, so its first row is a record.
     #[serde(default)]
     pub headerless: bool,
+    /// A unique text of the client's choice, by which it can poll `/imports/progress`.
+    #[validate(custom(function = "validate_name"))]
+    pub progress_key: Option<String>,
+}
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct ProgressQuery {
+    /// The `progress_key` of the import's request.
+    #[validate(custom(function = "validate_name"))]
+    pub progress_key: String,
+}
+
+/// Both counts are zero until the first rows are saved. Only the import's own response confirms
+/// that they were committed.
+#[derive(Default, Serialize, ToSchema)]
+pub struct ImportProgress {
+    pub saved_row_count: i32,
+    /// The rows that create a record.
+    pub total_row_count: i32,
 }
 
 #[derive(Default, Serialize, ToSchema)]
@@ -84,17 +105,33 @@ pub enum RowErrorCode {
     InvalidEmail,
     InvalidValue,
     InvalidNumber,
+    InvalidTaxNumber,
+    InvalidBuildingNumber,
+    InvalidPostalCode,
+    UnknownUnit,
+    UnknownLanguage,
     OutOfRange,
     TooManyDecimals,
     /// A separator that could be a decimal mark or a group separator, as in `1,250`.
     AmbiguousNumber,
     /// Scientific notation that has lost digits, as in `9.66501E+11`.
     TruncatedNumber,
+    /// The workbook stores the cell as a date.
+    UnexpectedDate,
+    /// The cell shows an error such as `#N/A`.
+    FormulaError,
+    /// A stray quotation mark made the following lines part of this row.
+    UnclosedQuote,
     /// The row has a value past the last header, so its cells are probably shifted.
     ExtraCells,
     DuplicateSku,
     VehicleHasOtherOwner,
     OwnerOnly,
+}
+
+/// Bounds the length of a cell's text in a response.
+pub fn truncate_text(text: &str) -> String {
+    text.chars().take(MAX_NAME_LENGTH).collect()
 }
 
 impl ImportResult {

@@ -3,15 +3,20 @@
 use rust_decimal::Decimal;
 
 use super::models::RowErrorCode;
-use super::spreadsheet::is_invisible;
 use crate::money::Currency;
-use crate::text::convert_digits_to_ascii;
+use crate::text::{convert_digits_to_ascii, is_invisible};
 
 /// What people write beside an amount, other than the currency's code.
-const CURRENCY_SYMBOLS: [(&str, &[&str]); 9] = [
-    ("SAR", &["ر.س.", "ر.س", "ريال", "\u{FDFC}", "SR"]),
+const CURRENCY_SYMBOLS: [(&str, &[&str]); 12] = [
+    (
+        "SAR",
+        &["ر.س.", "ر.س", "ريال", "\u{FDFC}", "\u{20C1}", "SR"],
+    ),
     ("AED", &["د.إ.", "د.إ", "درهم"]),
     ("KWD", &["د.ك.", "د.ك", "KD"]),
+    ("QAR", &["ر.ق.", "ر.ق", "QR"]),
+    ("BHD", &["د.ب.", "د.ب", "BD"]),
+    ("OMR", &["ر.ع.", "ر.ع"]),
     ("EGP", &["ج.م.", "ج.م"]),
     ("GBP", &["£"]),
     ("EUR", &["€"]),
@@ -20,6 +25,8 @@ const CURRENCY_SYMBOLS: [(&str, &[&str]); 9] = [
     ("JPY", &["¥"]),
 ];
 const GROUP_DIGIT_COUNT: usize = 3;
+/// What the accounting format shows beside the currency for zero.
+const ACCOUNTING_ZERO: &str = "-";
 
 /// The conventions of one file.
 pub struct NumberFormat<'a> {
@@ -43,10 +50,21 @@ impl<'a> NumberFormat<'a> {
     /// `decimal_places` is the field's scale, which settles `1,250` when the file does not.
     pub fn parse_number(&self, text: &str, decimal_places: u32) -> Result<Decimal, RowErrorCode> {
         let text = clean_number(self.currency, text);
+        if text == ACCOUNTING_ZERO {
+            return Ok(Decimal::ZERO);
+        }
+        if text.contains('E') {
+            return Decimal::from_scientific(&text.replace(',', "."))
+                .map_err(|_| RowErrorCode::InvalidNumber);
+        }
         let decimal_mark = match find_decimal_mark(&text).or(self.decimal_mark) {
             Some(mark) => mark,
-            None if text.contains(',') && decimal_places < 3 => '.',
-            None if text.contains('.') && self.currency.minor_units == 3 => '.',
+            None if text.contains(',') && (decimal_places as usize) < GROUP_DIGIT_COUNT => '.',
+            None if text.contains('.')
+                && self.currency.minor_units as usize == GROUP_DIGIT_COUNT =>
+            {
+                '.'
+            }
             None if text.contains([',', '.']) && text.contains(|c: char| c.is_ascii_digit()) => {
                 return Err(RowErrorCode::AmbiguousNumber);
             }
@@ -55,7 +73,7 @@ impl<'a> NumberFormat<'a> {
         let group_separator = if decimal_mark == '.' { ',' } else { '.' };
         let (integer, fraction) = text.rsplit_once(decimal_mark).unwrap_or((&text, ""));
         let groups: Vec<&str> = integer.split(group_separator).collect();
-        if groups.len() > 1 && groups[groups.len() - 1].len() != GROUP_DIGIT_COUNT {
+        if groups.len() > 1 && !is_complete_group(groups[groups.len() - 1]) {
             return Err(RowErrorCode::InvalidNumber);
         }
         Decimal::from_str_exact(&format!("{}.{fraction}", groups.concat()))
@@ -83,14 +101,23 @@ pub fn restore_identifier(text: &str) -> Result<String, RowErrorCode> {
     }
 }
 
-/// Drops the `.0` that a program adds when it reads a whole number as a float.
-pub fn strip_zero_fraction(text: &str) -> &str {
+/// Drops the group commas and the zero fraction of a formatted whole number, as in `2,021.00`.
+pub fn strip_number_formatting(text: &str) -> String {
     let integer = text.strip_suffix(".0").or(text.strip_suffix(".00"));
-    integer.filter(|digits| is_digits(digits)).unwrap_or(text)
+    let groups: Vec<&str> = integer.unwrap_or(text).split(',').collect();
+    if is_digits(groups[0]) && groups[1..].iter().all(|group| is_complete_group(group)) {
+        groups.concat()
+    } else {
+        text.to_owned()
+    }
 }
 
 pub fn is_digits(text: &str) -> bool {
     !text.is_empty() && text.bytes().all(|byte| byte.is_ascii_digit())
+}
+
+fn is_complete_group(text: &str) -> bool {
+    text.len() == GROUP_DIGIT_COUNT && is_digits(text)
 }
 
 /// Removes the workshop's currency, spaces, and separators that can only group digits.
@@ -125,7 +152,7 @@ fn find_decimal_mark(text: &str) -> Option<char> {
     if integer.contains(last_mark) {
         return Some(other_mark);
     }
-    let can_be_group = fraction.len() == GROUP_DIGIT_COUNT
+    let can_be_group = is_complete_group(fraction)
         && (1..=GROUP_DIGIT_COUNT).contains(&integer.len())
         && !integer.starts_with('0');
     (!can_be_group).then_some(last_mark)
@@ -156,6 +183,35 @@ mod tests {
         ] {
             assert_eq!(parse_last(&[text], 2), Ok(dec!(1234.5)), "{text}");
         }
+    }
+
+    #[test]
+    fn parse_number_reads_scientific_notation() {
+        for text in ["1.2345E+03", "1,2345e3", "12345E-1"] {
+            assert_eq!(parse_last(&[text], 2), Ok(dec!(1234.5)), "{text}");
+        }
+    }
+
+    #[test]
+    fn parse_number_refuses_exponent_past_the_decimal_range() {
+        assert_eq!(parse_last(&["9E+999"], 2), Err(RowErrorCode::InvalidNumber));
+    }
+
+    #[test]
+    fn parse_number_reads_full_width_digits() {
+        assert_eq!(parse_last(&["１８"], 2), Ok(dec!(18)));
+    }
+
+    #[test]
+    fn parse_number_reads_accounting_dash_as_zero() {
+        assert_eq!(parse_last(&["SAR  -"], 2), Ok(dec!(0)));
+    }
+
+    #[test]
+    fn strip_number_formatting_keeps_comma_between_two_phones() {
+        let phones = "0501234567,0559876543";
+
+        assert_eq!(strip_number_formatting(phones), phones);
     }
 
     #[test]

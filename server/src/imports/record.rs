@@ -5,64 +5,63 @@ use std::ops::RangeInclusive;
 use rust_decimal::Decimal;
 
 use super::fields::ImportField;
-use super::models::{RowError, RowErrorCode};
-use super::numbers::{NumberFormat, restore_identifier, strip_zero_fraction};
-use super::spreadsheet::{Cell, Row};
-use crate::http::validation::{MAX_NAME_LENGTH, Validation, validate_line};
+use super::models::{RowError, RowErrorCode, truncate_text};
+use super::numbers::{NumberFormat, restore_identifier, strip_number_formatting};
+use super::spreadsheet::{Cell, CellKind, Row};
+use crate::http::validation::{Validation, validate_line};
 use crate::text::{convert_digits_to_ascii, normalize_search_text};
 
-/// What people write in a cell that has no value, in lower case.
-const BLANK_MARKERS: [&str; 6] = ["-", "–", "—", "n/a", "null", "لا يوجد"];
-const FORMULA_ERRORS: [&str; 5] = ["#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!"];
+/// What people write in a cell that has no value.
+const BLANK_MARKERS: [&str; 7] = ["", "-", "–", "—", "n/a", "null", "لا يوجد"];
+const FORMULA_ERRORS: [&str; 8] = [
+    "#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!", "#SPILL!",
+];
 
 pub type RowResult<T> = Result<T, RowError>;
 
 pub struct Record<'a> {
-    row: &'a Row,
-    fields: &'a [Option<ImportField>],
-    column_count: usize,
+    pub row: &'a Row,
+    /// The field of each column.
+    pub fields: &'a [Option<ImportField>],
 }
 
 impl<'a> Record<'a> {
-    pub fn new(row: &'a Row, fields: &'a [Option<ImportField>], column_count: usize) -> Self {
-        Self {
-            row,
-            fields,
-            column_count,
-        }
-    }
-
     pub fn find_cell(&self, field: ImportField) -> Option<&'a Cell> {
         let index = self
             .fields
             .iter()
             .position(|mapped| *mapped == Some(field))?;
         let cell = self.row.cells.get(index)?;
-        let is_blank = cell.text.is_empty() || BLANK_MARKERS.contains(&&*cell.text.to_lowercase());
+        let is_blank = BLANK_MARKERS
+            .iter()
+            .any(|marker| marker.eq_ignore_ascii_case(&cell.text));
         (!is_blank).then_some(cell)
     }
 
     pub fn build_error(&self, field: ImportField, code: RowErrorCode) -> RowError {
-        let text = self.find_cell(field).map_or("", |cell| &cell.text);
-        let value = text.chars().take(MAX_NAME_LENGTH).collect();
         RowError {
             row: self.row.number,
             field: Some(field),
             code,
-            value,
+            value: truncate_text(self.find_cell(field).map_or("", |cell| &cell.text)),
         }
     }
 
-    pub fn check_cell_count(&self) -> RowResult<()> {
-        match self.row.cells.len() > self.column_count {
-            true => Err(RowError {
-                row: self.row.number,
-                field: None,
-                code: RowErrorCode::ExtraCells,
-                value: String::new(),
-            }),
-            false => Ok(()),
-        }
+    /// Rejects a row whose cells are not under their headers.
+    pub fn check_structure(&self) -> RowResult<()> {
+        let code = if self.row.has_unclosed_quote {
+            RowErrorCode::UnclosedQuote
+        } else if self.row.cells.len() > self.fields.len() {
+            RowErrorCode::ExtraCells
+        } else {
+            return Ok(());
+        };
+        Err(RowError {
+            row: self.row.number,
+            field: None,
+            code,
+            value: String::new(),
+        })
     }
 
     /// Reports a failure of the API's own validators as an error of `field`.
@@ -73,27 +72,21 @@ impl<'a> Record<'a> {
         })
     }
 
+    pub fn require_value<T>(&self, field: ImportField, value: Option<T>) -> RowResult<T> {
+        value.ok_or_else(|| self.build_error(field, RowErrorCode::Required))
+    }
+
+    /// A line break or a tab becomes a space.
     pub fn read_text(&self, field: ImportField) -> RowResult<Option<String>> {
-        let Some(cell) = self.find_cell(field) else {
+        let Some(cell) = self.read_cell(field)? else {
             return Ok(None);
         };
-        if FORMULA_ERRORS.contains(&&*cell.text) {
-            return Err(self.build_error(field, RowErrorCode::InvalidValue));
-        }
-        // A stray quotation mark makes the following rows part of the cell.
-        if cell.text.contains('\n') && cell.text.contains([',', ';', '\t', '|']) {
-            return Err(self.build_error(field, RowErrorCode::InvalidCharacters));
-        }
         let text = cell
             .text
             .replace("\r\n", " ")
             .replace(char::is_whitespace, " ");
         self.check_validation(field, validate_line(&text))?;
         Ok(Some(text))
-    }
-
-    pub fn require_value<T>(&self, field: ImportField, value: Option<T>) -> RowResult<T> {
-        value.ok_or_else(|| self.build_error(field, RowErrorCode::Required))
     }
 
     /// Reads text that a spreadsheet may have taken for a number.
@@ -106,10 +99,8 @@ impl<'a> Record<'a> {
 
     /// Reads a string of digits, such as a phone, in ASCII.
     pub fn read_digits(&self, field: ImportField) -> RowResult<Option<String>> {
-        let identifier = self
-            .read_identifier(field)?
-            .map(|text| convert_digits_to_ascii(&text));
-        Ok(identifier.map(|text| strip_zero_fraction(&text).to_owned()))
+        let identifier = self.read_identifier(field)?;
+        Ok(identifier.map(|text| strip_number_formatting(&convert_digits_to_ascii(&text))))
     }
 
     pub fn read_integer(
@@ -131,36 +122,53 @@ impl<'a> Record<'a> {
         field: ImportField,
         format: &NumberFormat,
         decimal_places: u32,
+        validate_number: fn(&Decimal) -> Validation,
     ) -> RowResult<Decimal> {
-        let number = match self.find_cell(field) {
+        let number = match self.read_cell(field)? {
             None => Ok(Decimal::ZERO),
-            Some(cell) if cell.is_number => cell.text.parse().map_err(|_| RowErrorCode::OutOfRange),
+            Some(cell) if cell.kind == CellKind::Number => {
+                cell.text.parse().map_err(|_| RowErrorCode::OutOfRange)
+            }
             Some(cell) => format.parse_number(&cell.text, decimal_places),
         };
-        match number.map(|number| number.normalize()) {
-            Ok(number) if number.scale() <= decimal_places => Ok(number),
-            Ok(_) => Err(self.build_error(field, RowErrorCode::TooManyDecimals)),
-            Err(code) => Err(self.build_error(field, code)),
+        let number = number
+            .map_err(|code| self.build_error(field, code))?
+            .normalize();
+        if number.scale() > decimal_places {
+            return Err(self.build_error(field, RowErrorCode::TooManyDecimals));
         }
+        self.check_validation(field, validate_number(&number))?;
+        Ok(number)
     }
 
-    /// `choices` pairs each value with its normalized spellings, separated by spaces.
+    /// `choices` pairs each value with its normalized spellings, separated by white space.
     pub fn read_choice<T: Copy>(
         &self,
         field: ImportField,
         choices: &[(T, &str)],
+        unknown_code: RowErrorCode,
     ) -> RowResult<Option<T>> {
-        let Some(text) = self
-            .find_cell(field)
-            .map(|cell| normalize_search_text(&cell.text))
-        else {
+        let Some(cell) = self.read_cell(field)? else {
             return Ok(None);
         };
-        let choice = choices
+        let text = normalize_search_text(&cell.text);
+        let (value, _) = choices
             .iter()
-            .find(|(_, spellings)| spellings.split(' ').any(|spelling| spelling == text));
-        choice
-            .map(|(value, _)| Some(*value))
-            .ok_or_else(|| self.build_error(field, RowErrorCode::InvalidValue))
+            .find(|(_, spellings)| spellings.split_whitespace().any(|known| known == text))
+            .ok_or_else(|| self.build_error(field, unknown_code))?;
+        Ok(Some(*value))
+    }
+
+    /// No field holds a date, so a date is a value that the spreadsheet converted, such as `9-3`.
+    fn read_cell(&self, field: ImportField) -> RowResult<Option<&'a Cell>> {
+        match self.find_cell(field) {
+            Some(cell) if cell.kind == CellKind::Date => {
+                Err(self.build_error(field, RowErrorCode::UnexpectedDate))
+            }
+            Some(cell) if FORMULA_ERRORS.contains(&&*cell.text) => {
+                Err(self.build_error(field, RowErrorCode::FormulaError))
+            }
+            cell => Ok(cell),
+        }
     }
 }

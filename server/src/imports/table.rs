@@ -4,15 +4,12 @@ use std::cmp::Reverse;
 
 use super::errors::TransferErrorCode;
 use super::fields::{ImportField, ImportKind};
-use super::models::{ImportColumn, ImportOptions, ImportResult};
-use super::record::Record;
-use super::spreadsheet::{
-    HEADER_SEARCH_ROW_COUNT, MAX_RECORD_COUNT, Row, read_rows, reject_row_count,
-};
+use super::models::{ImportColumn, ImportOptions, ImportResult, truncate_text};
+use super::record::{Record, RowResult};
+use super::spreadsheet::{HEADER_SEARCH_ROW_COUNT, MAX_RECORD_COUNT, Row, read_rows};
 use crate::http::ApiResult;
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
-use crate::http::validation::MAX_NAME_LENGTH;
 use crate::text::normalize_search_text;
 
 /// The first cell of a summary row, normalized.
@@ -24,9 +21,10 @@ const TOTAL_LABELS: [&str; 6] = [
     "الاجمالي",
     "المجموع",
 ];
+const MIN_PHONE_DIGIT_COUNT: usize = 7;
 
 pub struct Table {
-    kind: ImportKind,
+    pub kind: ImportKind,
     header: Option<Row>,
     rows: Vec<Row>,
     /// The field of each column.
@@ -38,19 +36,16 @@ impl Table {
         let mut rows = read_rows(file, |rows| {
             rows.iter().map(|row| score_header(kind, row)).max()
         })?;
-        let header = (!options.headerless)
-            .then(|| take_header(kind, &mut rows))
-            .flatten();
+        let header = match options.headerless {
+            true => None,
+            false => take_header(kind, &mut rows),
+        };
         if rows.len() > MAX_RECORD_COUNT {
-            return Err(reject_row_count());
+            return Err(TransferErrorCode::TooManyRows
+                .build_error(format!("file has more than {MAX_RECORD_COUNT} rows"))
+                .with_param("max_rows", MAX_RECORD_COUNT));
         }
-        rows.retain(|row| {
-            has_letter_or_digit(row)
-                && !is_total_row(row)
-                && !header
-                    .as_ref()
-                    .is_some_and(|header| has_same_text(header, row))
-        });
+        rows.retain(|row| is_data_row(row, header.as_ref()));
         if rows.is_empty() {
             return Err(TransferErrorCode::EmptyFile.build_error("file has no data rows"));
         }
@@ -65,51 +60,8 @@ impl Table {
             Some(columns) => parse_columns(kind, columns)?,
             None => table.recognize_columns(),
         };
+        table.fields.resize(table.count_columns(), None);
         Ok(table)
-    }
-
-    /// Returns no record while a required field has no column.
-    pub fn list_records(&self) -> impl Iterator<Item = Record<'_>> {
-        let rows = if self.list_missing_fields().is_empty() {
-            &self.rows[..]
-        } else {
-            &[]
-        };
-        let column_count = self.count_columns();
-        rows.iter()
-            .map(move |row| Record::new(row, &self.fields, column_count))
-    }
-
-    /// Returns a result that describes the columns and counts nothing yet.
-    pub fn build_empty_result(&self) -> ImportResult {
-        let shorten_text = |text: &str| text.chars().take(MAX_NAME_LENGTH).collect();
-        let columns = (0..self.count_columns()).map(|index| ImportColumn {
-            header: shorten_text(self.get_header(index)),
-            example: shorten_text(self.find_example(index)),
-            field: self.fields.get(index).copied().flatten(),
-        });
-        ImportResult {
-            columns: columns.collect(),
-            available_fields: self.kind.list_fields(),
-            missing_fields: self.list_missing_fields(),
-            is_header_recognized: self
-                .header
-                .as_ref()
-                .is_some_and(|row| score_header(self.kind, row).0 > 0),
-            ..Default::default()
-        }
-    }
-
-    fn count_columns(&self) -> usize {
-        let top_rows = self.rows.iter().take(HEADER_SEARCH_ROW_COUNT);
-        let header_count = self.header.as_ref().map_or(0, |header| header.cells.len());
-        // A column without a header counts when most rows fill it, as a column of remarks does.
-        let mut cell_counts: Vec<usize> = top_rows.map(|row| row.cells.len()).collect();
-        cell_counts.sort();
-        match self.header {
-            Some(_) => header_count.max(cell_counts[(cell_counts.len() - 1) / 2]),
-            None => cell_counts[cell_counts.len() - 1],
-        }
     }
 
     pub fn list_missing_fields(&self) -> Vec<ImportField> {
@@ -119,56 +71,127 @@ impl Table {
             .collect()
     }
 
-    /// Of two columns with the same field, the first gets it.
-    fn recognize_columns(&self) -> Vec<Option<ImportField>> {
-        let mut fields = Vec::new();
-        for index in 0..self.count_columns() {
-            let field = match self.kind.recognize_header(self.get_header(index)) {
-                // In Gulf usage, "موديل" is the model year.
-                Some(ImportField::Model)
-                    if !self.get_header(index).is_ascii() && is_year(self.find_example(index)) =>
-                {
-                    Some(ImportField::Year)
-                }
-                field => field,
+    pub fn list_records(&self) -> impl Iterator<Item = Record<'_>> {
+        let fields = &self.fields;
+        self.rows.iter().map(move |row| Record { row, fields })
+    }
+
+    /// Passes each record to `plan_record` and collects its errors. It frees each row after use, and
+    /// reads none while a required field has no column.
+    pub fn consume_records(
+        self,
+        mut plan_record: impl FnMut(&Record, &mut ImportResult) -> RowResult<()>,
+    ) -> ImportResult {
+        let mut result = self.describe_columns();
+        if !result.missing_fields.is_empty() {
+            return result;
+        }
+        for row in self.rows {
+            let record = Record {
+                row: &row,
+                fields: &self.fields,
             };
-            fields.push(field.filter(|_| !fields.contains(&field)));
+            let outcome = record
+                .check_structure()
+                .and_then(|()| plan_record(&record, &mut result));
+            if let Err(error) = outcome {
+                result.add_error(error);
+            }
+        }
+        result
+    }
+
+    fn describe_columns(&self) -> ImportResult {
+        let columns = self.fields.iter().enumerate();
+        let columns = columns.map(|(index, field)| ImportColumn {
+            header: truncate_text(self.get_header(index)),
+            example: truncate_text(self.find_example(index)),
+            field: *field,
+        });
+        ImportResult {
+            columns: columns.collect(),
+            available_fields: self.kind.list_fields(),
+            missing_fields: self.list_missing_fields(),
+            is_header_recognized: self
+                .header
+                .as_ref()
+                .is_some_and(|row| score_header(self.kind, row).recognized_count > 0),
+            ..Default::default()
+        }
+    }
+
+    /// A column without a header counts when most top rows fill it, as a column of remarks does.
+    fn count_columns(&self) -> usize {
+        let cell_counts = self.rows.iter().map(|row| row.cells.len());
+        let Some(header) = &self.header else {
+            return cell_counts.max().unwrap_or_default();
+        };
+        let mut top_counts: Vec<usize> = cell_counts.take(HEADER_SEARCH_ROW_COUNT).collect();
+        top_counts.sort();
+        let median_count = top_counts[(top_counts.len() - 1) / 2];
+        header.cells.len().max(median_count)
+    }
+
+    /// Of two columns with the same field, the first that has a value gets it.
+    fn recognize_columns(&self) -> Vec<Option<ImportField>> {
+        let mut indexes: Vec<usize> = (0..self.count_columns()).collect();
+        indexes.sort_by_cached_key(|index| self.find_example(*index).is_empty());
+        let mut fields = vec![None; indexes.len()];
+        for index in indexes {
+            let field = self.recognize_column(index);
+            if !fields.contains(&field) {
+                fields[index] = field;
+            }
         }
         fields
     }
 
+    fn recognize_column(&self, index: usize) -> Option<ImportField> {
+        let header = self.get_header(index);
+        match self.kind.recognize_header(header)? {
+            // In Gulf usage, "موديل" is the model year.
+            ImportField::Model if !header.is_ascii() && is_year(self.find_example(index)) => {
+                Some(ImportField::Year)
+            }
+            field => Some(field),
+        }
+    }
+
     fn get_header(&self, index: usize) -> &str {
-        self.header
-            .as_ref()
-            .and_then(|header| header.cells.get(index))
-            .map_or("", |cell| &cell.text)
+        self.header.as_ref().map_or("", |row| row.get_text(index))
     }
 
     fn find_example(&self, index: usize) -> &str {
-        let mut texts = self
-            .rows
-            .iter()
-            .filter_map(|row| Some(&*row.cells.get(index)?.text));
+        let mut texts = self.rows.iter().map(|row| row.get_text(index));
         texts.find(|text| !text.is_empty()).unwrap_or_default()
     }
 }
 
-/// The number of recognized headers, then the number of filled cells.
-fn score_header(kind: ImportKind, row: &Row) -> (usize, usize) {
-    let filled_cells = row.cells.iter().filter(|cell| !cell.text.is_empty());
-    let recognized_cells = filled_cells
-        .clone()
-        .filter(|cell| kind.recognize_header(&cell.text).is_some());
-    (recognized_cells.count(), filled_cells.count())
+/// Compares by its fields in order.
+#[derive(PartialEq, Eq, PartialOrd, Ord)]
+struct HeaderScore {
+    recognized_count: usize,
+    filled_count: usize,
+}
+
+fn score_header(kind: ImportKind, row: &Row) -> HeaderScore {
+    let fields = row
+        .list_filled_texts()
+        .filter_map(|text| kind.recognize_header(text));
+    HeaderScore {
+        recognized_count: fields.count(),
+        filled_count: row.list_filled_texts().count(),
+    }
 }
 
 /// Removes the header row and the title rows above it.
 fn take_header(kind: ImportKind, rows: &mut Vec<Row>) -> Option<Row> {
     let top_rows = rows.iter().take(HEADER_SEARCH_ROW_COUNT).enumerate();
     let (index, _) = top_rows.max_by_key(|(index, row)| {
-        let (recognized_count, filled_count) = score_header(kind, row);
+        let score = score_header(kind, row);
         // A title has one cell. Past that, a longer row is no likelier to be the header.
-        (recognized_count, filled_count > 1, Reverse(*index))
+        let has_several_cells = score.filled_count > 1;
+        (score.recognized_count, has_several_cells, Reverse(*index))
     })?;
     rows.drain(..=index).next_back()
 }
@@ -187,29 +210,26 @@ fn parse_columns(kind: ImportKind, columns: &str) -> Result<Vec<Option<ImportFie
     Ok(fields)
 }
 
+/// False for a separator such as `-----`, a total, and a repetition of `header`.
+fn is_data_row(row: &Row, header: Option<&Row>) -> bool {
+    let has_content = row
+        .list_filled_texts()
+        .any(|text| text.contains(char::is_alphanumeric));
+    let is_header =
+        header.is_some_and(|header| header.list_filled_texts().eq(row.list_filled_texts()));
+    has_content && !is_header && !is_total_row(row)
+}
+
+/// Text or a phone beside the label shows that the row is a record named "Total".
 fn is_total_row(row: &Row) -> bool {
-    let first_cell = row.cells.iter().find(|cell| !cell.text.is_empty());
-    let mut other_cells = row
-        .cells
-        .iter()
-        .filter(|cell| !cell.text.is_empty())
-        .skip(1);
-    first_cell.is_some_and(|cell| TOTAL_LABELS.contains(&&*normalize_search_text(&cell.text)))
-        && other_cells.all(|cell| !cell.text.contains(char::is_alphabetic))
+    let mut texts = row.list_filled_texts();
+    let label = normalize_search_text(texts.next().unwrap_or_default());
+    TOTAL_LABELS.contains(&&*label)
+        && !texts.any(|text| text.contains(char::is_alphabetic) || is_possible_phone(text))
 }
 
-/// A row without one is a rule, such as `-----`.
-fn has_letter_or_digit(row: &Row) -> bool {
-    row.cells
-        .iter()
-        .any(|cell| cell.text.contains(char::is_alphanumeric))
-}
-
-fn has_same_text(left: &Row, right: &Row) -> bool {
-    left.cells
-        .iter()
-        .map(|cell| &cell.text)
-        .eq(right.cells.iter().map(|cell| &cell.text))
+fn is_possible_phone(text: &str) -> bool {
+    !text.contains(['.', ',']) && normalize_search_text(text).len() >= MIN_PHONE_DIGIT_COUNT
 }
 
 fn is_year(text: &str) -> bool {

@@ -116,6 +116,27 @@ pub async fn record_stock_movements(
     Ok(())
 }
 
+/// Appends an opening movement for the `on_hand` with which each part was just inserted. A bulk
+/// insert thereby avoids the update of `record_stock_movements`, which rewrites every index entry.
+pub async fn record_opening_stock(
+    connection: &mut PgConnection,
+    scope: &WorkshopScope,
+    part_ids: &[Uuid],
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO stock_movements (workshop_id, part_id, kind, qty, on_hand_after, unit_cost,
+             actor_user_id, occurred_at)
+         SELECT workshop_id, id, 'opening', on_hand, on_hand, cost, $2, $3
+         FROM parts WHERE id = ANY ($1) AND on_hand > 0",
+        part_ids,
+        scope.actor_user_id,
+        scope.now,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 pub async fn adjust_stock(
     connection: &mut PgConnection,
     scope: &WorkshopScope,

@@ -17,12 +17,25 @@ pub fn normalize_code(code: &str) -> String {
     normalize_search_text(code).to_uppercase()
 }
 
-/// Replaces Arabic-Indic and Persian digits.
+/// Zero-width characters and direction marks, which text that is pasted from a phone often has.
+pub fn is_invisible(character: char) -> bool {
+    matches!(
+        character,
+        '\u{061C}'
+            | '\u{200B}'..='\u{200F}'
+            | '\u{202A}'..='\u{202E}'
+            | '\u{2066}'..='\u{2069}'
+            | '\u{FEFF}'
+    )
+}
+
+/// Replaces Arabic-Indic, Persian and full-width digits.
 pub fn convert_digits_to_ascii(text: &str) -> String {
     let convert_digit = |character: char| {
         let zero = match character {
             '٠'..='٩' => '٠',
             '۰'..='۹' => '۰',
+            '０'..='９' => '０',
             _ => return character,
         };
         char::from_digit(character as u32 - zero as u32, 10).unwrap_or(character)

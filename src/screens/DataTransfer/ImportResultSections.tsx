@@ -21,27 +21,27 @@ export function ImportCounts({ kind, result }: ResultProps): ReactElement {
         icon={KIND_ICONS[kind]}
         tone="green"
         label={t(`dataTransfer.counts.${kind}`)}
-        value={formatNumber(result.created_count)}
+        value={result.created_count}
       />
       {kind === 'customers' && (
         <CountTile
           icon="car-outline"
           tone="blue"
           label={t('dataTransfer.counts.vehicles')}
-          value={formatNumber(result.created_vehicle_count)}
+          value={result.created_vehicle_count}
         />
       )}
       <CountTile
         icon="copy-outline"
         tone="gray"
         label={t('dataTransfer.counts.skipped')}
-        value={formatNumber(result.skipped_count)}
+        value={result.skipped_count}
       />
       <CountTile
         icon="alert-circle-outline"
         tone={result.error_count > 0 ? 'red' : 'gray'}
         label={t('dataTransfer.counts.errors')}
-        value={formatNumber(result.error_count)}
+        value={result.error_count}
       />
     </TileGrid>
   );
@@ -75,7 +75,10 @@ export function RowErrors({ result }: Pick<ResultProps, 'result'>): ReactElement
   return (
     <Section
       title={t('dataTransfer.import.errors')}
-      detail={t('common.labels.progress', { current: errors.length, total: result.error_count })}
+      detail={t('common.labels.progress', {
+        current: formatNumber(errors.length),
+        total: formatNumber(result.error_count),
+      })}
     >
       <AppText variant="caption" tone="secondary">
         {t('dataTransfer.import.errorsHint')}

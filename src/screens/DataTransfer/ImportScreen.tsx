@@ -1,12 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Notice, Screen, SegmentedControl } from '../../components';
+import {
+  Button,
+  EmptyState,
+  Notice,
+  Screen,
+  SegmentedControl,
+  type ScreenHeaderProps,
+} from '../../components';
 import { useHasRole } from '../../hooks';
 import { useAppNavigation, type RouteProps } from '../../navigation';
-import { ColumnMapping } from './ColumnMapping';
 import { ImportGuide } from './ImportGuide';
-import { ImportCounts, ImportExamples, RowErrors } from './ImportResultSections';
-import { useImport, type ImportKind } from './useImport';
+import { ImportProgressCard } from './ImportProgressCard';
+import { ImportCounts, RowErrors } from './ImportResultSections';
+import { ImportReview } from './ImportReview';
+import { hasNewRecords, useImport, type ImportKind } from './useImport';
 
 const STEP_COUNT = 3;
 const KINDS = ['customers', 'parts'] as const;
@@ -18,15 +26,19 @@ export function ImportScreen({ route }: RouteProps<'Import'>): ReactElement {
   const hasRole = useHasRole();
   const kinds = KINDS.filter(value => hasRole(ROLES_BY_KIND[value]));
   const [kind, setKind] = useState<ImportKind>(route.params?.kind ?? kinds[0] ?? 'customers');
-  const { preview, outcome, fileChoice, layoutChange, confirmation, reset } = useImport(kind);
-  const title = t(`dataTransfer.import.titles.${kind}`);
+  const { preview, progressKey, outcome, fileChoice, layoutChange, confirmation, closePreview } =
+    useImport(kind);
+  const getHeaderProps = (step: number): ScreenHeaderProps => ({
+    title: t(`dataTransfer.import.titles.${kind}`),
+    subtitle: preview?.file.name,
+    progress: { current: step, total: STEP_COUNT },
+  });
 
   if (outcome) {
     return (
       <Screen
-        title={title}
-        subtitle={preview?.file.name}
-        progress={{ current: 3, total: STEP_COUNT }}
+        key="outcome"
+        {...getHeaderProps(3)}
         footer={<Button label={t('common.actions.done')} onPress={navigation.goBack} />}
       >
         <EmptyState
@@ -41,57 +53,49 @@ export function ImportScreen({ route }: RouteProps<'Import'>): ReactElement {
     );
   }
 
+  if (progressKey) {
+    return (
+      <Screen key="progress" {...getHeaderProps(3)}>
+        <EmptyState
+          isCompact
+          icon="cloud-upload-outline"
+          title={t('dataTransfer.progress.title')}
+          message={t('dataTransfer.progress.message')}
+        />
+        <ImportProgressCard progressKey={progressKey} />
+      </Screen>
+    );
+  }
+
   if (preview) {
     const { result } = preview;
-    const hasNewRecords = result.created_count + result.created_vehicle_count > 0;
+    const action =
+      hasNewRecords(result) || result.missing_fields.length > 0
+        ? {
+            label: t('dataTransfer.import.confirm'),
+            isDisabled: !hasNewRecords(result),
+            onPress: () => confirmation.submit(preview),
+          }
+        : { label: t('dataTransfer.import.chooseOtherFile'), onPress: () => fileChoice.submit() };
     return (
       <Screen
-        title={title}
-        subtitle={preview.file.name}
-        progress={{ current: 2, total: STEP_COUNT }}
-        onBack={confirmation.isSubmitting ? undefined : reset}
-        footer={
-          <>
-            {confirmation.isSubmitting && (
-              <Notice
-                tone="blue"
-                icon="cloud-upload-outline"
-                message={t('dataTransfer.import.running')}
-              />
-            )}
-            <Button
-              label={t('dataTransfer.import.confirm')}
-              isDisabled={!hasNewRecords}
-              isLoading={confirmation.isSubmitting || layoutChange.isSubmitting}
-              onPress={() => confirmation.submit(preview)}
-            />
-          </>
-        }
+        key="preview"
+        {...getHeaderProps(2)}
+        onBack={closePreview}
+        footer={<Button {...action} isLoading={layoutChange.isSubmitting} />}
       >
-        {result.missing_fields.map(field => (
-          <Notice
-            key={field}
-            tone="amber"
-            message={t('dataTransfer.import.missingField', {
-              field: t(`dataTransfer.fields.${field}`),
-            })}
-          />
-        ))}
-        {result.missing_fields.length === 0 && <ImportCounts kind={kind} result={result} />}
-        <ColumnMapping
+        <ImportReview
+          kind={kind}
           preview={preview}
-          onChange={layout => layoutChange.submit(preview, layout)}
+          onLayoutChange={layout => layoutChange.submit(preview, layout)}
         />
-        <ImportExamples kind={kind} result={result} />
-        <RowErrors result={result} />
       </Screen>
     );
   }
 
   return (
     <Screen
-      title={title}
-      progress={{ current: 1, total: STEP_COUNT }}
+      {...getHeaderProps(1)}
       footer={
         <Button
           icon="document-attach-outline"

@@ -19,12 +19,14 @@ export interface ImportPreview {
 
 interface Import {
   preview: ImportPreview | null;
+  /** Identifies the running import to the progress endpoint. */
+  progressKey: string | null;
   /** Set once the rows are stored. */
   outcome: ImportResult | null;
   fileChoice: Submission<[]>;
   layoutChange: Submission<[ImportPreview, ImportLayout]>;
   confirmation: Submission<[ImportPreview]>;
-  reset(): void;
+  closePreview(): void;
 }
 
 /** Gives `field` to the column at `columnIndex`, and takes it from any other. */
@@ -40,21 +42,26 @@ export function assignField(
   return { ...layout, fields };
 }
 
+export function hasNewRecords(result: ImportResult): boolean {
+  return result.created_count + result.created_vehicle_count > 0;
+}
+
 export function useImport(kind: ImportKind): Import {
-  const { files } = useDeviceServices();
+  const { crypto, files } = useDeviceServices();
   const { uploadFile } = useServerFiles();
   const [file, setFile] = useState<StoredFile | null>(null);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const [progressKey, setProgressKey] = useState<string | null>(null);
   const [outcome, setOutcome] = useState<ImportResult | null>(null);
   useEffect(() => (file ? () => void files.deleteFile(file) : undefined), [files, file]);
 
   function sendFile(
     source: StoredFile,
     layout: ImportLayout,
-    isDryRun: boolean,
+    options: { dry_run: true } | { progress_key: string },
   ): Promise<ImportResult> {
     const params = {
-      dry_run: isDryRun,
+      ...options,
       headerless: layout.isHeaderless,
       columns: layout.fields?.join(','),
     };
@@ -62,13 +69,15 @@ export function useImport(kind: ImportKind): Import {
   }
 
   async function loadPreview(source: StoredFile, layout: ImportLayout): Promise<void> {
-    setPreview({ file: source, layout, result: await sendFile(source, layout, true) });
+    const result = await sendFile(source, layout, { dry_run: true });
+    setPreview({ file: source, layout, result });
   }
 
   const fileChoice = useSubmit(
     async () => {
       const pickedFile = await files.pickSpreadsheet();
       if (!pickedFile) return;
+      setPreview(null);
       setFile(pickedFile);
       await loadPreview(pickedFile, { isHeaderless: false });
     },
@@ -77,14 +86,19 @@ export function useImport(kind: ImportKind): Import {
   const layoutChange = useSubmit((current: ImportPreview, layout: ImportLayout) =>
     loadPreview(current.file, layout),
   );
-  const confirmation = useSubmit(async (current: ImportPreview) =>
-    setOutcome(await sendFile(current.file, current.layout, false)),
-  );
+  const confirmation = useSubmit(async (current: ImportPreview) => {
+    const key = crypto.generateUuid();
+    setProgressKey(key);
+    setOutcome(await sendFile(current.file, current.layout, { progress_key: key }));
+  });
 
-  function reset(): void {
-    setPreview(null);
-    setOutcome(null);
-  }
-
-  return { preview, outcome, fileChoice, layoutChange, confirmation, reset };
+  return {
+    preview,
+    progressKey: confirmation.isSubmitting ? progressKey : null,
+    outcome,
+    fileChoice,
+    layoutChange,
+    confirmation,
+    closePreview: () => setPreview(null),
+  };
 }

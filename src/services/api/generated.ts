@@ -449,6 +449,7 @@ const injectedRtkApi = api.injectEndpoints({
           dry_run: queryArg.dryRun,
           columns: queryArg.columns,
           headerless: queryArg.headerless,
+          progress_key: queryArg.progressKey,
         },
       }),
     }),
@@ -461,6 +462,18 @@ const injectedRtkApi = api.injectEndpoints({
           dry_run: queryArg.dryRun,
           columns: queryArg.columns,
           headerless: queryArg.headerless,
+          progress_key: queryArg.progressKey,
+        },
+      }),
+    }),
+    getImportProgress: build.query<
+      GetImportProgressApiResponse,
+      GetImportProgressApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/progress`,
+        params: {
+          progress_key: queryArg.progressKey,
         },
       }),
     }),
@@ -1877,18 +1890,18 @@ export type GetCustomerStatementApiResponse =
   /** status 200 The customer's account in the period */ CustomerStatement;
 export type GetCustomerStatementApiArg = {
   id: string;
-  /** The first date, in the workshop's time zone. */
+  /** The first day. */
   from: string;
-  /** The last date. */
+  /** The last day, which is included. */
   to: string;
 };
 export type GetCustomerStatementDocumentApiResponse =
   /** status 200 The statement as self-contained HTML */ string;
 export type GetCustomerStatementDocumentApiArg = {
   id: string;
-  /** The first date, in the workshop's time zone. */
+  /** The first day. */
   from: string;
-  /** The last date. */
+  /** The last day, which is included. */
   to: string;
 };
 export type GetApprovalApiResponse =
@@ -1985,6 +1998,8 @@ export type ImportCustomersApiArg = {
   columns?: string;
   /** The file has no header row, so its first row is a record. */
   headerless?: boolean;
+  /** A unique text of the client's choice, by which it can poll `/imports/progress`. */
+  progressKey?: string;
   importUpload: ImportUpload;
 };
 export type ImportPartsApiResponse =
@@ -1997,7 +2012,15 @@ export type ImportPartsApiArg = {
   columns?: string;
   /** The file has no header row, so its first row is a record. */
   headerless?: boolean;
+  /** A unique text of the client's choice, by which it can poll `/imports/progress`. */
+  progressKey?: string;
   importUpload: ImportUpload;
+};
+export type GetImportProgressApiResponse =
+  /** status 200 How many rows are saved */ ImportProgress;
+export type GetImportProgressApiArg = {
+  /** The `progress_key` of the import's request. */
+  progressKey: string;
 };
 export type ListInvoicesApiResponse =
   /** status 200 Invoices and credit notes, newest first */ InvoicePage;
@@ -3653,10 +3676,18 @@ export type RowErrorCode =
   | "invalid_email"
   | "invalid_value"
   | "invalid_number"
+  | "invalid_tax_number"
+  | "invalid_building_number"
+  | "invalid_postal_code"
+  | "unknown_unit"
+  | "unknown_language"
   | "out_of_range"
   | "too_many_decimals"
   | "ambiguous_number"
   | "truncated_number"
+  | "unexpected_date"
+  | "formula_error"
+  | "unclosed_quote"
   | "extra_cells"
   | "duplicate_sku"
   | "vehicle_has_other_owner"
@@ -3690,6 +3721,11 @@ export type ImportResult = {
 export type ImportUpload = {
   /** A CSV or XLSX file of at most 10 MiB and 50,000 rows. */
   file: Blob;
+};
+export type ImportProgress = {
+  saved_row_count: number;
+  /** The rows that create a record. */
+  total_row_count: number;
 };
 export type InvoiceKind = "final" | "prepayment" | "credit_note";
 export type InvoiceStatus = "unpaid" | "partial" | "paid" | "void";
@@ -5026,6 +5062,8 @@ export const {
   useLazyGetHomeQuery,
   useImportCustomersMutation,
   useImportPartsMutation,
+  useGetImportProgressQuery,
+  useLazyGetImportProgressQuery,
   useListInvoicesQuery,
   useLazyListInvoicesQuery,
   useGetInvoiceQuery,

@@ -4,5 +4,5 @@ mod plan;
 mod queries;
 mod row;
 
-pub use plan::plan_customers;
+pub use plan::{PlannedRow, plan_customers};
 pub use queries::{insert_customers, load_existing_records};

@@ -5,7 +5,7 @@ use std::collections::{HashMap, VecDeque};
 use uuid::Uuid;
 
 use super::queries::ExistingRecords;
-use super::row::{CustomerRow, read_customer, read_vehicle};
+use super::row::{CustomerDetails, read_customer, read_vehicle};
 use crate::imports::fields::ImportField;
 use crate::imports::models::{ImportExample, ImportResult, RowErrorCode};
 use crate::imports::record::{Record, RowResult};
@@ -14,9 +14,15 @@ use crate::text::{list_plate_spellings, normalize_search_text};
 use crate::vehicles::models::VehicleDetails;
 use crate::workshops::scope::WorkshopContext;
 
+/// A row that creates a customer, a vehicle or both. A vehicle's customer is never in a later row.
+pub struct PlannedRow {
+    pub customer: Option<PlannedCustomer>,
+    pub vehicle: Option<PlannedVehicle>,
+}
+
 pub struct PlannedCustomer {
     pub id: Uuid,
-    pub row: CustomerRow,
+    pub details: CustomerDetails,
     pub contact_search_text: String,
 }
 
@@ -26,59 +32,47 @@ pub struct PlannedVehicle {
     pub search_text: String,
 }
 
-#[derive(Default)]
-pub struct CustomerPlan {
-    pub customers: Vec<PlannedCustomer>,
-    pub vehicles: Vec<PlannedVehicle>,
+/// Rows with equal keys are one customer.
+#[derive(Clone, PartialEq, Eq, Hash)]
+struct CustomerKey {
+    contact_key: String,
+    reference: Option<String>,
 }
 
 #[derive(Default)]
 struct Planner {
-    plan: CustomerPlan,
+    rows: Vec<PlannedRow>,
     /// Stored customers that no row has matched yet, oldest first.
-    unmatched_ids: HashMap<String, VecDeque<Uuid>>,
-    ids_by_key_and_reference: HashMap<(String, Option<String>), Uuid>,
+    unmatched_ids_by_contact_key: HashMap<String, VecDeque<Uuid>>,
+    ids_by_customer_key: HashMap<CustomerKey, Uuid>,
     owner_ids_by_vehicle_key: HashMap<String, Uuid>,
 }
 
 pub fn plan_customers(
-    table: &Table,
+    table: Table,
     workshop: &WorkshopContext,
     is_owner: bool,
     existing: ExistingRecords,
-) -> (CustomerPlan, ImportResult) {
+) -> (Vec<PlannedRow>, ImportResult) {
     let mut planner = Planner::new(existing);
-    let mut result = table.build_empty_result();
-    for record in table.list_records() {
-        let outcome = read_customer(&record, workshop, is_owner)
-            .and_then(|customer| planner.add_row(&record, customer, &mut result));
-        if let Err(error) = outcome {
-            result.add_error(error);
-        }
-    }
-    result.created_count = planner.plan.customers.len();
-    result.created_vehicle_count = planner.plan.vehicles.len();
-    (planner.plan, result)
+    let result = table.consume_records(|record, result| {
+        let customer = read_customer(record, workshop, is_owner)?;
+        planner.add_row(record, customer, read_vehicle(record)?, result)
+    });
+    (planner.rows, result)
 }
 
 impl Planner {
     fn new(existing: ExistingRecords) -> Self {
         let mut planner = Self::default();
         for customer in existing.customers {
-            let key =
-                build_customer_key(&customer.name, customer.phone.or(customer.email).as_deref());
-            planner
-                .unmatched_ids
-                .entry(key)
-                .or_default()
-                .push_back(customer.id);
+            let key = build_contact_key(&customer.name, &customer.phone, &customer.email);
+            let ids = planner.unmatched_ids_by_contact_key.entry(key).or_default();
+            ids.push_back(customer.id);
         }
         for vehicle in existing.vehicles {
-            for key in list_vehicle_keys(vehicle.plate.as_deref(), vehicle.vin.as_deref()) {
-                planner
-                    .owner_ids_by_vehicle_key
-                    .insert(key, vehicle.customer_id);
-            }
+            let keys = list_vehicle_keys(&vehicle.plate, &vehicle.vin);
+            planner.register_vehicle(keys, vehicle.customer_id);
         }
         planner
     }
@@ -86,21 +80,19 @@ impl Planner {
     fn add_row(
         &mut self,
         record: &Record,
-        row: CustomerRow,
+        customer: CustomerDetails,
+        vehicle: Option<VehicleDetails>,
         result: &mut ImportResult,
     ) -> RowResult<()> {
-        let vehicle = read_vehicle(record)?;
-        let contact = &row.contact;
-        let key = build_customer_key(
-            &contact.name,
-            contact.phone.as_deref().or(contact.email.as_deref()),
-        );
-        let key = (key, row.reference.clone());
-        let known_id = self.find_customer_id(&key);
-
+        let contact = &customer.contact;
+        let customer_key = CustomerKey {
+            contact_key: build_contact_key(&contact.name, &contact.phone, &contact.email),
+            reference: record.read_text(ImportField::Reference)?,
+        };
+        let known_id = self.match_customer(&customer_key);
         let vehicle_keys: Vec<String> = vehicle
             .iter()
-            .flat_map(|vehicle| list_vehicle_keys(vehicle.plate.as_deref(), vehicle.vin.as_deref()))
+            .flat_map(|vehicle| list_vehicle_keys(&vehicle.plate, &vehicle.vin))
             .collect();
         let owner_id = vehicle_keys
             .iter()
@@ -114,66 +106,66 @@ impl Planner {
             return Ok(());
         }
 
-        result.add_example(|| build_example(&row, new_vehicle.as_ref()));
+        result.add_example(|| build_example(&customer, new_vehicle.as_ref()));
+        result.created_count += usize::from(known_id.is_none());
+        result.created_vehicle_count += usize::from(new_vehicle.is_some());
         let id = known_id.unwrap_or_else(Uuid::now_v7);
-        if known_id.is_none() {
-            self.ids_by_key_and_reference.insert(key, id);
-            let contact_search_text = row.contact.build_search_text();
-            self.plan.customers.push(PlannedCustomer {
+        self.ids_by_customer_key.insert(customer_key, id);
+        self.register_vehicle(vehicle_keys, id);
+        self.rows.push(PlannedRow {
+            customer: known_id.is_none().then(|| PlannedCustomer {
                 id,
-                row,
-                contact_search_text,
-            });
-        }
-        if let Some(details) = new_vehicle {
-            self.owner_ids_by_vehicle_key
-                .extend(vehicle_keys.into_iter().map(|key| (key, id)));
-            let search_text = details.build_search_text();
-            self.plan.vehicles.push(PlannedVehicle {
+                contact_search_text: customer.contact.build_search_text(),
+                details: customer,
+            }),
+            vehicle: new_vehicle.map(|details| PlannedVehicle {
                 customer_id: id,
+                search_text: details.build_search_text(),
                 details,
-                search_text,
-            });
-        }
+            }),
+        });
         Ok(())
     }
 
-    fn find_customer_id(&mut self, key: &(String, Option<String>)) -> Option<Uuid> {
-        if let Some(id) = self.ids_by_key_and_reference.get(key) {
+    /// Returns the customer of an earlier row with `key`, or assigns it a stored one.
+    fn match_customer(&mut self, key: &CustomerKey) -> Option<Uuid> {
+        if let Some(id) = self.ids_by_customer_key.get(key) {
             return Some(*id);
         }
-        let id = self.unmatched_ids.get_mut(&key.0)?.pop_front()?;
-        self.ids_by_key_and_reference.insert(key.clone(), id);
+        let ids = self
+            .unmatched_ids_by_contact_key
+            .get_mut(&key.contact_key)?;
+        let id = ids.pop_front()?;
+        self.ids_by_customer_key.insert(key.clone(), id);
         Some(id)
+    }
+
+    fn register_vehicle(&mut self, keys: Vec<String>, owner_id: Uuid) {
+        self.owner_ids_by_vehicle_key
+            .extend(keys.into_iter().map(|key| (key, owner_id)));
     }
 }
 
-fn build_customer_key(name: &str, phone_or_email: Option<&str>) -> String {
-    format!(
-        "{} {}",
-        normalize_search_text(name),
-        phone_or_email.unwrap_or_default()
-    )
+fn build_contact_key(name: &str, phone: &Option<String>, email: &Option<String>) -> String {
+    let address = phone.as_deref().or(email.as_deref()).unwrap_or_default();
+    format!("{} {address}", normalize_search_text(name))
 }
 
 /// A Saudi plate has the same key in both scripts.
-fn list_vehicle_keys(plate: Option<&str>, vin: Option<&str>) -> Vec<String> {
-    let plate_key = plate.and_then(|plate| list_plate_spellings(plate).into_iter().next());
-    plate_key.into_iter().chain(vin.map(String::from)).collect()
+fn list_vehicle_keys(plate: &Option<String>, vin: &Option<String>) -> Vec<String> {
+    let spellings = plate.iter().flat_map(|plate| list_plate_spellings(plate));
+    spellings.take(1).chain(vin.clone()).collect()
 }
 
-fn build_example(row: &CustomerRow, vehicle: Option<&VehicleDetails>) -> ImportExample {
-    let mut details: Vec<String> = row.contact.phone.iter().cloned().collect();
+fn build_example(customer: &CustomerDetails, vehicle: Option<&VehicleDetails>) -> ImportExample {
+    let mut details = Vec::from_iter(customer.contact.phone.clone());
     if let Some(vehicle) = vehicle {
-        details.push(
-            format!("{} {}", vehicle.make, vehicle.model)
-                .trim()
-                .to_owned(),
-        );
+        let title = format!("{} {}", vehicle.make, vehicle.model);
+        details.push(title.trim().to_owned());
         details.extend(vehicle.plate.clone());
     }
     ImportExample {
-        title: row.contact.name.clone(),
+        title: customer.contact.name.clone(),
         details,
     }
 }

@@ -3,8 +3,7 @@ use std::collections::HashMap;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::plan::{CustomerPlan, PlannedCustomer, PlannedVehicle};
-use crate::imports::INSERT_BATCH_SIZE;
+use super::plan::{PlannedCustomer, PlannedRow, PlannedVehicle};
 use crate::infra::database::collect_column;
 use crate::workshops::scope::WorkshopScope;
 
@@ -53,29 +52,32 @@ pub async fn load_existing_records(
 pub async fn insert_customers(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    plan: &CustomerPlan,
+    rows: &[PlannedRow],
 ) -> sqlx::Result<()> {
-    let mut vehicle_texts: HashMap<Uuid, String> = HashMap::new();
-    for vehicle in &plan.vehicles {
-        let text = vehicle_texts.entry(vehicle.customer_id).or_default();
-        text.extend([" ", &vehicle.search_text]);
+    let customers: Vec<_> = rows.iter().flat_map(|row| &row.customer).collect();
+    let vehicles: Vec<_> = rows.iter().flat_map(|row| &row.vehicle).collect();
+    let mut vehicle_texts_by_customer: HashMap<Uuid, String> = HashMap::new();
+    for vehicle in &vehicles {
+        let text = vehicle_texts_by_customer.entry(vehicle.customer_id);
+        text.or_default().extend([" ", &vehicle.search_text]);
     }
-    for batch in plan.customers.chunks(INSERT_BATCH_SIZE) {
-        let texts = batch
-            .iter()
-            .map(|customer| vehicle_texts.remove(&customer.id).unwrap_or_default());
-        insert_customer_batch(connection, scope, batch, &texts.collect::<Vec<_>>()).await?;
-    }
-    // With stale statistics, the foreign key checks below scan every customer.
-    sqlx::query!("ANALYZE customers")
-        .execute(&mut *connection)
-        .await?;
-    for batch in plan.vehicles.chunks(INSERT_BATCH_SIZE) {
-        insert_vehicle_batch(connection, scope, batch).await?;
-    }
+    let new_customer_texts: Vec<String> = customers
+        .iter()
+        .map(|customer| vehicle_texts_by_customer.remove(&customer.id))
+        .map(Option::unwrap_or_default)
+        .collect();
 
-    // What is left belongs to customers that the workshop already had.
-    let (customer_ids, texts): (Vec<Uuid>, Vec<String>) = vehicle_texts.into_iter().unzip();
+    insert_customer_batch(connection, scope, &customers, &new_customer_texts).await?;
+    insert_vehicle_batch(connection, scope, &vehicles).await?;
+    append_vehicle_search_texts(connection, vehicle_texts_by_customer).await
+}
+
+/// Makes customers that were stored earlier searchable by their new vehicles.
+async fn append_vehicle_search_texts(
+    connection: &mut PgConnection,
+    texts_by_customer: HashMap<Uuid, String>,
+) -> sqlx::Result<()> {
+    let (customer_ids, texts): (Vec<Uuid>, Vec<String>) = texts_by_customer.into_iter().unzip();
     sqlx::query!(
         "UPDATE customers c SET vehicle_search_text = c.vehicle_search_text || added.text
          FROM unnest($1::uuid[], $2::text[]) AS added (id, text) WHERE c.id = added.id",
@@ -90,7 +92,7 @@ pub async fn insert_customers(
 async fn insert_customer_batch(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    batch: &[PlannedCustomer],
+    batch: &[&PlannedCustomer],
     vehicle_search_texts: &[String],
 ) -> sqlx::Result<()> {
     sqlx::query!(
@@ -103,17 +105,17 @@ async fn insert_customer_batch(
         scope.workshop.id,
         scope.now,
         &collect_column(batch, |customer| customer.id),
-        collect_column(batch, |customer| &customer.row.contact.name) as _,
-        collect_column(batch, |customer| &customer.row.contact.phone) as _,
-        collect_column(batch, |customer| &customer.row.contact.email) as _,
-        collect_column(batch, |customer| customer.row.locale) as _,
-        collect_column(batch, |customer| &customer.row.tax_number) as _,
-        collect_column(batch, |customer| &customer.row.address.building_number) as _,
-        collect_column(batch, |customer| &customer.row.address.street) as _,
-        collect_column(batch, |customer| &customer.row.address.district) as _,
-        collect_column(batch, |customer| &customer.row.address.city) as _,
-        collect_column(batch, |customer| &customer.row.address.postal_code) as _,
-        &collect_column(batch, |customer| customer.row.payment_terms_days),
+        collect_column(batch, |customer| &customer.details.contact.name) as _,
+        collect_column(batch, |customer| &customer.details.contact.phone) as _,
+        collect_column(batch, |customer| &customer.details.contact.email) as _,
+        collect_column(batch, |customer| customer.details.locale) as _,
+        collect_column(batch, |customer| &customer.details.tax_number) as _,
+        collect_column(batch, |customer| &customer.details.address.building_number) as _,
+        collect_column(batch, |customer| &customer.details.address.street) as _,
+        collect_column(batch, |customer| &customer.details.address.district) as _,
+        collect_column(batch, |customer| &customer.details.address.city) as _,
+        collect_column(batch, |customer| &customer.details.address.postal_code) as _,
+        &collect_column(batch, |customer| customer.details.payment_terms_days),
         collect_column(batch, |customer| &customer.contact_search_text) as _,
         vehicle_search_texts,
     )
@@ -125,7 +127,7 @@ async fn insert_customer_batch(
 async fn insert_vehicle_batch(
     connection: &mut PgConnection,
     scope: &WorkshopScope,
-    batch: &[PlannedVehicle],
+    batch: &[&PlannedVehicle],
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO vehicles (workshop_id, created_at, id, customer_id, plate, vin, make, model,

@@ -5,8 +5,7 @@ use crate::imports::fields::ImportField;
 use crate::imports::models::RowErrorCode;
 use crate::imports::numbers::is_digits;
 use crate::imports::record::{Record, RowResult};
-use crate::imports::spreadsheet::is_invisible;
-use crate::text::normalize_phone;
+use crate::text::{is_invisible, normalize_code, normalize_phone};
 use crate::vehicles::models::VehicleDetails;
 use crate::workshops::address::{Address, check_saudi_tax_number};
 use crate::workshops::scope::WorkshopContext;
@@ -19,8 +18,7 @@ const MAX_PAYMENT_TERMS_DAYS: i16 = 365;
 /// A shorter string of digits could pass for a foreign number by accident.
 const MIN_INTERNATIONAL_DIGIT_COUNT: usize = 11;
 
-pub struct CustomerRow {
-    pub reference: Option<String>,
+pub struct CustomerDetails {
     pub contact: Contact,
     pub locale: Locale,
     pub tax_number: Option<String>,
@@ -32,8 +30,7 @@ pub fn read_customer(
     record: &Record,
     workshop: &WorkshopContext,
     is_owner: bool,
-) -> RowResult<CustomerRow> {
-    record.check_cell_count()?;
+) -> RowResult<CustomerDetails> {
     let mut name = record.require_value(ImportField::Name, record.read_text(ImportField::Name)?)?;
     if let Some(last_name) = record.read_text(ImportField::LastName)? {
         name = format!("{name} {last_name}");
@@ -51,16 +48,15 @@ pub fn read_customer(
         return Err(record.build_error(ImportField::PaymentTermsDays, RowErrorCode::OwnerOnly));
     }
 
-    let customer = CustomerRow {
-        reference: record.read_text(ImportField::Reference)?,
+    let customer = CustomerDetails {
         contact: Contact {
             phone: read_phone(record, workshop)?,
             ..Contact::new(workshop, &name, None, email.as_deref())
         },
         locale: record
-            .read_choice(ImportField::Locale, &LOCALES)?
+            .read_choice(ImportField::Locale, &LOCALES, RowErrorCode::UnknownLanguage)?
             .unwrap_or(workshop.locale),
-        tax_number: record.read_digits(ImportField::TaxNumber)?,
+        tax_number: read_tax_number(record, workshop)?,
         address: Address {
             building_number: record.read_digits(ImportField::BuildingNumber)?,
             street: record.read_text(ImportField::Street)?,
@@ -71,7 +67,7 @@ pub fn read_customer(
         payment_terms_days,
     };
     if workshop.is_saudi() {
-        check_saudi_formats(record, &customer)?;
+        check_saudi_address(record, &customer.address)?;
     }
     Ok(customer)
 }
@@ -109,15 +105,26 @@ fn read_phone(record: &Record, workshop: &WorkshopContext) -> RowResult<Option<S
     Ok(Some(phone))
 }
 
-fn check_saudi_formats(record: &Record, customer: &CustomerRow) -> RowResult<()> {
-    let check = check_saudi_tax_number(customer.tax_number.as_deref())
-        .and_then(|()| customer.address.check_saudi_format());
-    check.map_err(|error| {
-        let field = match error.field.as_str() {
-            "tax_number" => ImportField::TaxNumber,
-            "address.building_number" => ImportField::BuildingNumber,
-            _ => ImportField::PostalCode,
-        };
-        record.build_error(field, RowErrorCode::InvalidValue)
-    })
+/// A Saudi tax number has only digits, so any separator in it is formatting.
+fn read_tax_number(record: &Record, workshop: &WorkshopContext) -> RowResult<Option<String>> {
+    let text = record.read_digits(ImportField::TaxNumber)?;
+    if !workshop.is_saudi() {
+        return Ok(text);
+    }
+    let tax_number = text.as_deref().map(normalize_code);
+    check_saudi_tax_number(tax_number.as_deref())
+        .map_err(|_| record.build_error(ImportField::TaxNumber, RowErrorCode::InvalidTaxNumber))?;
+    Ok(tax_number)
+}
+
+fn check_saudi_address(record: &Record, address: &Address) -> RowResult<()> {
+    address
+        .check_saudi_format()
+        .map_err(|error| match error.field.as_str() {
+            "address.building_number" => record.build_error(
+                ImportField::BuildingNumber,
+                RowErrorCode::InvalidBuildingNumber,
+            ),
+            _ => record.build_error(ImportField::PostalCode, RowErrorCode::InvalidPostalCode),
+        })
 }

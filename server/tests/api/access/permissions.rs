@@ -100,7 +100,7 @@ const PERMISSIONS: &[(Permission, &str)] = &[
         Permission::Staff(&["technician", "storekeeper"]),
         "create_part_request cancel_part_request",
     ),
-    (Permission::Staff(&["reception", "storekeeper"]), "export_import_template"),
+    (Permission::Staff(&["reception", "storekeeper"]), "export_import_template get_import_progress"),
     (
         Permission::Staff(&["storekeeper", "accountant"]),
         "list_suppliers create_supplier get_supplier list_supplier_orders get_supplier_order",

@@ -1,8 +1,9 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
+use super::{list_row_error_codes, preview_import};
 use crate::support::spreadsheets::import_file;
-use crate::support::{ApiClient, create_test_workshop, list_field_values};
+use crate::support::{ApiClient, create_test_workshop, get_id, list_field_values};
 
 const TWO_CUSTOMERS: &str = "Name,Phone,Plate,Make,Model
 Maha,0501234567,7356 TNJ,Kia,Sportage
@@ -47,6 +48,56 @@ async fn repeated_import_skips_every_row(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn concurrent_imports_of_one_file_create_no_duplicates(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+    let import = || import_file(&owner, "customers", TWO_CUSTOMERS);
+
+    tokio::join!(import(), import());
+
+    let page = list_customers(&owner).await;
+    assert_eq!(list_field_values(&page, "name"), ["Omar", "Maha"]);
+}
+
+#[sqlx::test]
+async fn customer_named_total_is_not_a_total_row(pool: PgPool) {
+    let file = "Name,Phone\nTotal,050 123 4567\nTotal,1";
+
+    let result = preview_import(pool, "customers", file).await.expect_ok();
+
+    assert_eq!(
+        result["examples"],
+        json!([{ "title": "Total", "details": ["+966501234567"] }])
+    );
+}
+
+#[sqlx::test]
+async fn saudi_tax_number_loses_its_group_separators(pool: PgPool) {
+    let owner = create_test_workshop(pool).await.owner;
+
+    import_file(&owner, "customers", "Name,TRN\nMaha,310 122 393 500 003").await;
+
+    let id = get_id(&list_customers(&owner).await["items"][0]);
+    let customer = owner.get(format!("/customers/{id}")).await.expect_ok();
+    assert_eq!(customer["tax_number"], "310122393500003");
+}
+
+#[sqlx::test]
+async fn each_bad_value_names_its_cause(pool: PgPool) {
+    let cases = [
+        ("A,12345,,,", "invalid_tax_number"),
+        ("B,,421,,", "invalid_building_number"),
+        ("C,,,1234,", "invalid_postal_code"),
+        ("D,,,,Urdu", "unknown_language"),
+    ];
+    let rows = cases.map(|(row, _)| row).join("\n");
+    let file = format!("Name,Tax number,Building,Postal code,Language\n{rows}");
+
+    let codes = list_row_error_codes(pool, "customers", file).await;
+
+    assert_eq!(codes, cases.map(|(_, code)| code));
+}
+
+#[sqlx::test]
 async fn new_vehicle_of_stored_customer_is_searchable(pool: PgPool) {
     let owner = create_test_workshop(pool).await.owner;
     import_file(&owner, "customers", TWO_CUSTOMERS).await;
@@ -87,13 +138,13 @@ async fn bad_row_is_reported_with_its_number_and_cause(pool: PgPool) {
 #[sqlx::test]
 async fn phones_that_became_numbers_are_restored(pool: PgPool) {
     let owner = create_test_workshop(pool).await.owner;
-    let file = "Name,Phone\nA,501234567\nB,966501234567\nC,501234567.0\nD,5.01234567E+08";
+    let file = "Name,Phone\nA,501234567\nB,966501234567\nC,501234567.0\nD,5.01234567E+08\nE,\"501,234,567\"";
 
     import_file(&owner, "customers", file).await;
 
     assert_eq!(
         list_field_values(&list_customers(&owner).await, "phone"),
-        ["+966501234567"; 4]
+        ["+966501234567"; 5]
     );
 }
 
