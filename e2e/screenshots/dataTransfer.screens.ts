@@ -20,7 +20,7 @@ test('customer import', async ({ openApp, workshop, t }) => {
   await getButton(page, /Remarks/).waitFor();
   await capture(page, 'import-preview');
 
-  await getVisibleText(page, 'Maha Saleh').scrollIntoViewIfNeeded();
+  await getVisibleText(page, /Maha Saleh/).scrollIntoViewIfNeeded();
   await capture(page, 'import-preview-rows');
 
   await getButton(page, t('dataTransfer.import.confirm')).click();
@@ -53,7 +53,7 @@ test('import progress', async ({ openApp, workshop, t }) => {
   await getVisibleText(page, '12,500').waitFor();
   await capture(page, 'import-preview-parts');
 
-  const progress = { saved_row_count: 8000, total_row_count: 12_500 };
+  const progress = { processed_row_count: 8000, total_row_count: 12_500 };
   await page.route('**/imports/parts?*', () => {});
   await page.route('**/imports/progress?*', route => route.fulfill({ json: progress }));
   await getButton(page, t('dataTransfer.import.confirm')).click();

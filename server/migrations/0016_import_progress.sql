@@ -3,6 +3,6 @@
 CREATE TABLE import_progress (
     workshop_id uuid PRIMARY KEY REFERENCES workshops,
     progress_key text NOT NULL,
-    saved_row_count int NOT NULL,
+    processed_row_count int NOT NULL,
     total_row_count int NOT NULL
 );

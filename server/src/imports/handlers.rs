@@ -31,7 +31,7 @@ pub async fn import_parts(
 }
 
 #[utoipa::path(get, path = "/imports/progress", tag = "imports", params(ProgressQuery),
-    responses((status = 200, description = "How many rows are saved", body = ImportProgress)))]
+    responses((status = 200, description = "How many rows are processed", body = ImportProgress)))]
 pub async fn get_import_progress(
     staff: Staff<{ RECEPTION | STOREKEEPER }>,
     ValidQuery(query): ValidQuery<ProgressQuery>,

@@ -48,8 +48,9 @@ pub struct ProgressQuery {
 /// that they were committed.
 #[derive(Default, Serialize, ToSchema)]
 pub struct ImportProgress {
-    pub saved_row_count: i32,
-    /// The rows that create a record.
+    /// Rows that are saved, skipped or left out.
+    pub processed_row_count: i32,
+    /// The data rows of the file.
     pub total_row_count: i32,
 }
 

@@ -13,13 +13,13 @@ pub async fn record_progress(
     progress: ImportProgress,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO import_progress (workshop_id, progress_key, saved_row_count, total_row_count)
+        "INSERT INTO import_progress (workshop_id, progress_key, processed_row_count, total_row_count)
          VALUES ($1, $2, $3, $4)
          ON CONFLICT (workshop_id) DO UPDATE
-         SET progress_key = $2, saved_row_count = $3, total_row_count = $4",
+         SET progress_key = $2, processed_row_count = $3, total_row_count = $4",
         workshop_id,
         progress_key,
-        progress.saved_row_count,
+        progress.processed_row_count,
         progress.total_row_count,
     )
     .execute(pool)
@@ -34,7 +34,7 @@ pub async fn find_progress(
 ) -> sqlx::Result<Option<ImportProgress>> {
     sqlx::query_as!(
         ImportProgress,
-        "SELECT saved_row_count, total_row_count FROM import_progress
+        "SELECT processed_row_count, total_row_count FROM import_progress
          WHERE workshop_id = $1 AND progress_key = $2",
         workshop_id,
         progress_key,

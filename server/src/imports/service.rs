@@ -1,11 +1,11 @@
-//! Runs an import: reads the file, plans the new rows, and inserts them in one transaction.
-
-use std::ops::Range;
+//! Runs an import in one transaction. A blocking thread plans each batch of rows while the
+//! database inserts the one before.
 
 use axum::Json;
 use axum::body::Bytes;
 use sqlx::PgConnection;
-use tokio::sync::Mutex;
+use tokio::sync::{Mutex, mpsc};
+use tokio::task::JoinHandle;
 
 use super::customers::{PlannedRow, insert_customers, load_existing_records, plan_customers};
 use super::errors::TransferErrorCode;
@@ -13,22 +13,28 @@ use super::fields::ImportKind;
 use super::models::{ImportOptions, ImportProgress, ImportResult};
 use super::parts::{PlannedPart, insert_parts, load_existing_skus, plan_parts};
 use super::progress::record_progress;
-use super::table::Table;
-use crate::http::{ApiResult, OWNER, Staff};
+use super::table::{BATCH_ROW_COUNT, Table};
+use crate::http::{ApiError, ApiResult, OWNER, Staff};
 use crate::infra::blocking::BlockingPool;
 use crate::infra::changes::ChangeSubject;
 use crate::workshops::scope::WorkshopScope;
 
-const BATCH_ROW_COUNT: usize = 1000;
+const MAX_QUEUED_BATCH_COUNT: usize = 2;
 
 static PARSING_POOL: BlockingPool = BlockingPool::new(1);
-/// A file at the limits takes over 100 MB from parsing to commit, so one import runs at a time.
+/// A file at the limits takes about 100 MB from parsing to commit, so one import runs at a time.
 static IMPORT_SLOT: Mutex<()> = Mutex::const_new(());
 
-/// The rows of a file that create a record.
-enum Plan {
+/// The new records of `BATCH_ROW_COUNT` rows.
+enum Batch {
     Customers(Vec<PlannedRow>),
     Parts(Vec<PlannedPart>),
+}
+
+struct Planning {
+    total_row_count: usize,
+    batches: mpsc::Receiver<Batch>,
+    task: JoinHandle<ApiResult<ImportResult>>,
 }
 
 pub async fn run_import<const ROLES: u8>(
@@ -42,11 +48,12 @@ pub async fn run_import<const ROLES: u8>(
 
     let mut transaction = staff.begin().await?;
     lock_imports(&mut transaction, staff).await?;
-    let (plan, result) = plan_rows(&mut transaction, staff, table).await?;
+    let mut planning = start_planning(&mut transaction, staff, table).await?;
     if options.dry_run {
-        return Ok(Json(result));
+        return Ok(Json(planning.wait_for_result().await?));
     }
-    insert_plan(&mut transaction, staff, &plan, options.progress_key).await?;
+    insert_batches(&mut transaction, staff, &mut planning, options.progress_key).await?;
+    let result = planning.wait_for_result().await?;
     let change = staff.build_change(ChangeSubject::Bulk);
     transaction.commit(change, result).await
 }
@@ -76,48 +83,57 @@ async fn lock_imports(connection: &mut PgConnection, scope: &WorkshopScope) -> s
     Ok(())
 }
 
-async fn plan_rows<const ROLES: u8>(
+async fn start_planning<const ROLES: u8>(
     connection: &mut PgConnection,
     staff: &Staff<ROLES>,
     table: Table,
-) -> ApiResult<(Plan, ImportResult)> {
+) -> ApiResult<Planning> {
+    let total_row_count = table.count_rows();
     let workshop = staff.workshop.clone();
-    match table.kind {
+    let (sender, batches) = mpsc::channel(MAX_QUEUED_BATCH_COUNT);
+    // The channel is closed in a dry run, and after a failed insert.
+    let send_batch = move |batch| drop(sender.blocking_send(batch));
+    let task = match table.kind {
         ImportKind::Customers => {
             let existing = load_existing_records(connection, workshop.id).await?;
             let is_owner = staff.member.has_any_role(OWNER);
-            let (rows, result) = PARSING_POOL
-                .run(move || plan_customers(table, &workshop, is_owner, existing))
-                .await?;
-            Ok((Plan::Customers(rows), result))
+            tokio::spawn(PARSING_POOL.run(move || {
+                let send_rows = |rows| send_batch(Batch::Customers(rows));
+                plan_customers(table, &workshop, is_owner, existing, send_rows)
+            }))
         }
         ImportKind::Parts => {
             let existing_skus = load_existing_skus(connection, workshop.id).await?;
-            let (parts, result) = PARSING_POOL
-                .run(move || plan_parts(table, &workshop.currency, &existing_skus))
-                .await?;
-            Ok((Plan::Parts(parts), result))
+            tokio::spawn(PARSING_POOL.run(move || {
+                let send_parts = |parts| send_batch(Batch::Parts(parts));
+                plan_parts(table, &workshop.currency, &existing_skus, send_parts)
+            }))
         }
-    }
+    };
+    Ok(Planning {
+        total_row_count,
+        batches,
+        task,
+    })
 }
 
-async fn insert_plan<const ROLES: u8>(
+async fn insert_batches<const ROLES: u8>(
     connection: &mut PgConnection,
     staff: &Staff<ROLES>,
-    plan: &Plan,
+    planning: &mut Planning,
     progress_key: Option<String>,
 ) -> ApiResult<()> {
-    let total_row_count = plan.count_rows();
-    for start in (0..total_row_count).step_by(BATCH_ROW_COUNT) {
-        if start == BATCH_ROW_COUNT {
-            plan.analyze_parent_table(connection).await?;
+    let mut processed_row_count = 0;
+    while let Some(batch) = planning.batches.recv().await {
+        if processed_row_count == BATCH_ROW_COUNT {
+            batch.analyze_parent_table(connection).await?;
         }
-        let end = total_row_count.min(start + BATCH_ROW_COUNT);
-        plan.insert_rows(connection, staff, start..end).await?;
+        batch.insert_records(connection, staff).await?;
+        processed_row_count += BATCH_ROW_COUNT;
         if let Some(key) = &progress_key {
             let progress = ImportProgress {
-                saved_row_count: end as i32,
-                total_row_count: total_row_count as i32,
+                processed_row_count: processed_row_count.min(planning.total_row_count) as i32,
+                total_row_count: planning.total_row_count as i32,
             };
             record_progress(&staff.user.state.pool, staff.workshop.id, key, progress).await?;
         }
@@ -125,27 +141,28 @@ async fn insert_plan<const ROLES: u8>(
     Ok(())
 }
 
-impl Plan {
-    fn count_rows(&self) -> usize {
-        match self {
-            Self::Customers(rows) => rows.len(),
-            Self::Parts(parts) => parts.len(),
-        }
+impl Planning {
+    /// Discards the batches that were not received.
+    async fn wait_for_result(mut self) -> ApiResult<ImportResult> {
+        self.batches.close();
+        self.task.await.map_err(ApiError::internal)?
     }
+}
 
-    async fn insert_rows(
+impl Batch {
+    async fn insert_records(
         &self,
         connection: &mut PgConnection,
         scope: &WorkshopScope,
-        range: Range<usize>,
     ) -> sqlx::Result<()> {
         match self {
-            Self::Customers(rows) => insert_customers(connection, scope, &rows[range]).await,
-            Self::Parts(parts) => insert_parts(connection, scope, &parts[range]).await,
+            Self::Customers(rows) => insert_customers(connection, scope, rows).await,
+            Self::Parts(parts) => insert_parts(connection, scope, parts).await,
         }
     }
 
-    /// A foreign key check that was planned for a nearly empty table scans all of it for each row.
+    /// A foreign key check that was planned for a nearly empty table can read the whole workshop
+    /// for each row. New statistics replace that plan.
     async fn analyze_parent_table(&self, connection: &mut PgConnection) -> sqlx::Result<()> {
         let query = match self {
             Self::Customers(_) => sqlx::query!("ANALYZE customers (workshop_id, id)"),

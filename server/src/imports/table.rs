@@ -12,6 +12,7 @@ use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
 use crate::text::normalize_search_text;
 
+pub const BATCH_ROW_COUNT: usize = 1000;
 /// The first cell of a summary row, normalized.
 const TOTAL_LABELS: [&str; 6] = [
     "total",
@@ -71,32 +72,43 @@ impl Table {
             .collect()
     }
 
+    pub fn count_rows(&self) -> usize {
+        self.rows.len()
+    }
+
     pub fn list_records(&self) -> impl Iterator<Item = Record<'_>> {
         let fields = &self.fields;
         self.rows.iter().map(move |row| Record { row, fields })
     }
 
-    /// Passes each record to `plan_record` and collects its errors. It frees each row after use, and
-    /// reads none while a required field has no column.
-    pub fn consume_records(
+    /// Collects the errors of `plan_record`, and passes what it plans for every `BATCH_ROW_COUNT`
+    /// rows to `send_batch`. `None` counts as skipped.
+    /// Reads no row while a required field has no column.
+    pub fn plan_records<Planned>(
         self,
-        mut plan_record: impl FnMut(&Record, &mut ImportResult) -> RowResult<()>,
+        mut plan_record: impl FnMut(&Record, &mut ImportResult) -> RowResult<Option<Planned>>,
+        send_batch: impl Fn(Vec<Planned>),
     ) -> ImportResult {
         let mut result = self.describe_columns();
         if !result.missing_fields.is_empty() {
             return result;
         }
-        for row in self.rows {
-            let record = Record {
-                row: &row,
-                fields: &self.fields,
-            };
-            let outcome = record
-                .check_structure()
-                .and_then(|()| plan_record(&record, &mut result));
-            if let Err(error) = outcome {
-                result.add_error(error);
+        let fields = &self.fields;
+        let mut rows = self.rows.into_iter().peekable();
+        while rows.peek().is_some() {
+            let mut batch = Vec::new();
+            for row in rows.by_ref().take(BATCH_ROW_COUNT) {
+                let record = Record { row: &row, fields };
+                let outcome = record
+                    .check_structure()
+                    .and_then(|()| plan_record(&record, &mut result));
+                match outcome {
+                    Ok(Some(planned)) => batch.push(planned),
+                    Ok(None) => result.skipped_count += 1,
+                    Err(error) => result.add_error(error),
+                }
             }
+            send_batch(batch);
         }
         result
     }

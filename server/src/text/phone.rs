@@ -1,30 +1,25 @@
-use phonenumber::{Mode, PhoneNumber};
+use phonenumber::Mode;
 
 use super::normalization::convert_digits_to_ascii;
 
 /// Returns `phone` in E.164, reading a national number by `country`, or as typed if it is invalid.
 pub fn normalize_phone(phone: &str, country: Option<&str>) -> String {
-    match parse_phone(phone, country) {
-        Some(number) => number.format().mode(Mode::E164).to_string(),
-        None => phone.trim().to_owned(),
+    let country = country.and_then(|country| country.parse().ok());
+    match phonenumber::parse(country, convert_digits_to_ascii(phone)) {
+        Ok(number) if number.is_valid() => number.format().mode(Mode::E164).to_string(),
+        _ => phone.trim().to_owned(),
     }
 }
 
 /// Returns the ways that people type a normalized `phone`, for its search text.
 pub fn list_phone_spellings(phone: &str) -> Vec<String> {
-    match parse_phone(phone, None) {
-        Some(number) => vec![
+    match phonenumber::parse(None, phone) {
+        Ok(number) => vec![
             format!("00{phone}"),
             number.format().mode(Mode::National).to_string(),
         ],
-        None => vec![phone.to_owned()],
+        Err(_) => vec![phone.to_owned()],
     }
-}
-
-fn parse_phone(phone: &str, country: Option<&str>) -> Option<PhoneNumber> {
-    let country = country.and_then(|country| country.parse().ok());
-    let number = phonenumber::parse(country, convert_digits_to_ascii(phone)).ok()?;
-    number.is_valid().then_some(number)
 }
 
 #[cfg(test)]

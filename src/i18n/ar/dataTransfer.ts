@@ -23,6 +23,7 @@ export const dataTransfer: Translation<typeof english> = {
     columns: 'الأعمدة',
     tapToChange: 'اضغط للتغيير',
     columnNumber: 'العمود {{number}}',
+    pickField: 'ما محتوى «{{column}}»؟',
     hasHeader: 'الصف الأول فيه أسماء الأعمدة',
     examples: 'أول الصفوف',
     errors: 'صفوف مستبعدة',
@@ -34,7 +35,7 @@ export const dataTransfer: Translation<typeof english> = {
     title: 'جارٍ استيراد الملف',
     message: 'أبقِ التطبيق مفتوحًا. تظهر الصفوف كلها معًا عند الانتهاء.',
     reading: 'جارٍ قراءة الملف…',
-    saved: 'الصفوف المحفوظة: {{saved}} من {{total}}',
+    rows: 'الصف {{current}} من {{total}}',
   },
   guide: {
     customers: {
@@ -129,7 +130,7 @@ export const dataTransfer: Translation<typeof english> = {
       report: 'الإيرادات والضريبة والقطع والساعات',
     },
     archive: 'ورشتك كاملة',
-    archiveContents: 'كل السجلات والصور والفواتير الإلكترونية في ملف مضغوط واحد',
+    archiveContents: 'كل السجلات والصور والفواتير الإلكترونية في ملف ZIP',
     downloadArchive: 'تنزيل كل البيانات',
   },
 };

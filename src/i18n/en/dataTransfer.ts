@@ -20,10 +20,11 @@ export const dataTransfer = {
     columns: 'Columns',
     tapToChange: 'Tap to change',
     columnNumber: 'Column {{number}}',
+    pickField: 'What is in “{{column}}”?',
     hasHeader: 'The first row holds column names',
     examples: 'First rows',
     errors: 'Rows left out',
-    errorsHint: 'Fix these in your file and import it again. Nothing is added twice.',
+    errorsHint: 'Fix these and import again. Nothing is added twice.',
     rowNumber: 'Row {{number}}',
     showMore: 'Show more',
   },
@@ -31,7 +32,7 @@ export const dataTransfer = {
     title: 'Importing your file',
     message: 'Keep the app open. The rows appear together when it finishes.',
     reading: 'Reading the file…',
-    saved: 'Rows saved: {{saved}} of {{total}}',
+    rows: 'Row {{current}} of {{total}}',
   },
   guide: {
     customers: {

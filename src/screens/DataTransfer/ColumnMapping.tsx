@@ -54,7 +54,7 @@ export function ColumnMapping({ preview, onChange }: ColumnMappingProps): ReactE
       </RowGroup>
       <PickerSheet
         {...picker.sheetProps}
-        title={getColumnTitle(pickedIndex)}
+        title={t('dataTransfer.import.pickField', { column: getColumnTitle(pickedIndex) })}
         options={([IGNORED, ...result.available_fields] as const).map(value => ({
           value,
           label: t(`dataTransfer.fields.${value}`),

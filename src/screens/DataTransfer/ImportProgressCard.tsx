@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import { AppText, Card, Row } from '../../components';
 import { createThemedStyles, radii, useTheme } from '../../constants';
 import { useGetImportProgressQuery } from '../../services/api/generated';
 import { formatNumber, formatPercent } from '../../utils';
 
 const POLLING_INTERVAL_MS = 400;
-const WIDTH_TRANSITION = { transitionProperty: 'width', transitionDuration: POLLING_INTERVAL_MS };
+const WIDTH_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'width',
+  transitionDuration: POLLING_INTERVAL_MS,
+};
 
 /** Polls the import that was sent with `progressKey`. */
 export function ImportProgressCard({ progressKey }: { progressKey: string }): ReactElement {
@@ -17,16 +20,16 @@ export function ImportProgressCard({ progressKey }: { progressKey: string }): Re
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const { data } = useGetImportProgressQuery(
-    { progress_key: progressKey },
+    { progressKey },
     { pollingInterval: POLLING_INTERVAL_MS },
   );
-  const savedCount = data?.saved_row_count ?? 0;
+  const processedCount = data?.processed_row_count ?? 0;
   const totalCount = data?.total_row_count ?? 0;
-  const percentage = totalCount > 0 ? Math.floor((100 * savedCount) / totalCount) : 0;
+  const percentage = totalCount > 0 ? Math.floor((100 * processedCount) / totalCount) : 0;
   const label =
     totalCount > 0
-      ? t('dataTransfer.progress.saved', {
-          saved: formatNumber(savedCount),
+      ? t('dataTransfer.progress.rows', {
+          current: formatNumber(processedCount),
           total: formatNumber(totalCount),
         })
       : t('dataTransfer.progress.reading');

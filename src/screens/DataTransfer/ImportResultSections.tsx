@@ -16,34 +16,38 @@ const KIND_ICONS = { customers: 'person-add-outline', parts: 'cube-outline' } as
 export function ImportCounts({ kind, result }: ResultProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <TileGrid columnCount={kind === 'customers' ? 2 : 3}>
-      <CountTile
-        icon={KIND_ICONS[kind]}
-        tone="green"
-        label={t(`dataTransfer.counts.${kind}`)}
-        value={result.created_count}
-      />
-      {kind === 'customers' && (
+    <>
+      <TileGrid columnCount={kind === 'customers' ? 2 : 1}>
         <CountTile
-          icon="car-outline"
-          tone="blue"
-          label={t('dataTransfer.counts.vehicles')}
-          value={result.created_vehicle_count}
+          icon={KIND_ICONS[kind]}
+          tone="green"
+          label={t(`dataTransfer.counts.${kind}`)}
+          value={result.created_count}
         />
-      )}
-      <CountTile
-        icon="copy-outline"
-        tone="gray"
-        label={t('dataTransfer.counts.skipped')}
-        value={result.skipped_count}
-      />
-      <CountTile
-        icon="alert-circle-outline"
-        tone={result.error_count > 0 ? 'red' : 'gray'}
-        label={t('dataTransfer.counts.errors')}
-        value={result.error_count}
-      />
-    </TileGrid>
+        {kind === 'customers' && (
+          <CountTile
+            icon="car-outline"
+            tone="blue"
+            label={t('dataTransfer.counts.vehicles')}
+            value={result.created_vehicle_count}
+          />
+        )}
+      </TileGrid>
+      <TileGrid columnCount={2}>
+        <CountTile
+          icon="copy-outline"
+          tone="gray"
+          label={t('dataTransfer.counts.skipped')}
+          value={result.skipped_count}
+        />
+        <CountTile
+          icon="alert-circle-outline"
+          tone={result.error_count > 0 ? 'red' : 'gray'}
+          label={t('dataTransfer.counts.errors')}
+          value={result.error_count}
+        />
+      </TileGrid>
+    </>
   );
 }
 

@@ -23,10 +23,10 @@ async function pressButton(name: string) {
 async function renderPreview(preview = PREVIEW) {
   const routes = {
     'POST /imports/customers': preview,
-    'GET /imports/progress': { saved_row_count: 0, total_row_count: 0 },
+    'GET /imports/progress': { processed_row_count: 0, total_row_count: 0 },
   };
   const app = await renderScreen('Import', { kind: 'customers' }, { routes });
-  jest.mocked(app.deviceServices.files.pickSpreadsheet).mockResolvedValue(FILE);
+  jest.mocked(app.device.files.pickSpreadsheet).mockResolvedValue(FILE);
   await pressButton('Choose a file');
   return app.server;
 }
@@ -43,11 +43,11 @@ it('says that the file is being read until the first rows are saved', async () =
   expect(screen.getByText('Reading the file…')).toBeOnTheScreen();
 });
 
-it('follows the saved row count while the import runs', async () => {
+it('follows the processed row count while the import runs', async () => {
   const server = await renderRunningImport();
-  server.routes['GET /imports/progress'] = { saved_row_count: 1000, total_row_count: 4000 };
+  server.routes['GET /imports/progress'] = { processed_row_count: 1000, total_row_count: 4000 };
   await advanceTime(1000);
-  const bar = screen.getByRole('progressbar', { name: 'Rows saved: 1,000 of 4,000' });
+  const bar = screen.getByRole('progressbar', { name: 'Row 1,000 of 4,000' });
   expect(bar).toHaveAccessibilityValue({ now: 25 });
 });
 

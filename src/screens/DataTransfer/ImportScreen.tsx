@@ -57,7 +57,6 @@ export function ImportScreen({ route }: RouteProps<'Import'>): ReactElement {
     return (
       <Screen key="progress" {...getHeaderProps(3)}>
         <EmptyState
-          isCompact
           icon="cloud-upload-outline"
           title={t('dataTransfer.progress.title')}
           message={t('dataTransfer.progress.message')}

@@ -2017,7 +2017,7 @@ export type ImportPartsApiArg = {
   importUpload: ImportUpload;
 };
 export type GetImportProgressApiResponse =
-  /** status 200 How many rows are saved */ ImportProgress;
+  /** status 200 How many rows are processed */ ImportProgress;
 export type GetImportProgressApiArg = {
   /** The `progress_key` of the import's request. */
   progressKey: string;
@@ -3723,8 +3723,9 @@ export type ImportUpload = {
   file: Blob;
 };
 export type ImportProgress = {
-  saved_row_count: number;
-  /** The rows that create a record. */
+  /** Rows that are saved, skipped or left out. */
+  processed_row_count: number;
+  /** The data rows of the file. */
   total_row_count: number;
 };
 export type InvoiceKind = "final" | "prepayment" | "credit_note";

@@ -41,7 +41,6 @@ struct CustomerKey {
 
 #[derive(Default)]
 struct Planner {
-    rows: Vec<PlannedRow>,
     /// Stored customers that no row has matched yet, oldest first.
     unmatched_ids_by_contact_key: HashMap<String, VecDeque<Uuid>>,
     ids_by_customer_key: HashMap<CustomerKey, Uuid>,
@@ -53,13 +52,14 @@ pub fn plan_customers(
     workshop: &WorkshopContext,
     is_owner: bool,
     existing: ExistingRecords,
-) -> (Vec<PlannedRow>, ImportResult) {
+    send_batch: impl Fn(Vec<PlannedRow>),
+) -> ImportResult {
     let mut planner = Planner::new(existing);
-    let result = table.consume_records(|record, result| {
+    let plan_record = |record: &Record, result: &mut ImportResult| {
         let customer = read_customer(record, workshop, is_owner)?;
-        planner.add_row(record, customer, read_vehicle(record)?, result)
-    });
-    (planner.rows, result)
+        planner.plan_row(record, customer, read_vehicle(record)?, result)
+    };
+    table.plan_records(plan_record, send_batch)
 }
 
 impl Planner {
@@ -77,13 +77,14 @@ impl Planner {
         planner
     }
 
-    fn add_row(
+    /// Returns `None` when the row creates nothing.
+    fn plan_row(
         &mut self,
         record: &Record,
         customer: CustomerDetails,
         vehicle: Option<VehicleDetails>,
         result: &mut ImportResult,
-    ) -> RowResult<()> {
+    ) -> RowResult<Option<PlannedRow>> {
         let contact = &customer.contact;
         let customer_key = CustomerKey {
             contact_key: build_contact_key(&contact.name, &contact.phone, &contact.email),
@@ -102,8 +103,7 @@ impl Planner {
         }
         let new_vehicle = vehicle.filter(|_| owner_id.is_none());
         if known_id.is_some() && new_vehicle.is_none() {
-            result.skipped_count += 1;
-            return Ok(());
+            return Ok(None);
         }
 
         result.add_example(|| build_example(&customer, new_vehicle.as_ref()));
@@ -112,7 +112,7 @@ impl Planner {
         let id = known_id.unwrap_or_else(Uuid::now_v7);
         self.ids_by_customer_key.insert(customer_key, id);
         self.register_vehicle(vehicle_keys, id);
-        self.rows.push(PlannedRow {
+        Ok(Some(PlannedRow {
             customer: known_id.is_none().then(|| PlannedCustomer {
                 id,
                 contact_search_text: customer.contact.build_search_text(),
@@ -123,8 +123,7 @@ impl Planner {
                 search_text: details.build_search_text(),
                 details,
             }),
-        });
-        Ok(())
+        }))
     }
 
     /// Returns the customer of an earlier row with `key`, or assigns it a stored one.

@@ -51,26 +51,24 @@ pub fn plan_parts(
     table: Table,
     currency: &Currency,
     existing_skus: &HashSet<String>,
-) -> (Vec<PlannedPart>, ImportResult) {
+    send_batch: impl Fn(Vec<PlannedPart>),
+) -> ImportResult {
     let format = infer_number_format(&table, currency);
-    let mut parts = Vec::new();
     let mut seen_skus = HashSet::new();
-    let result = table.consume_records(|record, result| {
+    let plan_record = |record: &Record, result: &mut ImportResult| {
         let part = read_part(record, currency, &format)?;
         let sku = part.sku.to_lowercase();
         if !seen_skus.insert(sku.clone()) {
             return Err(record.build_error(ImportField::Sku, RowErrorCode::DuplicateSku));
         }
         if existing_skus.contains(&sku) {
-            result.skipped_count += 1;
-        } else {
-            result.created_count += 1;
-            result.add_example(|| build_example(&part, currency));
-            parts.push(part);
+            return Ok(None);
         }
-        Ok(())
-    });
-    (parts, result)
+        result.created_count += 1;
+        result.add_example(|| build_example(&part, currency));
+        Ok(Some(part))
+    };
+    table.plan_records(plan_record, send_batch)
 }
 
 fn infer_number_format<'a>(table: &Table, currency: &'a Currency) -> NumberFormat<'a> {
