@@ -50,7 +50,7 @@ export const darkColors: Colors = {
   text: '#F2F4F7',
   textSecondary: '#A3ACBA',
   brand: '#E8392B',
-  brandMuted: '#5E2420',
+  brandMuted: '#8F3B34',
   banner: '#2B323D',
   backdrop: '#000000',
   vehicleOutline: '#A3ACBA',

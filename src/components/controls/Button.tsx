@@ -94,7 +94,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors, tones, isDark }) => ({
   base: {
     minHeight: sizes.control,
     flexDirection: 'row',
@@ -111,7 +111,11 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   label: { flexShrink: 1 },
   primary: { boxShadow: shadows.brand },
   tinted: { backgroundColor: tones.accent.tint },
-  outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
+  outline: {
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: isDark ? colors.borderStrong : colors.border,
+  },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   destructive: {
     backgroundColor: tones.red.tint,

@@ -1,4 +1,4 @@
-import { isRetryableError, toApiError } from '../../services/api/errors';
+import { isRefusal } from '../../services/api/errors';
 
 /** The part of a generated `use...Query` hook's result that selects what to render. */
 export interface QueryState<Data> {
@@ -13,6 +13,5 @@ export interface QueryState<Data> {
  * the record was deleted, or access to it ended.
  */
 export function getDisplayedData<Data>({ currentData, error }: QueryState<Data>): Data | undefined {
-  const isRefused = Boolean(error) && !isRetryableError(toApiError(error));
-  return isRefused ? undefined : currentData;
+  return isRefusal(error) ? undefined : currentData;
 }

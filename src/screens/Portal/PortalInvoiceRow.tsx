@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText, ListRow, Stack, StatusChip } from '../../components';
+import { ListRow, RowValue, StatusChip } from '../../components';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import type { PortalInvoice } from '../../services/api/generated';
@@ -17,10 +17,9 @@ export function PortalInvoiceRow({ invoice }: { invoice: PortalInvoice }): React
       subtitle={joinDetails(formatDate(invoice.issued_at), vehicleTitle)}
       accessibilityLabel={[invoice.number, vehicleTitle, total].join(', ')}
       trailing={
-        <Stack gap="xs" align="flex-end">
-          <AppText variant="bodyStrong">{total}</AppText>
+        <RowValue value={total}>
           <StatusChip {...getDocumentChipProps(invoice)} />
-        </Stack>
+        </RowValue>
       }
       onPress={() => navigation.navigate('CustomerInvoiceDetail', { invoiceId: invoice.id })}
     />
