@@ -82,7 +82,7 @@ export const expenses: Translation<typeof english> = {
     payslip: 'قسيمة الراتب',
     sharePayslip: 'مشاركة القسيمة',
     base: 'الراتب الأساسي',
-    additions: 'البدلات والإضافي',
+    additions: 'الإضافات',
     deductions: 'الخصومات',
     net: 'صافي الراتب',
     adjust: 'تعديل الراتب',
@@ -98,7 +98,7 @@ export const expenses: Translation<typeof english> = {
     reopened: 'أُعيد فتح الراتب',
     remove: 'إزالة من هذا الشهر',
     removeTitle: 'إزالة {{name, isolate}} من هذا الشهر؟',
-    removeMessage: 'ستُحذف بدلاته وخصوماته. إنشاء المسير مرة أخرى يضيفه براتبه الأساسي الحالي.',
+    removeMessage: 'ستُحذف إضافاته وخصوماته. إنشاء المسير مرة أخرى يضيفه براتبه الأساسي الحالي.',
     removed: 'تمت الإزالة من المسير',
   },
 };
