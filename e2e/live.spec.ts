@@ -42,6 +42,7 @@ test('a new job raises a toast that opens its order', async ({ workshop, openApp
   const page = await openApp(await workshop.addMember('technician'));
   await openScreen(page, 'Notifications');
   await expect(getVisibleText(page, 'Nothing new')).toBeVisible();
+  await getButton(page, 'Back').click();
 
   await checkInVehicle(workshop.owner);
   await page.getByRole('alert').filter({ hasText: 'New job for you' }).click();

@@ -36,6 +36,7 @@ test('empty inbox and a toast', async ({ openApp, workshop, registerUser }) => {
   await openScreen(page, 'Notifications');
   await capture(page, 'notifications-empty');
 
+  await openScreen(page, 'Uploads');
   await applicant.post('/memberships', { code: workshop.code });
   await expect(page.getByRole('alert')).toBeInViewport();
   await capture(page, 'notification-toast');
@@ -65,6 +66,6 @@ test('offline and uploads', async ({ openApp, workshop, t }) => {
   await expect(getButton(page, t('inbox.uploads.fix'))).toBeVisible();
   await waitForToastToPass(page, t('inbox.uploads.refusedToast'));
   await capture(page, 'uploads-refused');
-  await getButton(page, t('common.actions.discard')).click();
+  await getButton(page, t('inbox.uploads.discard')).click();
   await capture(page, 'uploads-discard');
 });

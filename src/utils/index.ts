@@ -4,3 +4,4 @@ export * from './numberInput';
 export * from './numbers';
 export * from './text';
 export * from './totals';
+export * from './whitespace';

@@ -1,14 +1,13 @@
 import Big from 'big.js';
 
 import { getLanguage, i18n, isolateText } from '../i18n';
+import { NO_BREAK_SPACE } from './whitespace';
 
 export interface CurrencyFormat {
   /** The ISO 4217 code. */
   currency: string;
   minorUnits: number;
 }
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const ARABIC_CURRENCY_SYMBOLS: Record<string, string> = {
   SAR: 'ر.س',

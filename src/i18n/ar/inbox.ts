@@ -37,9 +37,18 @@ export const inbox: Translation<typeof english> = {
     emptyTitle: 'تم رفع كل شيء',
     emptyMessage: 'ما تحفظه دون اتصال من استلام وصور وفحوصات ومهام ينتظر هنا.',
     refusedToast: 'تعذّر رفع شيء حفظته. اضغط لمراجعته.',
-    discardTitle: 'تجاهل «{{name}}»؟',
-    discardMessage: 'سيُحذف من هذا الجوال ولن يُرفع.',
-    discardCheckInMessage: 'سيُحذف الاستلام وصوره من هذا الجوال ولن يُرفع.',
+    vehicleMissing: 'حُذف العميل أو السيارة أو الموعد. اضغط «تصحيح» لاختيار السيارة من جديد.',
+    discard: 'حذف',
+    discardPrompts: {
+      checkIn: {
+        title: 'حذف هذا الاستلام؟',
+        message: 'سيُحذف استلام {{vehicle, isolate}} وصوره من هذا الجوال ولن يُرفع.',
+      },
+      change: {
+        title: 'حذف هذا التغيير؟',
+        message: 'سيُحذف هذا التغيير على {{vehicle, isolate}} من هذا الجوال ولن يُرفع.',
+      },
+    },
     kinds: {
       check_in: 'استلام سيارة',
       photo: 'صورة',

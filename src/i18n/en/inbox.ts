@@ -13,7 +13,7 @@ export const inbox = {
       estimate_approved: 'Estimate approved',
       estimate_partly_approved: 'Estimate partly approved',
       estimate_declined: 'Estimate declined',
-      inspection_finished: 'Inspected, ready for an estimate',
+      inspection_finished: 'Ready for an estimate',
       part_requested: 'Requested: {{name, isolate}}',
       part_issued: 'Issued: {{name, isolate}}',
       part_rejected: 'Request rejected: {{name, isolate}}',
@@ -30,10 +30,20 @@ export const inbox = {
     emptyTitle: 'Everything is uploaded',
     emptyMessage: 'Check-ins, photos, inspections and jobs that you save offline wait here.',
     refusedToast: "Something you saved couldn't be uploaded. Tap to review it.",
-    discardTitle: 'Discard “{{name}}”?',
-    discardMessage: 'It will be removed from this phone and never uploaded.',
-    discardCheckInMessage:
-      'The check-in and its photos will be removed from this phone and never uploaded.',
+    vehicleMissing: 'Its customer, car or booking was deleted. Tap Fix to choose the car again.',
+    discard: 'Discard',
+    discardPrompts: {
+      checkIn: {
+        title: 'Discard this check-in?',
+        message:
+          'The check-in of {{vehicle, isolate}} and its photos will be removed from this phone and never uploaded.',
+      },
+      change: {
+        title: 'Discard this change?',
+        message:
+          'This change to {{vehicle, isolate}} will be removed from this phone and never uploaded.',
+      },
+    },
     kinds: {
       check_in: 'Check-in',
       photo: 'Photo',

@@ -27,7 +27,8 @@ function NotificationToasts(): null {
   const latest = page?.items[0];
 
   useOnChange(page && (latest?.id ?? ''), () => {
-    if (!latest || latest.is_read) return;
+    const isListShown = navigationRef.getCurrentRoute()?.name === 'Notifications';
+    if (!latest || latest.is_read || isListShown) return;
     const message = joinDetails(formatNotificationTitle(latest), formatNotificationRecord(latest));
     showToast(message, 'info', () => openNotification(latest));
   });

@@ -10,7 +10,7 @@ import {
   useMarkNotificationsReadMutation,
   type Notification,
 } from '../../services/api/generated';
-import { formatRelativeTime, joinDetails } from '../../utils';
+import { formatRelativeTime, joinDetails, preventLineBreaks } from '../../utils';
 import {
   formatNotificationRecord,
   formatNotificationTitle,
@@ -34,7 +34,7 @@ function NotificationRow({ notification, onPress }: NotificationRowProps): React
   const title = formatNotificationTitle(notification);
   const subtitle = joinDetails(
     formatNotificationRecord(notification),
-    formatRelativeTime(notification.created_at),
+    preventLineBreaks(formatRelativeTime(notification.created_at)),
   );
   return (
     <ListRow

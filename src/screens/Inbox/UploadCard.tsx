@@ -16,7 +16,7 @@ import { useDeviceServices } from '../../device';
 import { useTranslateError } from '../../hooks';
 import { i18n } from '../../i18n';
 import type { QueuedWrite, WriteSummary } from '../../services/queue';
-import { formatRelativeTime, joinDetails } from '../../utils';
+import { formatRelativeTime, joinDetails, preventLineBreaks } from '../../utils';
 
 export type UploadStatus = 'uploading' | 'waiting' | 'refused';
 
@@ -33,7 +33,7 @@ const STATUS_CHIPS: Record<UploadStatus, Omit<StatusChipProps, 'label'>> = {
   refused: { icon: 'alert-circle-outline', tone: 'red' },
 };
 
-export function formatWriteTitle(summary: WriteSummary): string {
+function formatWriteTitle(summary: WriteSummary): string {
   const key = summary.kind === 'task' ? (`task_${summary.status}` as const) : summary.kind;
   return i18n.t(`inbox.uploads.kinds.${key}`);
 }
@@ -57,6 +57,7 @@ export function UploadCard({
   const { files } = useDeviceServices();
   const translateError = useTranslateError();
   const { summary, refusal } = write;
+  const isVehicleMissing = summary.kind === 'check_in' && refusal?.code === 'not_found';
   const thumbnail = summary.kind === 'photo' && (
     <Image
       source={{ uri: files.getDisplayUri(summary.file) }}
@@ -72,20 +73,26 @@ export function UploadCard({
         tone="accent"
         leading={thumbnail || undefined}
         title={formatWriteTitle(summary)}
-        subtitle={joinDetails(summary.vehicleName, formatRelativeTime(write.createdAt))}
+        subtitle={joinDetails(
+          summary.vehicleName,
+          preventLineBreaks(formatRelativeTime(write.createdAt)),
+        )}
         trailing={
           <StatusChip label={t(`inbox.uploads.statuses.${status}`)} {...STATUS_CHIPS[status]} />
         }
       />
       {refusal && (
         <>
-          <Notice tone="red" message={translateError(refusal)} />
+          <Notice
+            tone="red"
+            message={isVehicleMissing ? t('inbox.uploads.vehicleMissing') : translateError(refusal)}
+          />
           <Row>
             <Button
               flex
               isCompact
               variant="outline"
-              label={t('common.actions.discard')}
+              label={t('inbox.uploads.discard')}
               onPress={onDiscard}
             />
             <Button

@@ -18,7 +18,7 @@ async function pressLastButton(name) {
 
 it('shows why the server refused a write', async () => {
   await renderRefusedCheckIn();
-  expect(screen.getByText(/^We couldn't find that/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Its customer, car or booking was deleted/)).toBeOnTheScreen();
 });
 
 it('announces the refusal in a toast', async () => {

@@ -7,8 +7,7 @@ import { useCanOpen } from '../../navigation/useCanOpen';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectNextWrite, selectUnsentWrites, writeRetried } from '../../redux/queueSlice';
 import type { QueuedWrite } from '../../services/queue';
-import { joinDetails } from '../../utils';
-import { formatWriteTitle, UploadCard, type UploadStatus } from './UploadCard';
+import { UploadCard, type UploadStatus } from './UploadCard';
 
 const PROGRESS_SEGMENT_COUNT = 10;
 
@@ -39,6 +38,7 @@ export function UploadsScreen(): ReactElement {
     [writes],
   );
   const activeWrite = isOnline ? nextWrite : undefined;
+  const discardPrompt = writeToDiscard?.summary.kind === 'check_in' ? 'checkIn' : 'change';
 
   function getStatus(write: QueuedWrite): UploadStatus {
     if (write.refusal) return 'refused';
@@ -98,18 +98,11 @@ export function UploadsScreen(): ReactElement {
       {writeToDiscard && (
         <ConfirmSheet
           {...discardSheet.sheetProps}
-          title={t('inbox.uploads.discardTitle', {
-            name: joinDetails(
-              formatWriteTitle(writeToDiscard.summary),
-              writeToDiscard.summary.vehicleName,
-            ),
+          title={t(`inbox.uploads.discardPrompts.${discardPrompt}.title`)}
+          message={t(`inbox.uploads.discardPrompts.${discardPrompt}.message`, {
+            vehicle: writeToDiscard.summary.vehicleName,
           })}
-          message={t(
-            writeToDiscard.summary.kind === 'check_in'
-              ? 'inbox.uploads.discardCheckInMessage'
-              : 'inbox.uploads.discardMessage',
-          )}
-          confirmLabel={t('common.actions.discard')}
+          confirmLabel={t('inbox.uploads.discard')}
           isDestructive
           onConfirm={() => {
             void discard(writeToDiscard);
