@@ -2,12 +2,15 @@ use image::ImageDecoder;
 use image::codecs::jpeg::JpegDecoder;
 use jiff::SignedDuration;
 use miftah_server::infra::cleanup::delete_expired_records;
-use serde_json::Value;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use crate::support::check_in::create_test_order;
+use crate::support::invoices::create_test_invoice;
 use crate::support::media::{build_jpeg, upload_test_image};
-use crate::support::{TestApp, TestWorkshop, create_test_workshop, get_id};
+use crate::support::work_orders::build_order_path;
+use crate::support::{ApiClient, TestApp, TestWorkshop, create_test_workshop, get_id};
 
 const METADATA_MARKER: &[u8] = b"GPS 24.7136N 46.6753E";
 
@@ -188,17 +191,42 @@ async fn download_rejects_signature_of_another_image(pool: PgPool) {
     workshop.owner.get(url).await.expect_error(403, "forbidden");
 }
 
+/// Runs the cleanup 30 days later and counts the stored objects: two for each remaining image.
+async fn count_objects_after_cleanup(app: &TestApp) -> usize {
+    app.clock.advance_time(SignedDuration::from_hours(30 * 24));
+    delete_expired_records(&app.state).await.unwrap();
+    futures_util::StreamExt::count(app.stand_ins.media_store.list(None)).await
+}
+
+async fn upload_logo(client: &ApiClient) {
+    let body = json!({ "logo_media_id": upload_test_image(client).await["id"] });
+    client.patch("/workshop", body).await.expect_ok();
+}
+
 #[sqlx::test]
 async fn cleanup_deletes_media_unattached_for_30_days(pool: PgPool) {
-    let workshop = create_test_workshop(pool).await;
-    upload_test_image(&workshop.owner).await;
-    workshop
-        .app
-        .clock
-        .advance_time(SignedDuration::from_hours(30 * 24));
+    let TestWorkshop { app, owner, .. } = create_test_workshop(pool).await;
+    upload_test_image(&owner).await;
 
-    delete_expired_records(&workshop.app.state).await.unwrap();
+    assert_eq!(count_objects_after_cleanup(&app).await, 0);
+}
 
-    let objects = workshop.app.stand_ins.media_store.list(None);
-    assert_eq!(futures_util::StreamExt::count(objects).await, 0);
+#[sqlx::test]
+async fn cleanup_keeps_order_photo(pool: PgPool) {
+    let TestWorkshop { app, owner, .. } = create_test_workshop(pool).await;
+    let path = build_order_path(&create_test_order(&owner).await, "/photos");
+    let body = json!({ "media_id": upload_test_image(&owner).await["id"] });
+    owner.post(path, body).await.expect_ok();
+
+    assert_eq!(count_objects_after_cleanup(&app).await, 2);
+}
+
+#[sqlx::test]
+async fn cleanup_keeps_current_logo_and_logo_of_issued_invoice(pool: PgPool) {
+    let TestWorkshop { app, owner, .. } = create_test_workshop(pool).await;
+    upload_logo(&owner).await;
+    create_test_invoice(&owner).await;
+    upload_logo(&owner).await;
+
+    assert_eq!(count_objects_after_cleanup(&app).await, 4);
 }
