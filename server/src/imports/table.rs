@@ -6,7 +6,7 @@ use super::errors::TransferErrorCode;
 use super::fields::{ImportField, ImportKind};
 use super::models::{ImportColumn, ImportOptions, ImportResult, truncate_text};
 use super::record::{Record, RowResult};
-use super::spreadsheet::{HEADER_SEARCH_ROW_COUNT, MAX_RECORD_COUNT, Row, read_rows};
+use super::spreadsheet::{Cell, HEADER_SEARCH_ROW_COUNT, MAX_RECORD_COUNT, Row, read_rows};
 use crate::http::ApiResult;
 use crate::http::error::FieldError;
 use crate::http::error_codes::FieldErrorCode;
@@ -47,9 +47,6 @@ impl Table {
                 .with_param("max_rows", MAX_RECORD_COUNT));
         }
         rows.retain(|row| is_data_row(row, header.as_ref()));
-        if rows.is_empty() {
-            return Err(TransferErrorCode::EmptyFile.build_error("file has no data rows"));
-        }
 
         let mut table = Self {
             kind,
@@ -62,6 +59,11 @@ impl Table {
             None => table.recognize_columns(),
         };
         table.fields.resize(table.count_columns(), None);
+        let fields = &table.fields;
+        table.rows.retain(|row| !is_total(&Record { row, fields }));
+        if table.rows.is_empty() {
+            return Err(TransferErrorCode::EmptyFile.build_error("file has no data rows"));
+        }
         Ok(table)
     }
 
@@ -140,8 +142,11 @@ impl Table {
         };
         let mut top_counts: Vec<usize> = cell_counts.take(HEADER_SEARCH_ROW_COUNT).collect();
         top_counts.sort();
-        let median_count = top_counts[(top_counts.len() - 1) / 2];
-        header.cells.len().max(median_count)
+        let median_count = top_counts.get(top_counts.len().saturating_sub(1) / 2);
+        header
+            .cells
+            .len()
+            .max(median_count.copied().unwrap_or_default())
     }
 
     /// Of two columns with the same field, the first that has a value gets it.
@@ -222,26 +227,25 @@ fn parse_columns(kind: ImportKind, columns: &str) -> Result<Vec<Option<ImportFie
     Ok(fields)
 }
 
-/// False for a separator such as `-----`, a total, and a repetition of `header`.
+/// False for a separator such as `-----`, and for a repetition of `header`.
 fn is_data_row(row: &Row, header: Option<&Row>) -> bool {
     let has_content = row
         .list_filled_texts()
         .any(|text| text.contains(char::is_alphanumeric));
     let is_header =
         header.is_some_and(|header| header.list_filled_texts().eq(row.list_filled_texts()));
-    has_content && !is_header && !is_total_row(row)
+    has_content && !is_header
 }
 
 /// Text or a phone beside the label shows that the row is a record named "Total".
-fn is_total_row(row: &Row) -> bool {
-    let mut texts = row.list_filled_texts();
+fn is_total(record: &Record) -> bool {
+    let mut texts = record.row.list_filled_texts();
     let label = normalize_search_text(texts.next().unwrap_or_default());
+    let is_phone =
+        |cell: &Cell| cell.text.matches(char::is_numeric).count() >= MIN_PHONE_DIGIT_COUNT;
     TOTAL_LABELS.contains(&&*label)
-        && !texts.any(|text| text.contains(char::is_alphabetic) || is_possible_phone(text))
-}
-
-fn is_possible_phone(text: &str) -> bool {
-    !text.contains(['.', ',']) && normalize_search_text(text).len() >= MIN_PHONE_DIGIT_COUNT
+        && !texts.any(|text| text.contains(char::is_alphabetic))
+        && !record.find_cell(ImportField::Phone).is_some_and(is_phone)
 }
 
 fn is_year(text: &str) -> bool {

@@ -60,7 +60,7 @@ async fn concurrent_imports_of_one_file_create_no_duplicates(pool: PgPool) {
 
 #[sqlx::test]
 async fn customer_named_total_is_not_a_total_row(pool: PgPool) {
-    let file = "Name,Phone\nTotal,050 123 4567\nTotal,1";
+    let file = "Name,Phone,Balance\nTotal,050 123 4567,1234567\nTotal,1,1234567";
 
     let result = preview_import(pool, "customers", file).await.expect_ok();
 
