@@ -297,6 +297,7 @@ test('lists a car that was checked in offline as pending', async ({ workshop, op
   await getButton(page, 'Save check-in').click();
 
   await expect(getButton(page, /Uploads when online$/)).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Checked in 1' })).toBeVisible();
   await setOnline(page, true);
   await expect(getOrderCards(page)).toHaveCount(2);
   await expect(getButton(page, /Uploads when online$/)).toBeHidden();

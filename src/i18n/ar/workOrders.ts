@@ -10,7 +10,7 @@ export const workOrders: Translation<typeof english> = {
     delivered_today: 'سُلّمت اليوم',
     late: 'متأخرة',
     stalled_estimate: 'عروض مرفوضة أو منتهية',
-    unassigned_tasks: 'بلا فني',
+    unassigned_tasks: 'بانتظار تعيين فني',
     awaiting_estimate: 'بانتظار عرض السعر',
     ready_to_invoice: 'جاهزة للفوترة',
     delivered_without_invoice: 'سُلّمت بلا فاتورة',

@@ -7,7 +7,7 @@ export const workOrders = {
     delivered_today: 'Delivered today',
     late: 'Late',
     stalled_estimate: 'Declined or expired',
-    unassigned_tasks: 'No technician',
+    unassigned_tasks: 'Needs a technician',
     awaiting_estimate: 'Needs an estimate',
     ready_to_invoice: 'Ready to invoice',
     delivered_without_invoice: 'Delivered, no invoice',

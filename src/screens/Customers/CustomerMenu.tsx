@@ -22,7 +22,7 @@ export function CustomerMenu({ customer, ...sheetProps }: CustomerMenuProps): Re
       <ActionSheet
         {...sheetProps}
         title={customer.name}
-        subtitle={customer.has_orders ? t('customers.deletion.blocked') : undefined}
+
         actions={[
           {
             icon: 'calendar-outline',
@@ -32,6 +32,7 @@ export function CustomerMenu({ customer, ...sheetProps }: CustomerMenuProps): Re
           {
             icon: 'trash-outline',
             label: t('customers.deletion.action'),
+            description: customer.has_orders ? t('customers.deletion.blocked') : undefined,
             isDestructive: true,
             isDisabled: customer.has_orders,
             onPress: confirmation.open,

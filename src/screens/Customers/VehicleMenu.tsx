@@ -30,7 +30,7 @@ export function VehicleMenu({ vehicle, ...sheetProps }: VehicleSheetProps): Reac
       <ActionSheet
         {...sheetProps}
         title={formatVehicleTitle(vehicle)}
-        subtitle={hasOrders ? t('customers.vehicle.deletion.blocked') : undefined}
+
         actions={[
           {
             icon: 'calendar-outline',
@@ -49,6 +49,7 @@ export function VehicleMenu({ vehicle, ...sheetProps }: VehicleSheetProps): Reac
           {
             icon: 'trash-outline',
             label: t('customers.vehicle.deletion.action'),
+            description: hasOrders ? t('customers.vehicle.deletion.blocked') : undefined,
             isDestructive: true,
             isDisabled: hasOrders,
             onPress: deletion.open,

@@ -26,13 +26,19 @@ export function WorkOrdersScreen({ route }: RouteProps<'WorkOrders'>): ReactElem
     isHistory ? { customerId, q: search.q } : buildListArgs(filter, search.q),
   );
   const showsCheckIns = !isHistory && !search.q && (filter === 'open' || filter === 'checked_in');
-  const queuedCheckIns = useQueuedWrites('check_in').filter(
+  const checkInWrites = useQueuedWrites('check_in');
+  const queuedCheckIns = checkInWrites.filter(
     ({ summary }) => showsCheckIns && !orders.items?.some(({ id }) => id === summary.workOrderId),
   );
 
   const viewCount = filter === view ? (orders.firstPage?.total_count ?? undefined) : undefined;
   // The stage counts ignore the search text, so they would disagree with its results.
-  const stageCounts = search.q ? undefined : counts.currentData;
+  const storedCounts = search.q ? undefined : counts.currentData;
+  const unsentCount = checkInWrites.filter(write => write.requests.length > 0).length;
+  const stageCounts = storedCounts && {
+    ...storedCounts,
+    checked_in: storedCounts.checked_in + unsentCount,
+  };
   const options = buildFilterOptions(stageCounts, { value: view, count: viewCount });
   const checkInAction: Action | undefined =
     canOpen('CheckIn') && !isHistory
