@@ -9,6 +9,7 @@ const buildTask = (status, technicianId = 'me') => ({ status, technician_id: tec
 function findSteps(role, stage, office = {}, fields = {}) {
   const order = {
     stage,
+    technician_id: 'me',
     tasks: [],
     part_requests: [],
     inspectionStatus: 'todo',
@@ -78,6 +79,11 @@ it.each([
     expect(findSteps('owner', 'in_progress', APPROVED, fields)?.primary).toBe(expected);
   },
 );
+
+it('asks the owner to assign the tasks of an order without a technician', () => {
+  const fields = { technician_id: null, tasks: [buildTask('todo', null)] };
+  expect(findSteps('owner', 'in_progress', APPROVED, fields)?.primary).toBe('assign');
+});
 
 it('asks reception to assign an unassigned task', () => {
   const tasks = [buildTask('todo', null)];

@@ -52,7 +52,9 @@ export function findNextSteps(order: DisplayedOrder, viewer: Viewer): NextSteps 
   if (order.stage === 'awaiting_approval') {
     return findEstimateSteps(office, viewer) ?? findTaskSteps(order, viewer);
   }
-  return findTaskSteps(order, viewer) ?? findPlanningSteps(order, office, viewer);
+  const planningSteps = findPlanningSteps(order, office, viewer);
+  if (!order.technician_id && planningSteps?.primary === 'assign') return planningSteps;
+  return findTaskSteps(order, viewer) ?? planningSteps;
 }
 
 /** Returns the step that opens the estimate editor, unless an invoice rules out another estimate. */
@@ -78,7 +80,7 @@ function findIntakeSteps(order: DisplayedOrder, { hasRole }: Viewer): NextSteps 
   const estimateStep = office && hasRole('reception') ? findEstimateStep(office) : undefined;
   const secondary = estimateStep && 'quickJob';
   const awaitsTechnician = inspectionStatus === 'todo' && !order.technician_id;
-  if (awaitsTechnician && estimateStep === 'writeEstimate' && !hasRole('technician')) {
+  if (awaitsTechnician && estimateStep === 'writeEstimate') {
     return { primary: 'assign', secondary };
   }
   if (
