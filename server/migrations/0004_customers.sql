@@ -52,9 +52,11 @@ CREATE INDEX ON vehicles (workshop_id, customer_id);
 CREATE INDEX ON vehicles (workshop_id, created_at DESC, id DESC);
 CREATE INDEX ON vehicles USING gin (workshop_id, search_text gin_trgm_ops);
 
-CREATE FUNCTION build_vehicle_summary(v vehicles) RETURNS json LANGUAGE sql STABLE
-RETURN json_build_object('id', v.id, 'plate', v.plate, 'vin', v.vin, 'make', v.make,
-    'model', v.model, 'year', v.year, 'colour', v.colour);
+CREATE TYPE vehicle_summary AS (
+    id uuid, plate text, vin text, make text, model text, year smallint, colour text
+);
+CREATE FUNCTION build_vehicle_summary(v vehicles) RETURNS vehicle_summary LANGUAGE sql IMMUTABLE
+RETURN (v.id, v.plate, v.vin, v.make, v.model, v.year, v.colour)::vehicle_summary;
 
 CREATE TABLE appointments (
     id uuid PRIMARY KEY,

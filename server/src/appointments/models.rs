@@ -1,6 +1,5 @@
 use jiff_sqlx::{Date, Timestamp};
 use serde::{Deserialize, Serialize};
-use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
@@ -61,8 +60,7 @@ pub struct Appointment {
     pub customer_name: String,
     pub customer_phone: Option<String>,
     pub vehicle_id: Option<Uuid>,
-    #[schema(value_type = Option<VehicleSummary>)]
-    pub vehicle: Option<Json<VehicleSummary>>,
+    pub vehicle: Option<VehicleSummary>,
     pub starts_at: Timestamp,
     pub note: Option<String>,
     pub status: AppointmentStatus,

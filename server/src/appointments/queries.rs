@@ -1,13 +1,11 @@
 use jiff_sqlx::Timestamp;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{
     Appointment, AppointmentDay, AppointmentDayRange, AppointmentFilter, AppointmentPage,
 };
 use crate::http::{ApiResult, OrNotFound, PageQuery};
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 pub async fn list_appointments(
@@ -103,8 +101,7 @@ async fn select_appointments(
         Appointment,
         r#"SELECT a.id, a.customer_id, c.name AS customer_name, c.phone AS customer_phone,
                a.vehicle_id, a.starts_at, a.note, a.status,
-               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = a.vehicle_id)
-                   AS "vehicle: Json<VehicleSummary>"
+               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = a.vehicle_id) AS vehicle
            FROM appointments a JOIN customers c ON c.id = a.customer_id
            WHERE a.workshop_id = $1 AND a.id = ANY($2) ORDER BY a.starts_at, a.id"#,
         scope.workshop.id,

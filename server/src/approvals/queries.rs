@@ -2,7 +2,6 @@ use std::collections::HashMap;
 
 use rust_decimal::Decimal;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{Approval, ApprovalFinding, ApprovalLine};
@@ -13,7 +12,6 @@ use crate::http::ApiResult;
 use crate::inspections::list_inspection_items;
 use crate::money::{Money, PricedLine, calculate_totals};
 use crate::portal::workshops::load_portal_workshop;
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 pub async fn load_approval(
@@ -28,7 +26,7 @@ pub async fn load_approval(
     } = link;
     let estimate = load_estimate(connection, scope, *work_order_id, *estimate_id).await?;
     let order = sqlx::query!(
-        r#"SELECT o.number, build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
+        r#"SELECT o.number, build_vehicle_summary(v) AS "vehicle!",
                EXISTS (SELECT FROM billable_lines b
                    WHERE b.workshop_id = o.workshop_id AND b.work_order_id = o.id AND b.version < $2
                ) AS "is_supplementary!"
@@ -43,7 +41,7 @@ pub async fn load_approval(
         workshop: load_portal_workshop(connection, scope).await?,
         work_order_id: *work_order_id,
         work_order_number: order.number,
-        vehicle: order.vehicle.0,
+        vehicle: order.vehicle,
         is_supplementary: order.is_supplementary,
         lines: build_lines(connection, scope, *work_order_id, &estimate).await?,
         tax_rate: estimate.tax_rate,

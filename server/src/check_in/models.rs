@@ -6,6 +6,7 @@ use validator::Validate;
 
 use super::damage_marks::DamageMark;
 use crate::http::validation::{validate_reason, validate_timestamp};
+use crate::work_orders::editing::MAX_PRIORITY;
 use crate::work_orders::enums::Stage;
 
 #[derive(Deserialize, Validate, ToSchema)]
@@ -22,8 +23,8 @@ pub struct NewWorkOrder {
     pub complaint: String,
     #[validate(length(max = 100, code = "too_many_items"), nested)]
     pub damage_marks: Option<Vec<DamageMark>>,
-    /// 0 is normal, 1 high and 2 urgent.
-    #[validate(range(min = 0, max = 2))]
+    /// 0 is normal, 1 high, and 2 or more urgent.
+    #[validate(range(min = 0, max = MAX_PRIORITY))]
     pub priority: Option<i32>,
     #[validate(custom(function = "validate_timestamp"))]
     pub promised_at: Option<Timestamp>,

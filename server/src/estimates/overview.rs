@@ -3,7 +3,6 @@
 use axum::Json;
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json as JsonColumn;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -76,7 +75,7 @@ pub async fn list_estimates(
     let mut connection = begin_keyed_read(&mut connection).await?;
     let order = sqlx::query!(
         r#"SELECT o.number, o.stage, o.technician_id, o.has_invoice, c.name, c.email, c.locale,
-               build_vehicle_summary(v) AS "vehicle!: JsonColumn<VehicleSummary>",
+               build_vehicle_summary(v) AS "vehicle!",
                (SELECT token FROM estimates e
                 WHERE e.workshop_id = $1 AND e.work_order_id = $2 AND e.status = 'sent'
                     AND e.expires_at > $3) AS token
@@ -111,7 +110,7 @@ pub async fn list_estimates(
             email: order.email,
             locale: order.locale,
         },
-        vehicle: order.vehicle.0,
+        vehicle: order.vehicle,
         approval_url: token.map(|token| build_approval_url(&staff.user.state.settings, &token)),
         findings: list_findings(&mut connection, &staff, id).await?,
         unbilled_parts,

@@ -1,7 +1,6 @@
 use jiff_sqlx::Timestamp;
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 
 use crate::http::ApiResult;
@@ -41,15 +40,14 @@ async fn find_most_delayed_order(
 ) -> sqlx::Result<Option<DelayedOrder>> {
     sqlx::query!(
         r#"SELECT o.promised_at AS "promised_at!",
-               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = o.vehicle_id)
-                   AS "vehicle!: Json<VehicleSummary>"
+               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = o.vehicle_id) AS "vehicle!"
            FROM work_orders o WHERE o.workshop_id = $1 AND is_work_order_late(o, $2)
            ORDER BY o.promised_at LIMIT 1"#,
         scope.workshop.id,
         scope.now,
     )
     .map(|row| DelayedOrder {
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         promised_at: row.promised_at,
     })
     .fetch_optional(connection)

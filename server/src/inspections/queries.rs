@@ -1,11 +1,9 @@
 use aws_lc_rs::digest::{SHA256, digest};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{Inspection, InspectionItem, UnratedItem};
 use crate::http::{ApiResult, OrNotFound};
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 pub async fn load_inspection(
@@ -15,7 +13,7 @@ pub async fn load_inspection(
 ) -> ApiResult<Inspection> {
     let order = sqlx::query!(
         r#"SELECT o.stage, o.complaint, o.inspection_finished_at,
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"
+               build_vehicle_summary(v) AS "vehicle!"
            FROM work_orders o JOIN vehicles v ON v.id = o.vehicle_id
            WHERE o.workshop_id = $1 AND o.id = $2"#,
         scope.workshop.id,
@@ -27,7 +25,7 @@ pub async fn load_inspection(
     Ok(Inspection {
         work_order_id,
         stage: order.stage,
-        vehicle: order.vehicle.0,
+        vehicle: order.vehicle,
         complaint: order.complaint,
         finished_at: order.inspection_finished_at,
         items: list_inspection_items(connection, scope, work_order_id).await?,

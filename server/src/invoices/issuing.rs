@@ -17,7 +17,6 @@ use super::ubl::{UblDocument, UblSource, build_ubl_document};
 use crate::audit::log_document_action;
 use crate::http::ApiResult;
 use crate::money::Totals;
-use crate::vehicles::summary::VehicleSummary;
 use crate::work_orders::locking::LockedWorkOrder;
 use crate::workshops::counters::allocate_number;
 use crate::workshops::enums::CounterKind;
@@ -59,7 +58,7 @@ pub async fn draft_invoice(
         require_saudi_details(&seller.party, &buyer.party)?;
     }
     let visit = sqlx::query!(
-        r#"SELECT o.odometer, o.closed_at, build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"
+        r#"SELECT o.odometer, o.closed_at, build_vehicle_summary(v) AS "vehicle!"
            FROM work_orders o JOIN vehicles v ON v.id = o.vehicle_id WHERE o.id = $1"#,
         order.id,
     )
@@ -80,7 +79,7 @@ pub async fn draft_invoice(
         is_saudi: scope.workshop.is_saudi(),
         locale: buyer.locale,
         work_order_number: order.number,
-        vehicle: visit.vehicle.0,
+        vehicle: visit.vehicle,
         odometer: visit.odometer,
         odometer_unit: seller.odometer_unit,
         currency: scope.workshop.currency.clone(),

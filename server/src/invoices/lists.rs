@@ -3,7 +3,6 @@
 use jiff::ToSpan;
 use jiff_sqlx::{Date, Timestamp};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 
 use super::enums::{InvoiceStatus, InvoiceStatusFilter};
 use super::models::{InvoiceFilter, InvoiceListItem, InvoicePage, InvoiceSummary};
@@ -11,7 +10,6 @@ use super::rules::is_overdue;
 use crate::http::{ApiResult, PageQuery};
 use crate::search::matches::{CustomerFields, find_matching_customer_ids};
 use crate::text::{build_search_pattern, normalize_search_text};
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 /// The arguments of `filter_invoices` that derive from an `InvoiceFilter`.
@@ -129,7 +127,7 @@ pub async fn list_invoices(
                i.balance AS "balance!",
                (SELECT name FROM customers WHERE id = i.customer_id) AS "customer_name!",
                (SELECT build_vehicle_summary(v) FROM work_orders o JOIN vehicles v ON v.id = o.vehicle_id
-                WHERE o.id = i.work_order_id) AS "vehicle!: Json<VehicleSummary>"
+                WHERE o.id = i.work_order_id) AS "vehicle!"
            FROM (
                SELECT * FROM filter_invoices($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
                WHERE $14::int IS NULL OR sequence_number < $14
@@ -164,7 +162,7 @@ pub async fn list_invoices(
         work_order_id: row.work_order_id,
         customer_id: row.customer_id,
         customer_name: row.customer_name,
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         issued_at: row.issued_at,
         due_date: row.due_date,
         is_overdue: is_overdue(row.status, row.due_date, today),

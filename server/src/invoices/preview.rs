@@ -2,7 +2,6 @@
 
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -69,7 +68,7 @@ pub async fn load_invoice_preview(
     let prepaid = sum_prepayments(&state.prepayments);
     let order = sqlx::query!(
         r#"SELECT o.number, o.customer_id, c.name, c.payment_terms_days,
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
+               build_vehicle_summary(v) AS "vehicle!",
                (SELECT approved_tax_rate FROM billable_lines
                 WHERE workshop_id = $1 AND work_order_id = $2 AND taxable AND approved_tax_rate <> $3
                 LIMIT 1) AS approved_tax_rate
@@ -92,7 +91,7 @@ pub async fn load_invoice_preview(
         customer_id: order.customer_id,
         customer_name: order.name,
         payment_terms_days: order.payment_terms_days,
-        vehicle: order.vehicle.0,
+        vehicle: order.vehicle,
         tax_name: scope.workshop.tax_name.clone(),
         tax_rate: state.tax_rate.into(),
         subtotal: scope.to_money(totals.subtotal),

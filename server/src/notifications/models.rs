@@ -1,6 +1,5 @@
 use jiff_sqlx::Timestamp;
 use serde::{Deserialize, Serialize};
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::Validate;
@@ -16,8 +15,7 @@ pub struct Notification {
     pub kind: NotificationKind,
     pub work_order_id: Option<Uuid>,
     pub work_order_number: Option<i32>,
-    #[schema(value_type = Option<VehicleSummary>)]
-    pub vehicle: Option<Json<VehicleSummary>>,
+    pub vehicle: Option<VehicleSummary>,
     /// The membership of a join request.
     pub membership_id: Option<Uuid>,
     /// The name of the part, or of the person who asks to join.

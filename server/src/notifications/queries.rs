@@ -1,6 +1,5 @@
 use jiff::SignedDuration;
 use jiff_sqlx::Timestamp;
-use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
@@ -9,7 +8,6 @@ use super::models::{Notification, NotificationPage};
 use super::rules::Resolved;
 use crate::http::{ApiResult, OrNotFound, PageQuery};
 use crate::infra::clock::add_duration;
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 const MAX_UNREAD_COUNT: i64 = 100;
@@ -26,7 +24,7 @@ pub async fn list_notifications(
                n.created_at, n.read_at IS NOT NULL AS "is_read!",
                (SELECT number FROM work_orders WHERE id = n.work_order_id) AS work_order_number,
                (SELECT build_vehicle_summary(v) FROM work_orders o JOIN vehicles v ON v.id = o.vehicle_id
-                WHERE o.id = n.work_order_id) AS "vehicle: Json<VehicleSummary>",
+                WHERE o.id = n.work_order_id) AS vehicle,
                coalesce(n.subject, (SELECT u.display_name FROM memberships m
                    JOIN users u ON u.id = m.user_id WHERE m.id = n.membership_id)) AS subject
            FROM notifications n

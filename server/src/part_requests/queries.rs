@@ -1,13 +1,11 @@
 use jiff_sqlx::Timestamp;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{PartRequest, PartRequestFilter, PartRequestPage};
 use crate::http::{ApiResult, OrNotFound, PageQuery};
 use crate::infra::database::begin_keyed_read;
 use crate::parts::models::PartSummary;
-use crate::vehicles::summary::VehicleSummary;
 use crate::workshops::scope::WorkshopScope;
 
 #[derive(Default)]
@@ -157,7 +155,7 @@ pub(super) async fn load_requests(
                p.sku, p.name, p.name_ar, p.unit, p.on_hand, o.number,
                is_part_request_short(r, p) AS "is_short!",
                coalesce(ordered.qty, 0) AS "on_order!",
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
+               build_vehicle_summary(v) AS "vehicle!",
                (SELECT u.display_name FROM memberships m JOIN users u ON u.id = m.user_id
                 WHERE m.id = coalesce(r.requested_by, o.technician_id)) AS recipient_name
            FROM part_requests r
@@ -175,7 +173,7 @@ pub(super) async fn load_requests(
         id: row.id,
         work_order_id: row.work_order_id,
         work_order_number: row.number,
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         part_id: row.part_id,
         part: PartSummary {
             id: row.part_id,

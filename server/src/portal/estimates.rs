@@ -1,7 +1,6 @@
 use jiff_sqlx::Timestamp;
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -29,7 +28,7 @@ pub async fn list_pending_estimates(
     let rows = sqlx::query!(
         r#"SELECT e.id, e.workshop_id, e.work_order_id, e.token AS "token!",
                e.expires_at AS "expires_at!",
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"
+               build_vehicle_summary(v) AS "vehicle!"
            FROM portal_work_orders p
            JOIN estimates e ON (e.workshop_id, e.work_order_id) = (p.workshop_id, p.work_order_id)
            JOIN work_orders o ON o.id = e.work_order_id
@@ -53,7 +52,7 @@ pub async fn list_pending_estimates(
         estimates.push(PendingEstimate {
             token: row.token,
             workshop: workshop.details.clone(),
-            vehicle: row.vehicle.0,
+            vehicle: row.vehicle,
             total: estimate.total,
             expires_at: row.expires_at,
         });

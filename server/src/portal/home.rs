@@ -2,7 +2,6 @@ use axum::Json;
 use jiff_sqlx::Timestamp;
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json as JsonColumn;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -77,7 +76,7 @@ async fn list_other_vehicles(
     let excluded_ids: Vec<Uuid> = open_orders.iter().map(|order| order.vehicle.id).collect();
     let rows = sqlx::query!(
         r#"SELECT c.workshop_id, latest.created_at AS "last_visit_at?",
-               build_vehicle_summary(v) AS "vehicle!: JsonColumn<VehicleSummary>"
+               build_vehicle_summary(v) AS "vehicle!"
            FROM customers c
            JOIN vehicles v ON (v.workshop_id, v.customer_id) = (c.workshop_id, c.id)
            LEFT JOIN LATERAL (
@@ -96,7 +95,7 @@ async fn list_other_vehicles(
     let mut vehicles = Vec::new();
     for row in rows {
         vehicles.push(PortalVehicle {
-            vehicle: row.vehicle.0,
+            vehicle: row.vehicle,
             workshop: account.get_workshop(row.workshop_id)?.details.clone(),
             last_visit_at: row.last_visit_at,
         });

@@ -2,7 +2,6 @@ use axum::Json;
 use jiff_sqlx::Timestamp;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use sqlx::types::Json as JsonColumn;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
@@ -74,7 +73,7 @@ pub async fn list_orders(
     let mut rows = sqlx::query!(
         r#"SELECT o.id, o.workshop_id, o.number, o.stage, o.complaint, o.odometer, o.promised_at,
                o.created_at, o.closed_at,
-               build_vehicle_summary(v) AS "vehicle!: JsonColumn<VehicleSummary>"
+               build_vehicle_summary(v) AS "vehicle!"
            FROM portal_work_orders p
            JOIN work_orders o ON o.id = p.work_order_id
            JOIN vehicles v ON v.id = o.vehicle_id
@@ -100,7 +99,7 @@ pub async fn list_orders(
             id: row.id,
             number: row.number,
             workshop: account.get_workshop(row.workshop_id)?.details.clone(),
-            vehicle: row.vehicle.0,
+            vehicle: row.vehicle,
             stage: row.stage,
             complaint: row.complaint,
             odometer: row.odometer,

@@ -1,12 +1,10 @@
 //! Loads result rows by id, in the order of `ids`. The caller has checked access to each.
 
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{CustomerMatch, InvoiceMatch, VehicleMatch, WorkOrderMatch};
 use crate::money::Currency;
-use crate::vehicles::summary::VehicleSummary;
 
 pub async fn load_work_orders(
     connection: &mut PgConnection,
@@ -14,7 +12,7 @@ pub async fn load_work_orders(
 ) -> sqlx::Result<Vec<WorkOrderMatch>> {
     sqlx::query!(
         r#"SELECT o.id, o.number, o.stage, o.created_at, w.time_zone,
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"
+               build_vehicle_summary(v) AS "vehicle!"
            FROM work_orders o
            JOIN vehicles v ON v.id = o.vehicle_id
            JOIN workshops w ON w.id = o.workshop_id
@@ -25,7 +23,7 @@ pub async fn load_work_orders(
         id: row.id,
         number: row.number,
         stage: row.stage,
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         created_at: row.created_at,
         time_zone: row.time_zone,
     })
@@ -38,13 +36,13 @@ pub async fn load_vehicles(
     ids: &[Uuid],
 ) -> sqlx::Result<Vec<VehicleMatch>> {
     sqlx::query!(
-        r#"SELECT c.name, build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"
+        r#"SELECT c.name, build_vehicle_summary(v) AS "vehicle!"
            FROM vehicles v JOIN customers c ON c.id = v.customer_id
            WHERE v.id = ANY ($1) ORDER BY array_position($1, v.id)"#,
         ids,
     )
     .map(|row| VehicleMatch {
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         customer_name: row.name,
     })
     .fetch_all(connection)

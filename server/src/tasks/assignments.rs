@@ -3,7 +3,6 @@
 use jiff_sqlx::Timestamp;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
@@ -115,8 +114,7 @@ async fn fetch_page(
                t.description AS "description?", t.description_ar, t.started_at,
                t.worked_seconds AS "worked_seconds?",
                CASE a.kind WHEN 'task' THEN t.done_at ELSE a.inspection_finished_at END AS done_at,
-               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = a.vehicle_id)
-                   AS "vehicle!: Json<VehicleSummary>",
+               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = a.vehicle_id) AS "vehicle!",
                parts.requested_count AS "requested_count!", parts.issued_count AS "issued_count!"
            FROM (
                SELECT a.*, o.number, o.complaint, o.priority, o.promised_at, o.vehicle_id,
@@ -156,7 +154,7 @@ async fn fetch_page(
         description_ar: row.description_ar,
         work_order_id: row.work_order_id,
         work_order_number: row.number,
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         complaint: row.complaint,
         priority: row.priority,
         promised_at: row.promised_at,

@@ -3,7 +3,6 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::models::{Vehicle, VehicleOpenOrder};
-use super::summary::VehicleSummary;
 use crate::http::{ApiResult, OrNotFound};
 use crate::workshops::scope::WorkshopScope;
 
@@ -48,7 +47,7 @@ async fn select_vehicles(
     customer_ids: Option<&[Uuid]>,
 ) -> sqlx::Result<Vec<Vehicle>> {
     sqlx::query!(
-        r#"SELECT build_vehicle_summary(v) AS "summary!: Json<VehicleSummary>", v.customer_id,
+        r#"SELECT build_vehicle_summary(v) AS "summary!", v.customer_id,
                v.search_text, visits.last_odometer, visits.last_visit_at,
                visits.open_order AS "open_order: Json<VehicleOpenOrder>",
                (SELECT name FROM customers WHERE id = v.customer_id) AS "customer_name!"
@@ -67,7 +66,7 @@ async fn select_vehicles(
         customer_ids,
     )
     .map(|row| Vehicle {
-        summary: row.summary.0,
+        summary: row.summary,
         customer_id: row.customer_id,
         customer_name: row.customer_name,
         search_text: row.search_text,

@@ -2,9 +2,9 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-/// A vehicle as other records show it. Queries select it with
-/// `build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>"`.
-#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+/// A vehicle as other records show it. Queries select it with `build_vehicle_summary(v)`.
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[sqlx(type_name = "vehicle_summary")]
 pub struct VehicleSummary {
     pub id: Uuid,
     pub plate: Option<String>,

@@ -3,7 +3,6 @@
 use jiff_sqlx::Timestamp;
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -69,8 +68,7 @@ pub async fn load_work_order(
                o.inspection_finished_at, o.created_at, o.closed_at,
                is_work_order_late(o, $3) AS "is_late!",
                (SELECT name FROM customers WHERE id = o.customer_id) AS "customer_name!",
-               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = o.vehicle_id)
-                   AS "vehicle!: Json<VehicleSummary>",
+               (SELECT build_vehicle_summary(v) FROM vehicles v WHERE v.id = o.vehicle_id) AS "vehicle!",
                (SELECT u.display_name FROM memberships m JOIN users u ON u.id = m.user_id
                 WHERE m.id = o.technician_id) AS technician_name
            FROM work_orders o WHERE o.workshop_id = $1 AND o.id = $2"#,
@@ -95,7 +93,7 @@ pub async fn load_work_order(
         number: order.number,
         stage: order.stage,
         vehicle_id: order.vehicle_id,
-        vehicle: order.vehicle.0,
+        vehicle: order.vehicle,
         customer_id: order.customer_id,
         customer_name: order.customer_name,
         odometer: order.odometer,

@@ -17,10 +17,13 @@ use crate::memberships::technicians::lock_technician;
 use crate::tasks;
 use crate::workshops::scope::WorkshopScope;
 
+/// A higher priority comes first in a technician's list.
+pub const MAX_PRIORITY: i32 = 100;
+
 #[derive(Deserialize, Validate, ToSchema)]
 pub struct WorkOrderUpdate {
     /// Higher runs first. The app uses 0 for normal, 1 for high and 2 for urgent.
-    #[validate(range(min = 0, max = 100))]
+    #[validate(range(min = 0, max = MAX_PRIORITY))]
     pub priority: Option<i32>,
     #[serde(default, deserialize_with = "deserialize_nullable")]
     #[validate(custom(function = "validate_timestamp"))]

@@ -4,7 +4,6 @@ use jiff_sqlx::Timestamp;
 use rust_decimal::Decimal;
 use serde::Serialize;
 use sqlx::PgConnection;
-use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -57,7 +56,7 @@ pub async fn load_summaries(
         r#"SELECT o.id, o.number, o.stage, o.customer_id, o.odometer, o.complaint, o.priority,
                o.promised_at, o.created_at, o.closed_at, o.is_possible_duplicate,
                c.name AS customer_name, c.locale AS customer_locale, c.payment_terms_days,
-               build_vehicle_summary(v) AS "vehicle!: Json<VehicleSummary>",
+               build_vehicle_summary(v) AS "vehicle!",
                is_work_order_late(o, $3) AS "is_late!",
                is_awaiting_estimate(o) AS "is_awaiting_estimate!",
                (SELECT true FROM part_requests r
@@ -95,7 +94,7 @@ pub async fn load_summaries(
         id: row.id,
         number: row.number,
         stage: row.stage,
-        vehicle: row.vehicle.0,
+        vehicle: row.vehicle,
         customer_id: row.customer_id,
         customer_name: row.customer_name,
         customer_locale: row.customer_locale,

@@ -4611,7 +4611,7 @@ export type NewWorkOrder = {
   /** The time of a check-in that was queued offline. */
   occurred_at?: string | null;
   odometer: number;
-  /** 0 is normal, 1 high and 2 urgent. */
+  /** 0 is normal, 1 high, and 2 or more urgent. */
   priority?: number | null;
   promised_at?: string | null;
   /** A membership id. The default is the only technician, else the owner if they work alone. */
