@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HomeHeader, useDisclosure, type HeaderAction, type HomeHeaderProps } from '../components';
+import { getDisplayedData, type QueryState } from '../components/data';
 import { useAccount, useMembership, useMode } from '../hooks';
 import { useLatestNotification } from '../screens/Inbox/useLatestNotification';
 import { joinDetails } from '../utils';
@@ -11,6 +12,8 @@ import { useCanOpen } from './useCanOpen';
 interface RoleHomeHeaderProps extends Pick<HomeHeaderProps, 'title' | 'hero' | 'stats'> {
   /** Defaults to the role, with the workshop's name unless that is the title. */
   subtitle?: string;
+  /** The source of `hero` and `stats`, which are left out if it failed with nothing to show. */
+  query?: QueryState<unknown>;
 }
 
 function useDefaultSubtitle(title: string): string {
@@ -47,16 +50,23 @@ function useHeaderActions(): HeaderAction[] {
 }
 
 /** The header of every home, with the role switcher, the search button and the bell. */
-export function RoleHomeHeader({ subtitle, ...headerProps }: RoleHomeHeaderProps): ReactElement {
+export function RoleHomeHeader({
+  title,
+  subtitle,
+  query,
+  ...figures
+}: RoleHomeHeaderProps): ReactElement {
   const { t } = useTranslation();
   const switcher = useDisclosure();
   const canSwitchRole = useCanSwitchRole();
-  const defaultSubtitle = useDefaultSubtitle(headerProps.title);
+  const defaultSubtitle = useDefaultSubtitle(title);
   const actions = useHeaderActions();
+  const hasFailed = query?.error !== undefined && getDisplayedData(query) === undefined;
   return (
     <>
       <HomeHeader
-        {...headerProps}
+        {...(!hasFailed && figures)}
+        title={title}
         subtitle={subtitle ?? defaultSubtitle}
         actions={actions}
         switcher={

@@ -6,4 +6,4 @@ export * from './PagedList';
 export * from './QueryError';
 export * from './QueryScreen';
 export * from './QueryView';
-export type { QueryState } from './queryState';
+export { getDisplayedData, type QueryState } from './queryState';

@@ -18,7 +18,7 @@ export function CollectionsScreen({ title, children }: CollectionsScreenProps): 
   return (
     <Screen
       title={title}
-      header={<PaymentMethodsHeader title={title} home={query.currentData} />}
+      header={<PaymentMethodsHeader title={title} query={query} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<HomeSkeleton shape="chart" />}>

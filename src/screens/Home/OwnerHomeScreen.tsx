@@ -54,7 +54,7 @@ export function OwnerHomeScreen(): ReactElement {
   const header = query.currentData?.getting_started ? (
     <RoleHomeHeader title={name} />
   ) : (
-    <InvoicingHeader title={name} home={query.currentData} />
+    <InvoicingHeader title={name} query={query} />
   );
   return (
     <Screen title={name} header={header} onRefresh={query.refetch}>

@@ -48,7 +48,7 @@ export function ReceptionHomeScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      header={<RoleHomeHeader title={title} stats={stats} />}
+      header={<RoleHomeHeader title={title} query={query} stats={stats} />}
       floatingAction={{
         icon: 'add',
         label: t('checkIn.start'),

@@ -34,7 +34,7 @@ export function StorekeeperHomeScreen(): ReactElement {
   return (
     <Screen
       title={title}
-      header={<RoleHomeHeader title={title} stats={stats} />}
+      header={<RoleHomeHeader title={title} query={query} stats={stats} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<HomeSkeleton shape="cards" />}>

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HomeHeaderProps } from '../../components';
+import type { QueryState } from '../../components/data';
 import { useCurrencyFormat, useFormatters } from '../../hooks';
 import { RoleHomeHeader, useAppNavigation } from '../../navigation';
 import type { AccountantHome, OwnerHome, Period } from '../../services/api/generated';
 
 const PAYMENT_METHODS = ['cash', 'card', 'transfer'] as const;
 
-/** `home` is undefined while loading. */
 interface HeaderProps<Home> {
   title: string;
-  home: Home | undefined;
+  query: QueryState<Home>;
 }
 
 /** The day that the figures of `home` are for, which is not today if they were cached earlier. */
@@ -22,12 +22,13 @@ function useHomeDay(home: { today: string } | undefined): Period {
 
 function CollectedTodayHeader({
   title,
-  home,
+  query,
   stats,
 }: HeaderProps<OwnerHome | AccountantHome> & Pick<HomeHeaderProps, 'stats'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const currencyFormat = useCurrencyFormat();
+  const home = query.currentData;
   const day = useHomeDay(home);
   const hero = {
     ...currencyFormat,
@@ -35,14 +36,15 @@ function CollectedTodayHeader({
     amount: home?.money.collected_today,
     onPress: () => navigation.navigate('Payments', day),
   };
-  return <RoleHomeHeader title={title} hero={hero} stats={stats} />;
+  return <RoleHomeHeader title={title} query={query} hero={hero} stats={stats} />;
 }
 
 /** Today's collections above what was invoiced and what is unpaid. */
-export function InvoicingHeader({ title, home }: HeaderProps<OwnerHome>): ReactElement {
+export function InvoicingHeader({ title, query }: HeaderProps<OwnerHome>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatAmount } = useFormatters();
+  const home = query.currentData;
   const day = useHomeDay(home);
   const stats = [
     {
@@ -56,14 +58,15 @@ export function InvoicingHeader({ title, home }: HeaderProps<OwnerHome>): ReactE
       onPress: () => navigation.navigate('Invoices', { filter: 'unpaid' }),
     },
   ];
-  return <CollectedTodayHeader title={title} home={home} stats={stats} />;
+  return <CollectedTodayHeader title={title} query={query} stats={stats} />;
 }
 
 /** Today's collections above their split by payment method. */
-export function PaymentMethodsHeader({ title, home }: HeaderProps<AccountantHome>): ReactElement {
+export function PaymentMethodsHeader({ title, query }: HeaderProps<AccountantHome>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatAmount } = useFormatters();
+  const home = query.currentData;
   const day = useHomeDay(home);
   const stats = PAYMENT_METHODS.map(method => {
     const amount = home?.collected_by_method.find(item => item.method === method)?.amount;
@@ -73,5 +76,5 @@ export function PaymentMethodsHeader({ title, home }: HeaderProps<AccountantHome
       onPress: () => navigation.navigate('Payments', { ...day, method }),
     };
   });
-  return <CollectedTodayHeader title={title} home={home} stats={stats} />;
+  return <CollectedTodayHeader title={title} query={query} stats={stats} />;
 }

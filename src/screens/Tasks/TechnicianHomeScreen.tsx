@@ -46,6 +46,7 @@ export function TechnicianHomeScreen(): ReactElement {
         <RoleHomeHeader
           title={t('tasks.homeTitle')}
           subtitle={joinDetails(t('common.roles.technician'), account.display_name)}
+          query={query}
           stats={ACTIVE_STATUSES.map(status => ({
             label: t(`tasks.filters.${status}`),
             value: formatCount(status),
