@@ -10,6 +10,8 @@ use url::Url;
 use crate::auth::providers::settings::ProviderSettings;
 
 pub const DEFAULT_DATABASE_POOL_SIZE: u32 = 12;
+/// An import reports its progress on a second connection.
+const MIN_DATABASE_POOL_SIZE: u32 = 2;
 const DEFAULT_MEDIA_QUOTA_BYTES: i64 = 10 * 1024 * 1024 * 1024;
 const MIN_JWT_SECRET_BYTES: usize = 32;
 
@@ -40,10 +42,15 @@ pub struct Settings {
 
 impl Config {
     pub fn read_from_environment() -> anyhow::Result<Self> {
+        let database_pool_size =
+            read_optional("DATABASE_POOL_SIZE")?.unwrap_or(DEFAULT_DATABASE_POOL_SIZE);
+        ensure!(
+            database_pool_size >= MIN_DATABASE_POOL_SIZE,
+            "DATABASE_POOL_SIZE must be at least {MIN_DATABASE_POOL_SIZE}"
+        );
         Ok(Self {
             database_url: read_required("DATABASE_URL")?,
-            database_pool_size: read_optional("DATABASE_POOL_SIZE")?
-                .unwrap_or(DEFAULT_DATABASE_POOL_SIZE),
+            database_pool_size,
             listen_address: read_required("LISTEN_ADDRESS")?,
             media_store_url: read_required("MEDIA_STORE_URL")?,
             smtp_url: read_required("SMTP_URL")?,
