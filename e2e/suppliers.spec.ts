@@ -19,7 +19,7 @@ test('adds a supplier to an empty list', async ({ workshop, openApp }) => {
   await getField(page, 'Phone').fill('0501234567');
   await getButton(page, 'Save supplier').click();
 
-  await expect(getButton(page, 'Najd Spares, +966501234567')).toBeVisible();
+  await expect(getButton(page, 'Najd Spares, +966 50 123 4567')).toBeVisible();
 });
 
 test('an archived supplier leaves the list', async ({ workshop, openApp }) => {

@@ -6,7 +6,7 @@ import { useDeviceServices } from '../../device';
 import { useFormatters } from '../../hooks';
 import { useAppNavigation } from '../../navigation';
 import { useCancelAppointmentMutation, type Appointment } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { formatPhone, joinDetails } from '../../utils';
 import { buildCheckInParams } from './AppointmentRow';
 
 interface AppointmentMenuProps {
@@ -48,7 +48,7 @@ export function AppointmentMenu({
           typeof phone === 'string' && {
             icon: 'call-outline',
             label: t('common.actions.call'),
-            description: phone,
+            description: formatPhone(phone),
             onPress: () => links.dialPhoneNumber(phone),
           },
           {

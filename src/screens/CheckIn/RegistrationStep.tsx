@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Avatar, Button, Card, Section, Summary } from '../../components';
-import { joinDetails } from '../../utils';
+import { formatPhone } from '../../utils';
 import { ContactFields } from '../Customers/ContactFields';
 import { contactSchema, vehicleSchema } from '../Customers/schemas';
 import { VehicleFields } from '../Customers/VehicleFields';
@@ -45,7 +45,7 @@ export function RegistrationStep(props: StepProps): ReactElement {
             <Summary
               leading={<Avatar name={customer.name} />}
               title={customer.name}
-              subtitle={joinDetails(customer.phone)}
+              subtitle={formatPhone(customer.phone)}
             />
           </Card>
         ) : (

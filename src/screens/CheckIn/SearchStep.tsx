@@ -4,7 +4,7 @@ import { Avatar, Button, EmptyState, ListRow, RowGroup, Section } from '../../co
 import { PagedList } from '../../components/data';
 import { useDeviceServices } from '../../device';
 import { useSearchText } from '../../hooks';
-import { joinDetails } from '../../utils';
+import { formatPhone } from '../../utils';
 import type { PickedCustomer } from '../Customers/CustomerPicker';
 import { narrowVehicles, parseSearchText } from '../Customers/customerSearch';
 import { useCustomerSearch } from '../Customers/useCustomerSearch';
@@ -52,7 +52,7 @@ export function SearchStep({ draft, updateDraft, notice }: StepProps): ReactElem
       <ListRow
         leading={<Avatar name={customer.name} />}
         title={customer.name}
-        subtitle={joinDetails(customer.phone)}
+        subtitle={formatPhone(customer.phone)}
         action={
           <Button
             variant="text"

@@ -4,7 +4,7 @@ import { Avatar, PickerSheet, useDisclosure } from '../../components';
 import { QueryError } from '../../components/data';
 import { useSearchText } from '../../hooks';
 import type { CustomerListItem } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { formatPhone, joinDetails } from '../../utils';
 import { NewCustomerSheet } from './NewCustomerSheet';
 import { useCustomerSearch } from './useCustomerSearch';
 
@@ -47,7 +47,7 @@ export function CustomerPicker({
         options={customers.map(({ id, name, phone, vehicles }) => ({
           value: id,
           label: name,
-          description: joinDetails(phone, vehicles[0]?.plate),
+          description: joinDetails(formatPhone(phone), vehicles[0]?.plate),
           leading: <Avatar name={name} />,
         }))}
         isLoading={!query.items && !hasFailed}

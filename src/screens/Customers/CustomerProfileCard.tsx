@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Avatar, Card, DashedRule, KeyValueRow, Row, Stack } from '../../components';
 import type { Customer } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { formatPhone, joinDetails } from '../../utils';
 import { PhoneButtons } from './PhoneButtons';
 
 export function CustomerProfileCard({ customer }: { customer: Customer }): ReactElement {
@@ -27,7 +27,7 @@ export function CustomerProfileCard({ customer }: { customer: Customer }): React
             tone={phone ? 'primary' : 'secondary'}
             selectable
           >
-            {phone ?? t('customers.noPhone')}
+            {formatPhone(phone) ?? t('customers.noPhone')}
           </AppText>
         </Stack>
         {phone ? <PhoneButtons phone={phone} /> : null}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, LicensePlate, ListRow, StatusChip } from '../../components';
 import type { CustomerListItem } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { formatPhone, joinDetails } from '../../utils';
 import { narrowVehicles } from './customerSearch';
 
 interface CustomerRowProps {
@@ -26,7 +26,7 @@ export function CustomerRow({ customer, searchText, onPress }: CustomerRowProps)
     <ListRow
       leading={<Avatar name={customer.name} />}
       title={customer.name}
-      subtitle={joinDetails(customer.phone ?? customer.email)}
+      subtitle={joinDetails(formatPhone(customer.phone) ?? customer.email)}
       trailing={plate ? <LicensePlate plate={plate} /> : countChip}
       hasChevron={false}
       onPress={onPress}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Avatar, IconButton, ListRow } from '../../components';
 import { useServerFiles } from '../../hooks';
 import type { PortalWorkshop } from '../../services/api/generated';
-import { joinDetails } from '../../utils';
+import { formatPhone, joinDetails } from '../../utils';
 import { useCallAction } from './useCallAction';
 
 export function WorkshopRow({ workshop }: { workshop: PortalWorkshop }): ReactElement {
@@ -13,7 +13,7 @@ export function WorkshopRow({ workshop }: { workshop: PortalWorkshop }): ReactEl
     <ListRow
       leading={<Avatar name={workshop.name} imageUri={logoUri} />}
       title={workshop.name}
-      subtitle={joinDetails(workshop.city, workshop.phone)}
+      subtitle={joinDetails(workshop.city, formatPhone(workshop.phone))}
       action={callAction && <IconButton variant="muted" {...callAction} />}
     />
   );

@@ -9,7 +9,13 @@ import {
 import { createFormatters } from '../../hooks';
 import { getLocalizedName, i18n } from '../../i18n';
 import type { VehicleSummary } from '../../services/api/generated';
-import { formatNumber, formatShortDate, formatVehicleTitle, joinDetails } from '../../utils';
+import {
+  formatNumber,
+  formatPhone,
+  formatShortDate,
+  formatVehicleTitle,
+  joinDetails,
+} from '../../utils';
 import type { SearchMatch } from './matches';
 
 interface MatchRowProps {
@@ -50,7 +56,7 @@ function describeMatch({ group, record }: SearchMatch, isRecent?: boolean): Summ
       return {
         leading: <Avatar name={record.name} size={36} />,
         title: record.name,
-        subtitle: joinDetails(record.phone),
+        subtitle: formatPhone(record.phone),
       };
     case 'invoices':
       return {

@@ -6,6 +6,7 @@ import { QueryError } from '../../components/data';
 import type { FieldBinding } from '../../forms';
 import { usePagedQuery, useSearchText } from '../../hooks';
 import { api, type Supplier } from '../../services/api/generated';
+import { formatPhone } from '../../utils';
 import { SupplierSheet } from './SupplierSheet';
 
 export type SupplierChoice = Pick<Supplier, 'id' | 'name'>;
@@ -71,7 +72,7 @@ export function SupplierField<Values extends FieldValues, Output>({
         options={items.map(item => ({
           value: item.id,
           label: item.name,
-          description: item.phone ?? undefined,
+          description: formatPhone(item.phone),
         }))}
         value={field.value}
         onSelect={id => chooseSupplier(items.find(item => item.id === id))}

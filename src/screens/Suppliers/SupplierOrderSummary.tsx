@@ -18,7 +18,7 @@ import { useCurrencyFormat, useFormatters } from '../../hooks';
 import { getLocalizedName } from '../../i18n';
 import { useAppNavigation } from '../../navigation';
 import type { SupplierOrderDetail, SupplierOrderLine } from '../../services/api/generated';
-import { formatNumber, joinDetails } from '../../utils';
+import { formatNumber, formatPhone, joinDetails } from '../../utils';
 import { formatQuantity } from '../Parts/quantities';
 import { SupplierOrderChip } from './SupplierOrderChip';
 
@@ -59,7 +59,7 @@ export function SupplierOrderSummary({ order }: { order: SupplierOrderDetail }):
         <Summary
           leading={<Avatar name={order.supplier_name} />}
           title={order.supplier_name}
-          subtitle={phone}
+          subtitle={formatPhone(phone)}
           trailing={
             phone && (
               <IconButton

@@ -14,6 +14,7 @@ import {
 import { PagedList } from '../../components/data';
 import { usePagedQuery, useSearchText } from '../../hooks';
 import { api, type Supplier } from '../../services/api/generated';
+import { formatPhone } from '../../utils';
 import { SupplierMenu } from './SupplierMenu';
 import { SupplierSheet } from './SupplierSheet';
 
@@ -55,7 +56,7 @@ export function SuppliersScreen(): ReactElement {
           <ListRow
             leading={<Avatar name={supplier.name} />}
             title={supplier.name}
-            subtitle={supplier.phone}
+            subtitle={formatPhone(supplier.phone)}
             trailing={
               supplier.open_order_count > 0 && (
                 <StatusChip
