@@ -30,6 +30,7 @@ mod payroll;
 mod photos;
 mod portal;
 mod reports;
+mod schema;
 mod search;
 mod service_packages;
 mod statements;
